@@ -1,0 +1,3 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export const MEGABYTE = 1024 * 1024;

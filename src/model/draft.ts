@@ -1,0 +1,9 @@
+import type { Page } from './page';
+
+/** An unsaved form. It is sealed in the vault, so it survives Back, auto-lock and a restart. */
+export interface Draft<Values = unknown> {
+  /** Names the form that it belongs to. */
+  id: string;
+  values: Values;
+  pages: Page[];
+}

@@ -1,0 +1,1 @@
+export type EngineErrorCode = 'pdf-needs-password' | 'page-undrawable' | 'engine-failed';

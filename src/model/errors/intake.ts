@@ -1,0 +1,1 @@
+export type IntakeErrorCode = 'file-too-large' | 'too-many-pages' | 'mixed-pages';

@@ -1,0 +1,1 @@
+export type StorageErrorCode = 'disk-full' | 'open-in-another-tab';
