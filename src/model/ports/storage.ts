@@ -50,7 +50,10 @@ export interface Encoding {
 }
 
 export interface StoragePorts {
+  /** In a browser, throws `open-in-another-tab` while another tab has the vault. */
   openDatabase(): Promise<Database>;
+  /** Makes the other tab give the vault up. `openDatabase` then succeeds. */
+  takeOver?(): Promise<void>;
   /** Removes the closed database and every file. */
   eraseStorage(): Promise<void>;
   files: Files;

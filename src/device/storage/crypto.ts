@@ -1,0 +1,74 @@
+import {
+  Buffer,
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  pbkdf2,
+  randomFillSync,
+  randomUUID,
+  type Cipher as NativeCipher,
+  type Decipher as NativeDecipher,
+} from 'react-native-quick-crypto';
+
+import { MEGABYTE, type Bytes } from '@/model/bytes';
+import type { Cipher, Crypto } from '@/model/ports/storage';
+
+const ALGORITHM = 'aes-256-gcm';
+const TAG_BYTES = 16;
+
+function asBuffer(bytes: Bytes): Buffer {
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+// The library ciphers on the JavaScript thread, so a large page pauses to let the screen answer.
+async function feed(
+  native: NativeCipher | NativeDecipher,
+  input: Bytes,
+  output: Bytes,
+): Promise<void> {
+  for (let offset = 0; offset < input.length; offset += MEGABYTE) {
+    if (offset > 0) await new Promise((resume) => setTimeout(resume));
+    output.set(native.update(asBuffer(input.subarray(offset, offset + MEGABYTE))), offset);
+  }
+}
+
+async function cipher(rawKey: Bytes): Promise<Cipher> {
+  // A copy, as WebCrypto takes one: the caller may wipe its own.
+  const key = rawKey.slice();
+  return {
+    async encrypt(nonce, plain, additionalData) {
+      const native = createCipheriv(ALGORITHM, key, nonce).setAAD(asBuffer(additionalData));
+      const sealed = new Uint8Array(plain.length + TAG_BYTES);
+      await feed(native, plain, sealed);
+      native.final();
+      sealed.set(native.getAuthTag(), plain.length);
+      return sealed;
+    },
+    async decrypt(nonce, sealed, additionalData) {
+      if (sealed.length < TAG_BYTES) return undefined;
+      const native = createDecipheriv(ALGORITHM, key, nonce).setAAD(asBuffer(additionalData));
+      native.setAuthTag(asBuffer(sealed.subarray(-TAG_BYTES)));
+      const plain = new Uint8Array(sealed.length - TAG_BYTES);
+      await feed(native, sealed.subarray(0, plain.length), plain);
+      try {
+        native.final();
+        return plain;
+      } catch {
+        return undefined;
+      }
+    },
+  };
+}
+
+export const deviceCrypto: Crypto = {
+  randomBytes: (length) => randomFillSync(new Uint8Array(length)),
+  randomId: () => randomUUID(),
+  cipher,
+  deriveKey: (secret, salt, iterations, length) =>
+    new Promise((resolve, reject) => {
+      pbkdf2(secret, salt, iterations, length, 'sha512', (error, key) =>
+        key ? resolve(new Uint8Array(key)) : reject(error),
+      );
+    }),
+  sha256: async (bytes) => createHash('sha256').update(asBuffer(bytes)).digest('hex'),
+};

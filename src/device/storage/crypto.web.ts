@@ -1,0 +1,1 @@
+export { subtleCrypto as deviceCrypto } from './subtleCrypto';

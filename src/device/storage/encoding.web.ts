@@ -1,0 +1,12 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
+import type { Bytes } from '@/model/bytes';
+import type { Encoding } from '@/model/ports/storage';
+
+import { utf8 } from './utf8';
+
+export const encoding: Encoding = {
+  ...utf8,
+  toBase64: fromByteArray,
+  fromBase64: (text) => toByteArray(text) as Bytes,
+};

@@ -1,0 +1,10 @@
+import type { HostPorts } from '@/model/ports/system';
+
+export const host: HostPorts = {
+  onPresence(listener) {
+    const report = (): void =>
+      listener(document.visibilityState === 'hidden' ? 'background' : 'active');
+    document.addEventListener('visibilitychange', report);
+    return () => document.removeEventListener('visibilitychange', report);
+  },
+};
