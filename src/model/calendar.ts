@@ -59,3 +59,10 @@ export function subtractPeriod(date: CalendarDate, period: Period): CalendarDate
 export function addDays(date: CalendarDate, count: number): CalendarDate {
   return addPeriod(date, { count, unit: 'day' });
 }
+
+const LONGEST_DAYS = { day: 1, week: 7, month: 31, year: 366 };
+
+/** No period of this length has more days, wherever it starts. */
+export function longestDays(period: Period): number {
+  return period.count * LONGEST_DAYS[period.unit];
+}

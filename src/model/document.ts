@@ -67,3 +67,16 @@ export const DAYS_KEPT_AFTER_DELETION = 30;
 export function everyPage(document: Document): Page[] {
   return [...document.pages, ...(document.versions ?? []).flatMap((version) => version.pages)];
 }
+
+/** Only a document that is neither archived nor deleted reminds. */
+export function isInUse(document: Document): boolean {
+  return !document.archivedAt && !document.deletedAt;
+}
+
+export function asEarlierVersion(
+  { number, issuer, startDate, expiryDate, pages }: Document,
+  id: string,
+  replacedAt: Instant,
+): EarlierVersion {
+  return { id, replacedAt, number, issuer, startDate, expiryDate, pages };
+}

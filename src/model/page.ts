@@ -1,4 +1,5 @@
 import { MEGABYTE, type Bytes } from './bytes';
+import { VaultError } from './errors';
 import type { Corners, Rotation } from './geometry';
 
 export const MAX_FILE_BYTES = 25 * MEGABYTE;
@@ -30,4 +31,15 @@ export interface IncomingFile {
   read(): Promise<Bytes>;
   /** Removes the plain copy, where a picker or the camera made one. */
   discard?(): Promise<void>;
+}
+
+/** Throws where these pages can't stand in one document. */
+export function checkPages(pages: readonly Pick<Page, 'kind'>[]): void {
+  if (pages.length > MAX_PAGES) throw new VaultError('too-many-pages');
+  if (new Set(pages.map((page) => page.kind)).size > 1) throw new VaultError('mixed-pages');
+}
+
+/** Equal for pages that are drawn alike. What was derived from one holds for the other. */
+export function appearanceOf({ filePath, crop, rotation = 0, password }: Page): string {
+  return JSON.stringify([filePath, crop, rotation, password]);
 }

@@ -1,0 +1,118 @@
+import { addDays, localDate, localMoment, type CalendarDate } from '@/model/calendar';
+import type { AlarmQueue, NotificationContent } from '@/model/ports/notifications';
+import { forRows } from '../storage/store';
+import { notificationFor, type Morning, type ReminderContext } from './context';
+
+/** The owner gets this long to act on the notice that comes before hibernation. */
+const DAYS_OF_WARNING = 14;
+
+interface Alarm {
+  content: NotificationContent;
+  day: CalendarDate;
+}
+
+/** What this run of the app has armed, by id. A system's own list may name alarms that are dead. */
+export type ArmedHere = Map<string, { signature: string; notificationId: string }>;
+
+export interface Coverage {
+  /** How many mornings the system holds. */
+  mornings: number;
+  /** The last of them. */
+  through?: CalendarDate;
+  /** Later reminders wait for room in the system's queue. */
+  moreWaiting: boolean;
+}
+
+type MorningRow = Morning & { armedFor: string | null };
+
+/** Makes the system's queue hold the soonest mornings, and records on each reminder if it does. */
+export async function armSoonest(
+  context: ReminderContext,
+  queue: AlarmQueue,
+  held: string[],
+  armedHere: ArmedHere,
+): Promise<Coverage> {
+  const hour = context.settings.getState().reminderHour;
+  const { mornings, notices, firstLeftOut } = await chooseAlarms(context, queue);
+  const alarms = [
+    ...mornings.map((morning) => ({
+      content: notificationFor(context, morning),
+      day: morning.day,
+    })),
+    ...notices,
+  ];
+
+  const wanted = new Set(alarms.map((alarm) => alarm.content.id));
+  const stillHeld = new Set(held);
+  for (const id of held) if (!wanted.has(id)) await queue.disarm(id);
+  for (const id of armedHere.keys())
+    if (!wanted.has(id) || !stillHeld.has(id)) armedHere.delete(id);
+
+  const refusals: unknown[] = [];
+  const changed: (string | null)[][] = [];
+  for (const [index, { content, day }] of alarms.entries()) {
+    const moment = localMoment(day, hour).toISOString();
+    const signature = JSON.stringify([content, moment]);
+    if (armedHere.get(content.id)?.signature !== signature) {
+      armedHere.delete(content.id);
+      await queue.arm(content, day, hour).then(
+        (notificationId) => armedHere.set(content.id, { signature, notificationId }),
+        (error: unknown) => refusals.push(error),
+      );
+    }
+    const notificationId = armedHere.get(content.id)?.notificationId ?? null;
+    const armedFor = notificationId && moment;
+    const morning = mornings[index];
+    if (morning && morning.armedFor !== armedFor) changed.push([day, notificationId, armedFor]);
+  }
+
+  await context.store.write(
+    forRows(
+      `UPDATE reminders SET notificationId = value ->> 1, armedFor = value ->> 2
+       FROM json_each(?1) WHERE state = 'scheduled' AND day = value ->> 0
+       AND day IN (SELECT value ->> 0 FROM json_each(?1))`,
+      changed,
+    ),
+  );
+  if (firstLeftOut) await markUnarmed(context, firstLeftOut);
+  if (refusals.length > 0) throw refusals[0];
+  return { mornings: mornings.length, through: mornings.at(-1)?.day, moreWaiting: !!firstLeftOut };
+}
+
+export async function markUnarmed({ store }: ReminderContext, from: CalendarDate): Promise<void> {
+  await store.exclusive((database) =>
+    database.run(
+      `UPDATE reminders INDEXED BY armed_reminders SET notificationId = NULL, armedFor = NULL
+       WHERE state = 'scheduled' AND armedFor IS NOT NULL AND day >= ?`,
+      [from],
+    ),
+  );
+}
+
+async function chooseAlarms(
+  { device, store, words }: ReminderContext,
+  { capacity, hibernatesAfterDays }: AlarmQueue,
+): Promise<{ mornings: MorningRow[]; notices: Alarm[]; firstLeftOut?: CalendarDate }> {
+  // With one min() in a group, SQLite takes the bare columns from the row that has it.
+  const soonest = await store.query<MorningRow>(
+    `SELECT day, count(DISTINCT documentId) AS documents, min(offsetDays) AS daysLeft, documentId,
+       about, iif(count(armedFor) IN (0, count(*)), armedFor, 'partly') AS armedFor
+     FROM reminders WHERE state = 'scheduled' GROUP BY day ORDER BY day LIMIT ?`,
+    [capacity + 1],
+  );
+  const notice = (kind: 'keep-awake' | 'more-to-come', day: CalendarDate): Alarm => ({
+    content: { id: kind, ...words.notice({ kind }) },
+    day,
+  });
+
+  const notices: Alarm[] = [];
+  if (hibernatesAfterDays) {
+    const day = addDays(localDate(device.clock.now()), hibernatesAfterDays - DAYS_OF_WARNING);
+    if (soonest.some((morning) => morning.day > day)) notices.push(notice('keep-awake', day));
+  }
+  const room = capacity - notices.length;
+  const firstLeftOut = soonest.length > room ? soonest[room - 1]?.day : undefined;
+  if (!firstLeftOut) return { mornings: soonest, notices };
+  notices.push(notice('more-to-come', firstLeftOut));
+  return { mornings: soonest.slice(0, room - 1), notices, firstLeftOut };
+}

@@ -1,0 +1,135 @@
+import type { CalendarDate } from '@/model/calendar';
+import { categoryWithId, type Category } from '@/model/category';
+import type { Document, EarlierVersion } from '@/model/document';
+import { currentTerm } from '@/model/expiry';
+import { fold, searchWords } from '@/model/fold';
+import { perVault } from '../perVault';
+import { mapInSlices } from '../slices';
+import type { OpenVault } from '../types';
+
+/** A document beside the folded text of all its fields. */
+export interface Entry {
+  document: Document;
+  text: string;
+}
+
+interface Index {
+  months: string[];
+  categories?: readonly Category[];
+  known: WeakMap<Document, Entry>;
+  documents?: readonly Document[];
+  entries: Entry[];
+  last?: { words: string[]; found: Entry[] };
+}
+
+const indexOf = perVault((vault): Index => ({
+  months: vault.words.months(),
+  known: new WeakMap(),
+  entries: [],
+}));
+
+/** The documents that hold every word of the query in some field, newest first. */
+export function searchFields(vault: OpenVault, query: string): readonly Document[] {
+  const words = searchWords(query);
+  if (words.length === 0) return vault.snapshot.getState().documents;
+
+  let found = everyEntry(vault);
+  let unchecked = words;
+  const index = indexOf(vault);
+  const { last } = index;
+  // One more letter can only narrow the last result.
+  if (last?.words.every((word, place) => words[place]?.includes(word))) {
+    found = last.found;
+    unchecked = words.filter((word) => !last.words.includes(word));
+  }
+  for (const word of unchecked) found = found.filter((entry) => entry.text.includes(word));
+  index.last = { words, found };
+  return found.map((entry) => entry.document);
+}
+
+/** Folds every document ahead of the first keystroke. */
+export async function prepareSearch(vault: OpenVault): Promise<void> {
+  await mapInSlices(vault.snapshot.getState().documents, (document) =>
+    entryFor(vault, currentIndex(vault), document),
+  );
+}
+
+export function everyEntry(vault: OpenVault): Entry[] {
+  const index = currentIndex(vault);
+  const { documents } = vault.snapshot.getState();
+  if (index.documents !== documents) {
+    index.entries = documents.map((document) => entryFor(vault, index, document));
+    index.documents = documents;
+    index.last = undefined;
+  }
+  return index.entries;
+}
+
+/** A category's name is part of its documents' text, so a renaming makes theirs stale. */
+function currentIndex(vault: OpenVault): Index {
+  const index = indexOf(vault);
+  const { categories, documents } = vault.snapshot.getState();
+  if (index.categories === categories) return index;
+  const unchanged = new Set(
+    index.categories?.filter((each) => categories.includes(each)).map((each) => each.id),
+  );
+  for (const document of documents) {
+    if (!unchanged.has(document.categoryId)) index.known.delete(document);
+  }
+  index.categories = categories;
+  index.documents = undefined;
+  return index;
+}
+
+function entryFor(vault: OpenVault, index: Index, document: Document): Entry {
+  let entry = index.known.get(document);
+  if (!entry) {
+    entry = { document, text: fold(fieldsOf(vault, index, document).filter(Boolean).join('\n')) };
+    index.known.set(document, entry);
+  }
+  return entry;
+}
+
+type Field = string | undefined;
+
+function fieldsOf(vault: OpenVault, { months }: Index, document: Document): Field[] {
+  const { words, snapshot, today } = vault;
+  const dateInWords = (date?: CalendarDate): Field => {
+    if (!date) return undefined;
+    const [year, month, day] = date.split('-');
+    return `${date} ${day}.${month}.${year} ${month}/${day}/${year} ${months[Number(month) - 1]}`;
+  };
+  const ofVersion = (version: Document | EarlierVersion): Field[] => [
+    alsoUnspaced(version.number),
+    version.issuer,
+    dateInWords(version.expiryDate),
+    dateInWords(version.startDate),
+  ];
+  const term = currentTerm(document, today.getState());
+  return [
+    document.title,
+    words.category(categoryWithId(snapshot.getState().categories, document.categoryId)),
+    document.belongsTo,
+    ...ofVersion(document),
+    document.notes,
+    ...(document.details ?? []).flatMap(({ label, value }) => [label, alsoUnspaced(value)]),
+    document.term && words.period(document.term),
+    document.noticePeriod && words.period(document.noticePeriod),
+    dateInWords(term?.actBy),
+    dateInWords(term?.expected ? term.expiry : undefined),
+    ...(document.versions ?? []).flatMap(ofVersion),
+    ...spacedNumbersIn(`${document.title}\n${document.notes ?? ''}`),
+  ];
+}
+
+function alsoUnspaced(text: Field): Field {
+  return text && /\s/.test(text) && /\d/.test(text) ? `${text} ${unspaced(text)}` : text;
+}
+
+function spacedNumbersIn(text: string): string[] {
+  return (text.match(/\d[\d ]*\d/g) ?? []).filter((run) => run.includes(' ')).map(unspaced);
+}
+
+function unspaced(text: string): string {
+  return text.replace(/\s/g, '');
+}
