@@ -1,0 +1,2 @@
+export { type DateOrder, type DateReading, readDateValue } from './dates';
+export { readTermValue } from './terms';
