@@ -1,0 +1,5 @@
+import type { LockPorts } from '@/model/ports/lock';
+
+import { secrets } from './secrets';
+
+export const lockPorts: LockPorts = { secrets };
