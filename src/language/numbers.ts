@@ -1,0 +1,23 @@
+import { MEGABYTE } from '@/model/bytes';
+import { currentLocale, t } from './translator';
+
+const KILOBYTE = 1024;
+const GIGABYTE = 1024 * MEGABYTE;
+
+export function formatNumber(value: number, maximumFractionDigits = 0): string {
+  return value.toLocaleString(currentLocale(), { maximumFractionDigits });
+}
+
+/** Takes a share from 0 to 1. */
+export function formatPercent(share: number): string {
+  return share.toLocaleString(currentLocale(), { style: 'percent' });
+}
+
+export function formatFileSize(bytes: number): string {
+  if (bytes < MEGABYTE) {
+    return t('common.size.kilobytes', { size: formatNumber(Math.ceil(bytes / KILOBYTE)) });
+  }
+  const unit = bytes < GIGABYTE ? 'megabytes' : 'gigabytes';
+  const amount = bytes / (bytes < GIGABYTE ? MEGABYTE : GIGABYTE);
+  return t(`common.size.${unit}`, { size: formatNumber(amount, amount < 10 ? 1 : 0) });
+}

@@ -1,0 +1,29 @@
+import type { CalendarDate } from '@/model/calendar';
+import { isDefaultCategory, type Category } from '@/model/category';
+import { VaultError } from '@/model/errors';
+import { formatTimeLeft } from './dates';
+import { t } from './translator';
+
+export function errorMessage(error: unknown): string {
+  return error instanceof VaultError
+    ? t(`errors.${error.code}`, { replace: error.values })
+    : t('common.unexpectedError');
+}
+
+export function categoryName({ name }: Pick<Category, 'name'>): string {
+  return isDefaultCategory(name) ? t(`common.category.${name}`) : name;
+}
+
+/** Short facts on one line, as in "Insurance · Car". Empty ones are left out. */
+export function joinFacts(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** "Soon · 20 days" */
+export function badgeText(
+  status: 'expired' | 'soon' | 'valid',
+  expiry: CalendarDate,
+  today: CalendarDate,
+): string {
+  return joinFacts(t(`common.status.${status}`), formatTimeLeft(expiry, today));
+}
