@@ -4,6 +4,8 @@ import type { Page } from './page';
 export interface Draft<Values = unknown> {
   /** Names the form that it belongs to. */
   id: string;
+  /** The document that it edits or renews. Erasing that document erases the draft. */
+  documentId?: string;
   values: Values;
   pages: Page[];
 }

@@ -1,1 +1,12 @@
-export type IntakeErrorCode = 'file-too-large' | 'too-many-pages' | 'mixed-pages';
+/** Those that begin with `file-` carry the file's `name`. */
+export type IntakeErrorCode =
+  | 'file-too-large'
+  | 'file-empty'
+  | 'file-cut-off'
+  | 'file-unknown'
+  | 'file-unreadable'
+  | 'too-many-pages'
+  | 'mixed-pages'
+  | 'photos-denied'
+  | 'picker-failed'
+  | 'camera-failed';

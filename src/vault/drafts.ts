@@ -1,0 +1,45 @@
+import type { Draft } from '@/model/draft';
+import { checkPages, type IncomingFile } from '@/model/page';
+import { removePageFiles } from './pageFiles';
+import { storePage } from './storePage';
+import type { OpenVault } from './types';
+
+/** Changes the stored draft with `blank`'s id. Where there is none yet, it starts from `blank`. */
+export function amendDraft<Values>(
+  vault: OpenVault,
+  blank: Draft<Values>,
+  amend: (draft: Draft<Values>) => Partial<Draft<Values>>,
+): Promise<void> {
+  return vault.commit(({ drafts }) => {
+    const draft = (drafts[blank.id] as Draft<Values> | undefined) ?? blank;
+    return { drafts: { [draft.id]: { ...draft, ...amend(draft) } } };
+  });
+}
+
+/** Seals the file as the draft's last page, or in place of another. A refusal changes nothing. */
+export async function addToDraft(
+  vault: OpenVault,
+  blank: Draft,
+  file: IncomingFile,
+  replacedPageId?: string,
+): Promise<void> {
+  const page = await storePage(vault, file);
+  try {
+    await amendDraft(vault, blank, (draft) => {
+      // After a lock, the next unlock has a snapshot of its own, which would never see this page.
+      if (vault.closed.aborted) throw new Error('The vault was locked');
+      const pages = draft.pages.map((each) => (each.id === replacedPageId ? page : each));
+      if (!pages.includes(page)) pages.push(page);
+      checkPages(pages);
+      return { pages };
+    });
+  } catch (error) {
+    await removePageFiles(vault, [page.filePath]);
+    throw error;
+  }
+}
+
+/** With the files that no document holds. */
+export function discardDrafts(vault: OpenVault, ids: string[]): Promise<void> {
+  return vault.commit(() => ({ drafts: Object.fromEntries(ids.map((id) => [id, null])) }));
+}
