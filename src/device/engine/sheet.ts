@@ -1,4 +1,4 @@
-import type { Worker as Tesseract } from 'tesseract.js';
+import type { Page } from 'tesseract.js';
 import type { Box, Size } from '@/model/geometry';
 
 /** In Node this is @napi-rs/canvas, which has the same drawing interface. */
@@ -16,6 +16,6 @@ export interface Sheet {
 
 export interface OcrTools {
   createCanvas: CreateCanvas;
-  /** Starts Tesseract on first use. One job has it at a time. */
-  tesseract(): Promise<Tesseract>;
+  /** One run of Tesseract over a PGM or PNG file. `parameters` last for that run alone. */
+  recognize(image: Uint8Array, parameters: Record<string, string>): Promise<Pick<Page, 'blocks'>>;
 }

@@ -1,1 +1,2 @@
-export type EngineErrorCode = 'pdf-needs-password' | 'page-undrawable' | 'engine-failed';
+export type EngineErrorCode =
+  'pdf-needs-password' | 'page-undrawable' | 'engine-failed' | 'safe-copy-too-large';

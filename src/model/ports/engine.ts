@@ -17,7 +17,7 @@ export interface Picture extends Size {
 
 export interface RenderOptions {
   sheet: number;
-  /** The result's longer side in pixels. A photo is never enlarged. */
+  /** The result's longer side in pixels, at most 4096. A photo is never enlarged. */
   longSide: number;
   /** Draws this part of the sheet alone. */
   region?: Box;
@@ -31,6 +31,7 @@ export interface SafeCopyOptions {
   watermark: string[];
   /** Puts two sheets on each page, as for a card's front and back. */
   twoToAPage: boolean;
+  /** The pixels are coarsened to fit. If they would be unreadable: `safe-copy-too-large`. */
   maxBytes?: number;
 }
 

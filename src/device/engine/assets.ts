@@ -1,0 +1,9 @@
+import { toByteArray } from 'base64-js';
+import type { Bytes } from '@/model/bytes';
+
+/** Undoes what scripts/build-engine.mjs did to an asset. */
+export async function unpackAsset(packed: string): Promise<Bytes> {
+  const stream = new Blob([toByteArray(packed) as Bytes]).stream();
+  const response = new Response(stream.pipeThrough(new DecompressionStream('gzip')));
+  return new Uint8Array(await response.arrayBuffer());
+}

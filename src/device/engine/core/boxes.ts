@@ -1,0 +1,21 @@
+import type { Box, Corners, Point } from '@/model/geometry';
+
+export const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
+
+export function cornersOf({ x, y, width, height }: Box): Corners {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+/** The smallest upright box that holds `box` once each of its points has been moved. */
+export function movedBox(box: Box, move: (point: Point) => Point): Box {
+  const points = cornersOf(box).map(move);
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}

@@ -1,0 +1,98 @@
+import type { Box, Corners, Point, Size } from '@/model/geometry';
+import { cornersOf, movedBox, WHOLE } from './boxes';
+import { blankCanvas, contextOf, longSideOf, regionSize } from './canvas';
+import type { EngineHost, FileSheet } from './host';
+
+/** The perspective map that takes the unit square to four corners. */
+function perspective([p0, p1, p2, p3]: Corners): (point: Point) => Point {
+  const skew = { x: p0.x - p1.x + p2.x - p3.x, y: p0.y - p1.y + p2.y - p3.y };
+  const right = { x: p1.x - p2.x, y: p1.y - p2.y };
+  const bottom = { x: p3.x - p2.x, y: p3.y - p2.y };
+  const g = cross(skew, bottom) / cross(right, bottom);
+  const h = cross(right, skew) / cross(right, bottom);
+  const across = { x: p1.x * (1 + g) - p0.x, y: p1.y * (1 + g) - p0.y };
+  const down = { x: p3.x * (1 + h) - p0.x, y: p3.y * (1 + h) - p0.y };
+  return ({ x, y }) => {
+    const depth = g * x + h * y + 1;
+    return {
+      x: (across.x * x + down.x * y + p0.x) / depth,
+      y: (across.y * x + down.y * y + p0.y) / depth,
+    };
+  };
+}
+
+function cross(a: Point, b: Point): number {
+  return a.x * b.y - a.y * b.x;
+}
+
+/** Corners that cross, fold inwards or lie on one line are no view of a sheet of paper. */
+export function isConvex([p0, p1, p2, p3]: Corners): boolean {
+  const bend = (a: Point, b: Point, c: Point): number =>
+    cross({ x: b.x - a.x, y: b.y - a.y }, { x: c.x - b.x, y: c.y - b.y });
+  return Math.min(bend(p0, p1, p2), bend(p1, p2, p3), bend(p2, p3, p0), bend(p3, p0, p1)) > 0;
+}
+
+function straightenedSize({ width, height }: Size, [p0, p1, p2, p3]: Corners): Size {
+  const edge = (a: Point, b: Point): number =>
+    Math.round(Math.hypot((a.x - b.x) * width, (a.y - b.y) * height));
+  return {
+    width: Math.max(1, edge(p0, p1), edge(p3, p2)),
+    height: Math.max(1, edge(p0, p3), edge(p1, p2)),
+  };
+}
+
+/** Fills `target` with the part of `source` that lies between `corners`, sampled bilinearly. */
+function warp(source: ImageData, corners: Corners, target: ImageData): void {
+  const toSource = perspective(corners);
+  const { data: from, width: sourceWidth, height: sourceHeight } = source;
+  const { data: to, width, height } = target;
+  for (let row = 0, at = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, at += 4) {
+      const point = toSource({ x: (column + 0.5) / width, y: (row + 0.5) / height });
+      const x = Math.max(0, point.x * sourceWidth - 0.5);
+      const y = Math.max(0, point.y * sourceHeight - 0.5);
+      const left = Math.floor(x);
+      const top = Math.floor(y);
+      const toRight = left + 1 < sourceWidth ? 4 : 0;
+      const toBelow = top + 1 < sourceHeight ? sourceWidth * 4 : 0;
+      for (let channel = 0; channel < 3; channel++) {
+        const above = (top * sourceWidth + left) * 4 + channel;
+        const below = above + toBelow;
+        const upper = from[above]! + (from[above + toRight]! - from[above]!) * (x - left);
+        const lower = from[below]! + (from[below + toRight]! - from[below]!) * (x - left);
+        to[at + channel] = upper + (lower - upper) * (y - top);
+      }
+    }
+  }
+}
+
+function within(box: Box, { x, y }: Point): Point {
+  return { x: (x - box.x) / box.width, y: (y - box.y) / box.height };
+}
+
+/** The paper between four corners of a photo, as if it had been seen from straight above. */
+export function cropped(host: EngineHost, photo: FileSheet, corners: Corners): FileSheet {
+  if (!isConvex(corners)) throw new Error('The corners of the crop enclose no page');
+  const size = straightenedSize(photo.size, corners);
+  const toPhoto = perspective(corners);
+  return {
+    size,
+    words: photo.words,
+
+    async draw(longSide, region = WHOLE) {
+      const shape = regionSize(size, region);
+      const canvas = blankCanvas(host, shape, longSide);
+      // The photo is first drawn at the result's scale, because bilinear samples would skip pixels.
+      const bounds = movedBox(region, toPhoto);
+      const scale = longSideOf(canvas) / longSideOf(shape);
+      const drawn = await photo.draw(longSideOf(regionSize(photo.size, bounds)) * scale, bounds);
+
+      const source = contextOf(drawn).getImageData(0, 0, drawn.width, drawn.height);
+      const target = contextOf(canvas).getImageData(0, 0, canvas.width, canvas.height);
+      const onDrawn = cornersOf(region).map((point) => within(bounds, toPhoto(point)));
+      warp(source, onDrawn as Corners, target);
+      contextOf(canvas).putImageData(target, 0, 0);
+      return canvas;
+    },
+  };
+}

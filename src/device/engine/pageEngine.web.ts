@@ -1,0 +1,8 @@
+import type { PageEngine } from '@/model/ports/engine';
+import { engineOver } from './jobs';
+import { createWorkers } from './web/workers';
+
+// Relative to the page's <base>, which is the app's root on every route.
+export const engine: PageEngine = engineOver(createWorkers('engine/'));
+
+export const engineViews = { HiddenEngine: (): null => null };

@@ -1,0 +1,67 @@
+import type { Bytes } from '@/model/bytes';
+import { encoding } from '../../storage/encoding';
+import type { Job, JobRunner, Outcome, ReadFile } from '../jobs';
+import { joinOutcome, PIECE_BYTES, type AppCalls } from './messages';
+
+interface OpenJob {
+  readFile: ReadFile;
+  resolve(outcome: Outcome): void;
+  reject(error: Error): void;
+  outgoing?: Bytes;
+  incoming?: Bytes;
+}
+
+export interface Connection extends JobRunner {
+  calls: AppCalls;
+}
+
+/** The app's side of the bridge, for one life of the web view. */
+export function createConnection(): Connection {
+  const open = new Map<number, OpenJob>();
+  const unsent: { id: number; job: Job }[] = [];
+  let announceJob = (): void => {};
+  let lastId = 0;
+
+  const calls: AppCalls = {
+    async nextJob() {
+      while (unsent.length === 0) await new Promise<void>((resolve) => (announceJob = resolve));
+      return unsent.shift()!;
+    },
+
+    async readPiece(id, key, offset) {
+      const job = open.get(id);
+      if (!job) throw new Error('The job was stopped');
+      if (offset === 0 || !job.outgoing) job.outgoing = await job.readFile(key);
+      const piece = job.outgoing.subarray(offset, offset + PIECE_BYTES);
+      return { base64: encoding.toBase64(piece), size: job.outgoing.length };
+    },
+
+    async writePiece(id, base64, offset, size) {
+      const job = open.get(id);
+      if (job) (job.incoming ??= new Uint8Array(size)).set(encoding.fromBase64(base64), offset);
+    },
+
+    async finish(id, outcomeJson) {
+      const job = open.get(id);
+      open.delete(id);
+      job?.resolve(joinOutcome(outcomeJson, job.incoming));
+    },
+  };
+
+  return {
+    calls,
+
+    run: (job, readFile) =>
+      new Promise((resolve, reject) => {
+        open.set(++lastId, { readFile, resolve, reject });
+        unsent.push({ id: lastId, job });
+        announceJob();
+      }),
+
+    stop() {
+      for (const job of open.values()) job.reject(new Error('The web view was stopped'));
+      open.clear();
+      unsent.length = 0;
+    },
+  };
+}

@@ -1,0 +1,53 @@
+// The engine's thread in a browser and in the phone's web view. scripts/build-engine.mjs bundles it.
+import '../polyfills';
+import { expose } from 'comlink';
+import { VaultError } from '@/model/errors';
+import { unpackAsset } from '../assets';
+import { createEngine } from '../core/engine';
+import type { StartLibheif } from '../core/heic';
+import { perform, type Job, type Outcome, type ReadFile } from '../jobs';
+
+/** What a worker asks of the page that started it. */
+export interface PageServices {
+  readFile: ReadFile;
+  loadPackedAsset(name: string): Promise<string>;
+}
+
+export interface EngineWorker {
+  connect(services: PageServices): void;
+  run(job: Job): Promise<Outcome>;
+}
+
+/** The page puts libheif's loader in front of this script. */
+declare const libheif: StartLibheif;
+
+let page: PageServices;
+
+const engine = createEngine({
+  startLibheif: libheif,
+  decodeImage: (bytes) => createImageBitmap(new Blob([bytes])),
+
+  loadAsset: (name) =>
+    page.loadPackedAsset(name).then(unpackAsset, (error: unknown) => {
+      throw new VaultError('engine-failed', {}, error);
+    }),
+
+  createCanvas(width, height) {
+    const canvas = new OffscreenCanvas(width, height);
+    // Every canvas here is read back, so it is kept off the GPU. The first call decides that.
+    canvas.getContext('2d', { willReadFrequently: true });
+    return canvas;
+  },
+
+  async encodeJpeg(canvas, quality) {
+    const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+    return new Uint8Array(await blob.arrayBuffer());
+  },
+});
+
+expose({
+  connect(services) {
+    page = services;
+  },
+  run: (job) => perform(engine, job, (key) => page.readFile(key)),
+} satisfies EngineWorker);
