@@ -1,0 +1,12 @@
+import { parseArgs } from 'node:util';
+
+import { installWhatIsMissing } from './lib/install.mjs';
+import { main } from './lib/run.mjs';
+
+main(async () => {
+  const { values } = parseArgs({ options: { 'ad-stand-in': { type: 'boolean' } } });
+  await installWhatIsMissing();
+  const { buildAll, buildWebWithAdStandIn } = await import('./lib/builds.mjs');
+  await buildAll();
+  if (values['ad-stand-in']) await buildWebWithAdStandIn();
+});
