@@ -2,7 +2,7 @@ import { categoryKey, categoryWithId, otherCategory, type Category } from '@/mod
 import type { LeadTimes } from '@/model/document';
 import { VaultError } from '@/model/errors';
 import { categoryNameSchema } from '@/model/schemas';
-import { editedAt } from './documents';
+import { nowOrAfter } from './documents';
 import type { OpenVault } from './types';
 
 /** Returns the new category's id. */
@@ -30,7 +30,11 @@ export function deleteCategory(vault: OpenVault, id: string): Promise<void> {
       categories: { [unprotected(categories, id).id]: null },
       documents: [...byId.values()]
         .filter((document) => document.categoryId === id)
-        .map((document) => ({ ...document, categoryId, updatedAt: editedAt(vault, document) })),
+        .map((document) => ({
+          ...document,
+          categoryId,
+          updatedAt: nowOrAfter(vault, document.updatedAt),
+        })),
     };
   });
 }

@@ -16,7 +16,7 @@ export async function commit(
 ): Promise<void> {
   const unusedFiles = await vault.store.exclusive(async (database) => {
     const before = vault.snapshot.getState();
-    const change = await plan(before);
+    const change = withDraftsErased(before, await plan(before));
     const { documents = [], erase = [], categories, drafts, values } = change;
     const earlierPages = pagesTouched(before, change);
     const laterPages = documents.flatMap(everyPage);
@@ -41,6 +41,15 @@ export async function commit(
     ].map(fileOf);
   });
   await removePageFiles(vault, unusedFiles);
+}
+
+/** An abandoned edit would otherwise keep an erased document's fields and files. */
+function withDraftsErased({ drafts }: Snapshot, change: Change): Change {
+  const orphans = Object.values(drafts)
+    .filter(({ documentId }) => documentId && change.erase?.includes(documentId))
+    .map(({ id }) => [id, null]);
+  if (orphans.length === 0) return change;
+  return { ...change, drafts: { ...change.drafts, ...Object.fromEntries(orphans) } };
 }
 
 function pagesTouched({ byId }: Snapshot, { documents = [], erase = [] }: Change): Page[] {

@@ -6,9 +6,9 @@ import { currentTerm } from '@/model/expiry';
 import type { Page } from '@/model/page';
 import type { OpenVault } from './types';
 
-/** Always later than the last edit, even on a clock that was set back, or a merge would undo it. */
-export function editedAt(vault: OpenVault, before?: Document): Instant {
-  const earliest = before ? Date.parse(before.updatedAt) + 1 : 0;
+/** An edit must be later than the last, even on a clock that was set back, or a merge would undo it. */
+export function nowOrAfter(vault: OpenVault, last?: Instant): Instant {
+  const earliest = last ? Date.parse(last) + 1 : 0;
   return new Date(Math.max(vault.device.clock.now().getTime(), earliest)).toISOString();
 }
 
@@ -28,7 +28,7 @@ function mark(vault: OpenVault, ids: readonly string[], amend: Amendment): Promi
 function edit(vault: OpenVault, ids: readonly string[], amend: Amendment): Promise<void> {
   return mark(vault, ids, (document) => ({
     ...amend(document),
-    updatedAt: editedAt(vault, document),
+    updatedAt: nowOrAfter(vault, document.updatedAt),
   }));
 }
 

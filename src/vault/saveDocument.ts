@@ -1,8 +1,9 @@
+import type { Instant } from '@/model/calendar';
 import { asEarlierVersion, type Document, type DocumentFields } from '@/model/document';
 import { VaultError } from '@/model/errors';
 import { checkPages, type Page } from '@/model/page';
 import { documentFieldsSchema } from '@/model/schemas';
-import { editedAt } from './documents';
+import { nowOrAfter } from './documents';
 import type { OpenVault } from './types';
 
 export interface DocumentForm {
@@ -22,10 +23,21 @@ export interface DocumentForm {
 /** Adds, edits or renews. Several forms are saved all together or not at all. */
 export async function saveDocument(vault: OpenVault, ...forms: DocumentForm[]): Promise<void> {
   const checked = forms.map(checkForm);
-  await vault.commit(({ byId }) => ({
-    documents: checked.map((form) => savedDocument(vault, form, byId.get(form.id))),
-    drafts: Object.fromEntries(forms.flatMap(({ draftId }) => (draftId ? [[draftId, null]] : []))),
-  }));
+  await vault.commit(({ byId, documents }) => {
+    // Each new document is later than the newest so far, so that they list in the order of saving.
+    let newest = documents[0]?.createdAt;
+    return {
+      documents: checked.map((form) => {
+        const before = byId.get(form.id);
+        return before
+          ? edited(before, form, nowOrAfter(vault, before.updatedAt))
+          : added(form, (newest = nowOrAfter(vault, newest)));
+      }),
+      drafts: Object.fromEntries(
+        forms.flatMap(({ draftId }) => (draftId ? [[draftId, null]] : [])),
+      ),
+    };
+  });
   // Not awaited: the document is saved, however long the system's question stays open.
   if (checked.some((form) => form.fields.expiryDate)) void vault.reminders.askPermission();
 }
@@ -37,21 +49,20 @@ function checkForm(form: DocumentForm): DocumentForm {
   return { ...form, fields: result.value };
 }
 
-function savedDocument(vault: OpenVault, form: DocumentForm, before?: Document): Document {
-  const { id, fields, pages, versionId, dateUnchecked } = form;
-  const updatedAt = editedAt(vault, before);
-  const added: Document = { ...fields, id, pages, dateUnchecked, createdAt: updatedAt, updatedAt };
-  if (!before) return added;
+function added({ id, fields, pages, dateUnchecked }: DocumentForm, at: Instant): Document {
+  return { ...fields, id, pages, dateUnchecked, createdAt: at, updatedAt: at };
+}
 
+function edited(before: Document, form: DocumentForm, at: Instant): Document {
   const { createdAt, pinned, archivedAt, snoozedUntil, versions } = before;
-  const edited = { ...added, createdAt, pinned, versions };
-  if (!versionId) {
-    const sameDate = fields.expiryDate === before.expiryDate;
-    return { ...edited, archivedAt, snoozedUntil: sameDate ? snoozedUntil : undefined };
+  const after = { ...added(form, at), createdAt, pinned, versions };
+  if (!form.versionId) {
+    const sameDate = after.expiryDate === before.expiryDate;
+    return { ...after, archivedAt, snoozedUntil: sameDate ? snoozedUntil : undefined };
   }
-  if (versions?.some((version) => version.id === versionId)) return edited;
+  if (versions?.some((version) => version.id === form.versionId)) return after;
   return {
-    ...edited,
-    versions: [asEarlierVersion(before, versionId, updatedAt), ...(versions ?? [])],
+    ...after,
+    versions: [asEarlierVersion(before, form.versionId, at), ...(versions ?? [])],
   };
 }

@@ -1,1 +1,117 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: 'Reminders',
+  snooze: 'Snooze',
+  renew: 'Renew',
+  snoozed: 'Snoozed until {{date}}',
+  notice: {
+    unnamed: 'A document',
+    expiry: {
+      past: '{{title}} has expired',
+      today: '{{title}} expires today',
+      tomorrow: '{{title}} expires tomorrow',
+      ahead_one: '{{title}} expires in {{count}} day',
+      ahead_other: '{{title}} expires in {{count}} days',
+    },
+    'act-by': {
+      past: '{{title}}: the date to act by has passed',
+      today: '{{title}}: today is the last day to act',
+      tomorrow: '{{title}}: tomorrow is the last day to act',
+      ahead_one: '{{title}}: {{count}} day left to act',
+      ahead_other: '{{title}}: {{count}} days left to act',
+    },
+    open: 'Open the vault to see it.',
+    others_one: '{{count, number}} more document has a reminder too.',
+    others_other: '{{count, number}} more documents have a reminder too.',
+    'more-to-come': {
+      title: 'A reminder is due today',
+      body: 'Open the vault to see it and to keep later reminders coming.',
+    },
+    'keep-awake': {
+      title: 'Open the vault to keep reminders on',
+      body: 'Android stops the reminders of apps that go unopened for months.',
+    },
+    test: { title: 'This is a test', body: 'Your reminders will look like this.' },
+  },
+  about: {
+    expiry_one: '{{count}} day before expiry',
+    expiry_other: '{{count}} days before expiry',
+    expiryToday: 'On the day it expires',
+    'act-by_one': '{{count}} day left to act',
+    'act-by_other': '{{count}} days left to act',
+    'act-byToday': 'Last day to act',
+    snooze: 'Snooze ends',
+  },
+  health: {
+    checking: { title: 'Checking reminders', advice: 'This takes a moment.' },
+    working: {
+      title: 'Reminders are working',
+      advice: 'A focus mode or Do Not Disturb can still silence them.',
+    },
+    'only-while-open': {
+      title: 'Only while open',
+      advice:
+        "A closed page can't notify. Add your dates to your calendar to be warned at any time.",
+    },
+    unasked: {
+      title: 'Reminders off — enable notifications',
+      advice: 'The vault needs your permission to notify you.',
+    },
+    denied: {
+      title: 'Reminders off — enable notifications',
+      advice: 'Allow notifications for the vault in the settings of your phone or browser.',
+    },
+    'channel-off': {
+      title: 'Reminders are muted',
+      advice: "Turn on Reminders in the vault's notification settings.",
+    },
+    failed: {
+      title: "Some reminders couldn't be set",
+      advice: 'Check that this device has free space, then try again.',
+    },
+  },
+  checkedAt: 'Checked today at {{time}}',
+  allow: 'Allow notifications',
+  openSettings: 'Open settings',
+  fix: 'Fix',
+  checks: {
+    permission: 'Notifications',
+    granted: 'Allowed',
+    denied: 'Blocked',
+    unasked: 'Not allowed yet',
+    channel: 'Reminders channel',
+    on: 'On',
+    off: 'Off',
+    armed: 'Held by the system',
+    armedNone: 'None',
+    armedThrough_one: '{{count}} day, on {{date}}',
+    armedThrough_other: '{{count}} days, up to {{date}}',
+    moreWaiting:
+      'The system has no room for later ones. They are set whenever you open the vault, and it will ask you in time.',
+    whileClosed: 'While the page is closed',
+    whileClosedNo: 'Calendar only',
+    hibernation: 'Pause app activity if unused',
+    hibernationAdvice:
+      "The vault can't check this Android setting. Turn it off, or reminders stop after a few months away.",
+  },
+  hour: 'Time of day',
+  next: 'Next reminders',
+  nextAt: 'at about {{time}}',
+  noneToCome: 'No reminders to come. Give a document an expiry date to get them.',
+  sendTest: 'Send a test',
+  testSent: "The system took the test. If you didn't see it, check your notification settings.",
+  unseen: {
+    line_one: 'A reminder fell due for {{count, number}} document',
+    line_other: 'Reminders fell due for {{count, number}} documents',
+    show: 'Show',
+    title: 'Fell due unseen',
+    markSeen: 'Mark as seen',
+  },
+  calendar: {
+    add: 'Add to calendar',
+    offer: "A closed page can't notify. Your calendar can.",
+    fileName: 'Expiry dates',
+    nothing: 'No document has an expiry date yet.',
+    expiry: '{{title}} expires',
+    'act-by': '{{title}}: last day to act',
+  },
+} as const;

@@ -1,4 +1,5 @@
 import { everyPage } from '@/model/document';
+import { hasCode } from '@/model/errors';
 import { appearanceOf, type Page } from '@/model/page';
 import { forRows, type Statement } from '../storage/store';
 import type { OpenVault } from '../types';
@@ -70,4 +71,9 @@ export async function writeDerived<K extends Kind>(
     ]);
     return true;
   });
+}
+
+/** The fault lies in the file. Any other failure is tried again at the next start. */
+export function wouldFailAgain(error: unknown): boolean {
+  return hasCode(error, 'page-undrawable') || hasCode(error, 'pdf-needs-password');
 }

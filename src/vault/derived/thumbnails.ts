@@ -1,10 +1,9 @@
 import pLimit from 'p-limit';
-import { hasCode } from '@/model/errors';
 import { appearanceOf, type Page } from '@/model/page';
 import { pageSource } from '../pageFiles';
 import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
-import { readDerived, writeDerived, type Derived } from './rows';
+import { readDerived, wouldFailAgain, writeDerived, type Derived } from './rows';
 
 /** A few screens' worth, so that memory stays flat however far the list is scrolled. */
 const KEPT_IN_MEMORY = 200;
@@ -58,11 +57,6 @@ export function makeThumbnail(
     await writeDerived(vault, 'thumbnail', { documentId, page }, thumbnail);
     return thumbnail;
   });
-}
-
-/** The fault lies in the file. Any other failure is tried again at the next start. */
-export function wouldFailAgain(error: unknown): boolean {
-  return hasCode(error, 'page-undrawable') || hasCode(error, 'pdf-needs-password');
 }
 
 async function stored(vault: OpenVault, page: Page): Promise<Derived['thumbnail'] | undefined> {
