@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { radius, TONES, useColors, type Tone } from './theme';
+
+export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+  const colors = useColors();
+  const { ink, ground } = TONES[tone];
+  return (
+    // What is fine gets no fill, so that what needs attention stands out.
+    <View style={[styles.badge, tone !== 'valid' && { backgroundColor: colors[ground] }]}>
+      <Text variant="label" weight="semibold" color={ink}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3, borderRadius: radius.sheet },
+});

@@ -1,0 +1,68 @@
+import './focus.css';
+import {
+  useEffect,
+  useState,
+  type HTMLAttributes,
+  type KeyboardEvent as ReactKeyboardEvent,
+  type RefObject,
+} from 'react';
+
+const CHOICE_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+const ARROW_STEPS: Partial<Record<string, number>> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+export function outOfReach(covered: boolean): HTMLAttributes<HTMLElement> {
+  return covered ? { inert: true, 'aria-hidden': true } : {};
+}
+
+/** react-native-web answers Space on buttons alone, and arrows nowhere. */
+export function roleKeys(role: string): HTMLAttributes<HTMLElement> {
+  return CHOICE_ROLES.includes(role) ? { onKeyDown: answerChoiceKey } : {};
+}
+
+function answerChoiceKey(event: ReactKeyboardEvent<HTMLElement>): void {
+  const choice = event.currentTarget;
+  const step = ARROW_STEPS[event.key];
+  const group = choice.closest('[role=radiogroup], [role=tablist]');
+  if (event.key === ' ') {
+    event.preventDefault();
+    if (!event.repeat) choice.click();
+  } else if (step && group) {
+    event.preventDefault();
+    const choices = [...group.querySelectorAll<HTMLElement>('[role=radio], [role=tab]')];
+    const next = choices.at((choices.indexOf(choice) + step) % choices.length);
+    next?.focus();
+    next?.click();
+  }
+}
+
+export function useFocusWithin(view: RefObject<HTMLElement | null>): void {
+  // Read while drawing: once the page behind is inert, the opener has lost its focus.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    if (!view.current?.contains(document.activeElement))
+      view.current?.focus({ preventScroll: true });
+    return () => {
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    };
+  }, [view, opener]);
+}
+
+export function useDismissKey(dismiss: (() => void) | undefined): void {
+  useEffect(() => {
+    if (!dismiss) return undefined;
+    const answer = (event: KeyboardEvent): void => {
+      if (event.key === 'Escape' && !event.isComposing) dismiss();
+    };
+    // Captured, because a text field stops its keys from bubbling.
+    document.addEventListener('keydown', answer, true);
+    return () => document.removeEventListener('keydown', answer, true);
+  }, [dismiss]);
+}
+
+/** A browser speaks live regions by itself. */
+export function useAnnouncement(_message: string | undefined): void {}
