@@ -1,6 +1,8 @@
 const { readdirSync, readFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+
+const { adProvider } = require('./plugins/adProvider');
 
 const config = getDefaultConfig(__dirname);
 
@@ -14,5 +16,25 @@ config.cacheVersion = [
   process.env.VAULT_BUILD === 'web' ? 'web' : __dirname,
   ...readdirSync(babelPlugins).map((name) => readFileSync(join(babelPlugins, name))),
 ].join();
+
+// The provider is chosen here, and not by an inlined setting, since resolution is never cached.
+const adsFolder = join(__dirname, 'src', 'device', 'ads');
+const AD_MODULES = {
+  yandex: './provider',
+  none: './none',
+  'stand-in': '../../../dev/adStandIn',
+};
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (name !== './provider' || dirname(context.originModulePath) !== adsFolder) {
+    return context.resolveRequest(context, name, platform);
+  }
+  const provider = adProvider(platform);
+  if (provider === 'stand-in' && platform !== 'web' && !context.dev) {
+    throw new Error(
+      'VAULT_ADS=stand-in is for development, and may not enter a release for phones.',
+    );
+  }
+  return context.resolveRequest(context, AD_MODULES[provider], platform);
+};
 
 module.exports = config;

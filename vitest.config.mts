@@ -3,5 +3,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
-  test: { include: ['test/node/**/*.test.ts'], testTimeout: 120_000, hookTimeout: 120_000 },
+  test: {
+    include: ['test/node/**/*.test.ts'],
+    globalSetup: ['scripts/build-engine.mjs'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
 });

@@ -1,4 +1,4 @@
-import { existsSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { root, run, runTool } from './run.mjs';
@@ -13,7 +13,6 @@ const WEB_SOURCES = [
 ];
 
 export async function buildEngine() {
-  if (!existsSync(join(root, 'scripts/build-engine.mjs'))) return;
   await run(process.execPath, ['scripts/build-engine.mjs'], { quiet: true });
 }
 

@@ -1,0 +1,3 @@
+export const getLocales = jest.fn(() => [
+  { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' as string | null },
+]);
