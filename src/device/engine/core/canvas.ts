@@ -22,6 +22,10 @@ export function contextOf(canvas: Canvas): OffscreenCanvasRenderingContext2D {
   return context;
 }
 
+export function pixelsOf(canvas: Canvas): ImageData {
+  return contextOf(canvas).getImageData(0, 0, canvas.width, canvas.height);
+}
+
 /** A white canvas in the proportions of `shape`. */
 export function blankCanvas(host: EngineHost, shape: Size, longSide: number): Canvas {
   const scale = Math.min(longSide, MAX_LONG_SIDE) / longSideOf(shape);

@@ -1,6 +1,6 @@
 import type { Box, Corners, Point, Size } from '@/model/geometry';
-import { cornersOf, movedBox, WHOLE } from './boxes';
-import { blankCanvas, contextOf, longSideOf, regionSize } from './canvas';
+import { cornersOf, cross, isConvex, movedBox, WHOLE } from './shapes';
+import { blankCanvas, contextOf, longSideOf, pixelsOf, regionSize } from './canvas';
 import type { EngineHost, FileSheet } from './host';
 
 /** The perspective map that takes the unit square to four corners. */
@@ -19,17 +19,6 @@ function perspective([p0, p1, p2, p3]: Corners): (point: Point) => Point {
       y: (across.y * x + down.y * y + p0.y) / depth,
     };
   };
-}
-
-function cross(a: Point, b: Point): number {
-  return a.x * b.y - a.y * b.x;
-}
-
-/** Corners that cross, fold inwards or lie on one line are no view of a sheet of paper. */
-export function isConvex([p0, p1, p2, p3]: Corners): boolean {
-  const bend = (a: Point, b: Point, c: Point): number =>
-    cross({ x: b.x - a.x, y: b.y - a.y }, { x: c.x - b.x, y: c.y - b.y });
-  return Math.min(bend(p0, p1, p2), bend(p1, p2, p3), bend(p2, p3, p0), bend(p3, p0, p1)) > 0;
 }
 
 function straightenedSize({ width, height }: Size, [p0, p1, p2, p3]: Corners): Size {
@@ -87,10 +76,9 @@ export function cropped(host: EngineHost, photo: FileSheet, corners: Corners): F
       const scale = longSideOf(canvas) / longSideOf(shape);
       const drawn = await photo.draw(longSideOf(regionSize(photo.size, bounds)) * scale, bounds);
 
-      const source = contextOf(drawn).getImageData(0, 0, drawn.width, drawn.height);
-      const target = contextOf(canvas).getImageData(0, 0, canvas.width, canvas.height);
+      const target = pixelsOf(canvas);
       const onDrawn = cornersOf(region).map((point) => within(bounds, toPhoto(point)));
-      warp(source, onDrawn as Corners, target);
+      warp(pixelsOf(drawn), onDrawn as Corners, target);
       contextOf(canvas).putImageData(target, 0, 0);
       return canvas;
     },

@@ -2,8 +2,9 @@ import pLimit from 'p-limit';
 import { VaultError } from '@/model/errors';
 import type { PageEngine, PageSource, Picture, RenderOptions } from '@/model/ports/engine';
 import { THUMBNAIL } from '../thumbnail';
-import { WHOLE } from './boxes';
+import { WHOLE } from './shapes';
 import { longSideOf, regionSize } from './canvas';
+import { findCorners } from './findCorners';
 import type { EngineHost } from './host';
 import { createOpenFiles } from './openFiles';
 
@@ -54,7 +55,7 @@ export function createEngine(host: EngineHost): PageEngine {
       return { origin: 'text-layer', aspect, words: await sheet.words() };
     }),
 
-    findCorners: job(async () => undefined),
+    findCorners: job(async (source) => findCorners(await files.sheet({ ...source, crop: undefined, rotation: undefined }, 0))),
 
     safeCopy: job(async (options) => {
       const { safeCopy } = await import('./safeCopy');

@@ -3,7 +3,7 @@ import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legac
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import type { Bytes } from '@/model/bytes';
 import { VaultError } from '@/model/errors';
-import { WHOLE } from './boxes';
+import { WHOLE } from './shapes';
 import { blankCanvas, MAX_IMAGE_PIXELS, regionSize } from './canvas';
 import type { EngineHost, FileSheet, OpenFile } from './host';
 import { pdfFactories } from './pdfFactories';

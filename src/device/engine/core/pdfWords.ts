@@ -1,7 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { Box, Point } from '@/model/geometry';
 import type { Word } from '@/model/sheetText';
-import { movedBox } from './boxes';
+import { movedBox } from './shapes';
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 type TextRun = Extract<TextContent['items'][number], { str: string }>;

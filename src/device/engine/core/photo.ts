@@ -1,6 +1,6 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 import type { Bytes } from '@/model/bytes';
-import { WHOLE } from './boxes';
+import { WHOLE } from './shapes';
 import { blankCanvas, contextOf, refuseHugeImage, regionSize } from './canvas';
 import { decodeHeic } from './heic';
 import type { Bitmap, EngineHost, FileSheet, OpenFile } from './host';

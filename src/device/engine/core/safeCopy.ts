@@ -4,7 +4,7 @@ import { VaultError } from '@/model/errors';
 import type { Box, Size } from '@/model/geometry';
 import type { SafeCopyOptions } from '@/model/ports/engine';
 import type { Canvas } from '../sheet';
-import { movedBox } from './boxes';
+import { movedBox } from './shapes';
 import { contextOf, longSideOf } from './canvas';
 import type { EngineHost } from './host';
 import type { OpenFiles } from './openFiles';

@@ -1,5 +1,5 @@
 import type { Point, Rotation, Size } from '@/model/geometry';
-import { movedBox, WHOLE } from './boxes';
+import { movedBox, WHOLE } from './shapes';
 import { contextOf } from './canvas';
 import type { EngineHost, FileSheet } from './host';
 

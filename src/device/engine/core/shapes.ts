@@ -19,3 +19,15 @@ export function movedBox(box: Box, move: (point: Point) => Point): Box {
   const [x, y] = [Math.min(...xs), Math.min(...ys)];
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
+
+export function cross(a: Point, b: Point): number {
+  return a.x * b.y - a.y * b.x;
+}
+
+/** Corners that cross, fold inwards or lie on one line are no view of a sheet of paper. */
+export function isConvex([p0, p1, p2, p3]: Corners): boolean {
+  const bend = (a: Point, b: Point, c: Point): number =>
+    cross({ x: b.x - a.x, y: b.y - a.y }, { x: c.x - b.x, y: c.y - b.y });
+  return Math.min(bend(p0, p1, p2), bend(p1, p2, p3), bend(p2, p3, p0), bend(p3, p0, p1)) > 0;
+}
+
