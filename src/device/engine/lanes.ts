@@ -36,7 +36,8 @@ function supervised(start: () => JobRunner): JobRunner {
     stopRunnerAfter(timeAllowed(job));
     try {
       const outcome = await runner.run(job, readFile);
-      stopRunnerAfter(IDLE_TIME);
+      if (outcome.failure?.code === 'engine-failed') stopRunner();
+      else stopRunnerAfter(IDLE_TIME);
       return outcome;
     } catch (error) {
       stopRunner();

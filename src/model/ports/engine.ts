@@ -23,6 +23,8 @@ export interface RenderOptions {
   region?: Box;
   /** From 0 to 1. */
   quality?: number;
+  /** Lines that repeat across the picture, as they do on a safe copy of the same sheet. */
+  watermark?: string[];
 }
 
 export interface SafeCopyOptions {

@@ -3,7 +3,7 @@ import type { Canvas } from '../sheet';
 import type { EngineHost } from './host';
 
 /** iOS draws nothing on a canvas of more than 4096² pixels. */
-export const MAX_LONG_SIDE = 4096;
+const MAX_LONG_SIDE = 4096;
 
 /** A 1,200 dpi scan of an A4 page just fits. A small file can claim far more. */
 export const MAX_IMAGE_PIXELS = 150_000_000;
@@ -14,6 +14,12 @@ export function longSideOf({ width, height }: Size): number {
 
 export function regionSize(size: Size, region: Box): Size {
   return { width: size.width * region.width, height: size.height * region.height };
+}
+
+/** Where a whole sheet lies, in the canvas's pixels, when `region` of it fills the canvas. */
+export function placeOfWhole(canvas: Canvas, region: Box): Box {
+  const [width, height] = [canvas.width / region.width, canvas.height / region.height];
+  return { x: -region.x * width, y: -region.y * height, width, height };
 }
 
 export function contextOf(canvas: Canvas): OffscreenCanvasRenderingContext2D {

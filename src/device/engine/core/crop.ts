@@ -1,7 +1,7 @@
 import type { Box, Corners, Point, Size } from '@/model/geometry';
-import { cornersOf, cross, isConvex, movedBox, WHOLE } from './shapes';
 import { blankCanvas, contextOf, longSideOf, pixelsOf, regionSize } from './canvas';
 import type { EngineHost, FileSheet } from './host';
+import { cornersOf, cross, isConvex, movedBox, WHOLE } from './shapes';
 
 /** The perspective map that takes the unit square to four corners. */
 function perspective([p0, p1, p2, p3]: Corners): (point: Point) => Point {

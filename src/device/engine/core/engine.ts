@@ -2,11 +2,12 @@ import pLimit from 'p-limit';
 import { VaultError } from '@/model/errors';
 import type { PageEngine, PageSource, Picture, RenderOptions } from '@/model/ports/engine';
 import { THUMBNAIL } from '../thumbnail';
-import { WHOLE } from './shapes';
 import { longSideOf, regionSize } from './canvas';
 import { findCorners } from './findCorners';
 import type { EngineHost } from './host';
 import { createOpenFiles } from './openFiles';
+import { WHOLE } from './shapes';
+import { drawWatermark } from './watermark';
 
 const DEFAULT_QUALITY = 0.88;
 
@@ -25,11 +26,12 @@ export function createEngine(host: EngineHost): PageEngine {
   }
 
   async function render(source: PageSource, options: RenderOptions): Promise<Picture> {
-    const { region = WHOLE, quality = DEFAULT_QUALITY } = options;
+    const { region = WHOLE, quality = DEFAULT_QUALITY, watermark = [] } = options;
     const { kind } = await files.file(source);
     const sheet = await files.sheet(source, options.sheet);
     const largest = kind === 'image' ? longSideOf(regionSize(sheet.size, region)) : Infinity;
     const canvas = await sheet.draw(Math.min(options.longSide, largest), region);
+    drawWatermark(canvas, watermark);
     const bytes = await host.encodeJpeg(canvas, quality);
     return { bytes, width: canvas.width, height: canvas.height };
   }
@@ -55,7 +57,9 @@ export function createEngine(host: EngineHost): PageEngine {
       return { origin: 'text-layer', aspect, words: await sheet.words() };
     }),
 
-    findCorners: job(async (source) => findCorners(await files.sheet({ ...source, crop: undefined, rotation: undefined }, 0))),
+    findCorners: job(async (source) =>
+      findCorners(await files.sheet({ ...source, crop: undefined, rotation: undefined }, 0)),
+    ),
 
     safeCopy: job(async (options) => {
       const { safeCopy } = await import('./safeCopy');

@@ -1,8 +1,8 @@
 import type { Corners, Point, Size } from '@/model/geometry';
 import type { Sheet } from '../sheet';
-import { cross, isConvex } from './shapes';
 import { pixelsOf } from './canvas';
 import { distanceAlong, erasePrint, straightEdges, type Edge } from './edges';
+import { cross, isConvex } from './shapes';
 
 const LONG_SIDE = 400;
 const MIN_AREA = 0.08;
@@ -20,7 +20,9 @@ const PAST_CORNER = { from: 4, to: 16 };
 
 /** How much darker than its surroundings a pixel of print is. */
 const INK_CONTRAST = 45;
-const MAX_PRINT_OUTSIDE = 0.25;
+/** Of all the print, the share that may lie outside: a table has dark marks too. */
+const MAX_PRINT_OUTSIDE = { anywhere: 0.25, onPaper: 0.02 };
+const PAPER_LIGHTNESS = 190;
 
 interface Side {
   edge: Edge;
@@ -78,7 +80,8 @@ function outlineOf(ring: Edge[], { width, height }: Size): Outline | undefined {
   const length = sides.reduce((sum, side) => sum + side.to - side.from, 0);
   const seen = sides.reduce((sum, side) => sum + seenShare(side) * (side.to - side.from), 0);
   const isSeen =
-    seen / length >= MIN_SEEN_OF_ALL && sides.every((side) => seenShare(side) >= MIN_SEEN_OF_A_SIDE);
+    seen / length >= MIN_SEEN_OF_ALL &&
+    sides.every((side) => seenShare(side) >= MIN_SEEN_OF_A_SIDE);
   return isSeen ? { corners, sides, area, score: seen - (length - seen) } : undefined;
 }
 
@@ -100,13 +103,16 @@ function encloses(corners: Corners, { x, y }: Point): boolean {
 /** With print around it, an outline is a panel or a portrait on the document. */
 function leavesPrintOut(corners: Corners, printed: ImageData, blank: ImageData): boolean {
   const { width, height } = printed;
-  let [all, outside] = [0, 0];
+  let [all, anywhere, onPaper] = [0, 0, 0];
   for (let at = 0; at < width * height; at++) {
-    if (blank.data[at * 4 + 1]! - printed.data[at * 4 + 1]! < INK_CONTRAST) continue;
+    const ground = blank.data[at * 4 + 1]!;
+    if (ground - printed.data[at * 4 + 1]! < INK_CONTRAST) continue;
     all++;
-    if (!encloses(corners, { x: (at % width) / width, y: at / width / height })) outside++;
+    if (encloses(corners, { x: (at % width) / width, y: at / width / height })) continue;
+    anywhere++;
+    if (ground > PAPER_LIGHTNESS) onPaper++;
   }
-  return outside >= all * MAX_PRINT_OUTSIDE;
+  return anywhere >= all * MAX_PRINT_OUTSIDE.anywhere || onPaper > all * MAX_PRINT_OUTSIDE.onPaper;
 }
 
 function pairsOf<Item>(items: Item[]): [Item, Item][] {

@@ -1,5 +1,5 @@
 import type { Bytes } from '@/model/bytes';
-import type { Size } from '@/model/geometry';
+import type { Rotation, Size } from '@/model/geometry';
 import type { Word } from '@/model/sheetText';
 import type { Canvas, CreateCanvas, Sheet } from '../sheet';
 import type { StartLibheif } from './heic';
@@ -19,8 +19,8 @@ export interface EngineHost {
 }
 
 export interface FileSheet extends Sheet {
-  /** The words that the file itself holds as text. */
-  words(): Promise<Word[]>;
+  /** The words that the file itself holds as text, placed as after a further `rotation`. */
+  words(rotation?: Rotation): Promise<Word[]>;
 }
 
 export interface OpenFile {

@@ -3,34 +3,45 @@ import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legac
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import type { Bytes } from '@/model/bytes';
 import { VaultError } from '@/model/errors';
-import { WHOLE } from './shapes';
-import { blankCanvas, MAX_IMAGE_PIXELS, regionSize } from './canvas';
+import type { Box } from '@/model/geometry';
+import type { Canvas } from '../sheet';
+import { blankCanvas, contextOf, MAX_IMAGE_PIXELS, placeOfWhole, regionSize } from './canvas';
 import type { EngineHost, FileSheet, OpenFile } from './host';
 import { pdfFactories } from './pdfFactories';
-import { pdfWords } from './pdfWords';
+import { drawCrampedFields } from './pdfFields';
+import { pdfWords, type Matrix } from './pdfWords';
+import { WHOLE } from './shapes';
 
-function pdfSheet(host: EngineHost, page: PDFPageProxy): FileSheet {
+/** Draws `region` of the page over the whole canvas. */
+async function drawPage(page: PDFPageProxy, canvas: Canvas, region: Box): Promise<void> {
   const viewport = page.getViewport({ scale: 1 });
-  const size = { width: viewport.width, height: viewport.height };
+  const { x, y, width, height } = placeOfWhole(canvas, region);
+  const transform: Matrix = [width / viewport.width, 0, 0, height / viewport.height, x, y];
+  try {
+    const target = canvas as unknown as HTMLCanvasElement;
+    await page.render({ canvas: target, viewport, transform }).promise;
+  } finally {
+    // Otherwise every drawn page of a long scan keeps its decoded picture.
+    page.cleanup();
+  }
+
+  const context = contextOf(canvas);
+  context.setTransform(...transform);
+  context.transform(...(viewport.transform as Matrix));
+  await drawCrampedFields(page, context);
+  context.resetTransform();
+}
+
+function pdfSheet(host: EngineHost, page: PDFPageProxy, checkAssets: () => void): FileSheet {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const size = { width, height };
   return {
     size,
-    words: () => pdfWords(page),
+    words: (rotation) => pdfWords(page, rotation).finally(checkAssets),
 
     async draw(longSide, region = WHOLE) {
       const canvas = blankCanvas(host, regionSize(size, region), longSide);
-      const width = canvas.width / region.width;
-      const height = canvas.height / region.height;
-      const [left, top] = [-region.x * width, -region.y * height];
-      try {
-        await page.render({
-          canvas: canvas as unknown as HTMLCanvasElement,
-          viewport,
-          transform: [width / size.width, 0, 0, height / size.height, left, top],
-        }).promise;
-      } finally {
-        // Otherwise every drawn page of a long scan keeps its decoded picture.
-        page.cleanup();
-      }
+      await drawPage(page, canvas, region).finally(checkAssets);
       return canvas;
     },
   };
@@ -41,8 +52,16 @@ export async function openPdf(
   bytes: Bytes,
   password?: string,
 ): Promise<OpenFile> {
+  // Without a font or a decoder, pdf.js leaves text or pictures out and reports success.
+  let assetError: unknown;
+  const loadAsset = (name: string): Promise<Bytes> =>
+    host.loadAsset(name).catch((error: unknown) => Promise.reject((assetError = error)));
+  function checkAssets(): void {
+    if (assetError) throw assetError;
+  }
+
   const task = getDocument({
-    ...pdfFactories(host),
+    ...pdfFactories({ ...host, loadAsset }),
     // A copy, because pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
     password,
@@ -56,7 +75,7 @@ export async function openPdf(
     return {
       kind: 'pdf',
       sheetCount: pdf.numPages,
-      sheet: async (index) => pdfSheet(host, await pdf.getPage(index + 1)),
+      sheet: async (index) => pdfSheet(host, await pdf.getPage(index + 1), checkAssets),
       close: () => task.destroy(),
     };
   } catch (error) {

@@ -1,25 +1,12 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PageViewport, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { Box, Point } from '@/model/geometry';
 import type { Word } from '@/model/sheetText';
+import { filledLines, type PlacedText } from './pdfFields';
 import { movedBox } from './shapes';
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 type TextRun = Extract<TextContent['items'][number], { str: string }>;
-type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
-
-interface Annotation {
-  rect: [left: number, bottom: number, right: number, top: number];
-  subtype: string;
-  fieldType?: string;
-  fieldValue?: string | string[] | null;
-  options?: { exportValue: string; displayValue: string }[];
-  contentsObj?: { str: string };
-  hidden?: boolean;
-  password?: boolean;
-}
-
-/** In the PDF's own units, which count upwards. */
-type PlacedText = Pick<Word, 'text' | 'box'>;
+export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
 
 const DESCENT = 0.2;
 
@@ -58,45 +45,42 @@ function wordsOfRun(run: TextRun, style: TextContent['styles'][string] | undefin
   });
 }
 
-/** What was typed into a form's field, chosen from its list, or typed onto the page. */
-function filledText(annotation: Annotation): string {
-  const { subtype, fieldType, fieldValue, options, contentsObj, hidden, password } = annotation;
-  if (subtype === 'FreeText') return contentsObj?.str ?? '';
-  if (hidden || password || (fieldType !== 'Tx' && fieldType !== 'Ch')) return '';
-  return [fieldValue ?? []]
-    .flat()
-    .map((value) => options?.find((option) => option.exportValue === value)?.displayValue ?? value)
-    .join(' ');
-}
-
-/** Where the text stands inside a field is unknown, so each line takes the field's whole width. */
-function linesOfAnnotation(annotation: Annotation): PlacedText[] {
-  const lines = filledText(annotation).match(/\S(.*\S)?/g) ?? [];
-  return lines.map((text, index) => {
-    const [left, bottom, right, top] = annotation.rect;
-    const height = (top - bottom) / lines.length;
-    return { text, box: { x: left, y: top - height * (index + 1), width: right - left, height } };
-  });
+/** The clockwise turn, of the page as it is stored, that makes most of its text run level. */
+function levellingTurn(runs: TextRun[]): number {
+  const letters = [0, 0, 0, 0];
+  for (const { str, transform } of runs) {
+    const quarters = Math.round(Math.atan2(transform[1], transform[0]) / (Math.PI / 2));
+    letters[(quarters + 4) % 4]! += str.length;
+  }
+  return 90 * letters.indexOf(Math.max(...letters));
 }
 
 function isOnSheet({ box }: Word): boolean {
   return box.x < 1 && box.y < 1 && box.x + box.width > 0 && box.y + box.height > 0;
 }
 
-export async function pdfWords(page: PDFPageProxy): Promise<Word[]> {
-  const { items, styles } = await page.getTextContent();
-  const annotations: Annotation[] = await page.getAnnotations();
-
-  const viewport = page.getViewport({ scale: 1 });
-  const onSheet = (point: Point): Point => {
+function onViewport(box: Box, viewport: PageViewport): Box {
+  return movedBox(box, (point) => {
     const [x, y] = viewport.convertToViewportPoint(point.x, point.y) as [number, number];
-    return { x: x / viewport.width, y: y / viewport.height };
-  };
+    return { x, y };
+  });
+}
 
-  return [
-    ...items.flatMap((item) => ('str' in item ? wordsOfRun(item, styles[item.fontName]) : [])),
-    ...annotations.flatMap(linesOfAnnotation),
-  ]
-    .map(({ text, box }) => ({ text, box: movedBox(box, onSheet), confidence: 1 }))
+export async function pdfWords(page: PDFPageProxy, rotation = 0): Promise<Word[]> {
+  const { items, styles } = await page.getTextContent();
+  const runs = items.filter((item) => 'str' in item);
+  const shown = page.getViewport({ scale: 1, rotation: (page.rotate + rotation) % 360 });
+  const level = page.getViewport({ scale: 1, rotation: levellingTurn(runs) });
+  const asFractions = ({ x, y }: Point): Point => ({ x: x / shown.width, y: y / shown.height });
+
+  return runs
+    .flatMap((run) => wordsOfRun(run, styles[run.fontName]))
+    .concat(await filledLines(page))
+    .map(({ text, box }) => ({
+      text,
+      box: movedBox(onViewport(box, shown), asFractions),
+      ...(level.rotation !== shown.rotation && { uprightBox: onViewport(box, level) }),
+      confidence: 1,
+    }))
     .filter(isOnSheet);
 }

@@ -1,9 +1,9 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 import type { Bytes } from '@/model/bytes';
-import { WHOLE } from './shapes';
-import { blankCanvas, contextOf, refuseHugeImage, regionSize } from './canvas';
+import { blankCanvas, contextOf, placeOfWhole, refuseHugeImage, regionSize } from './canvas';
 import { decodeHeic } from './heic';
 import type { Bitmap, EngineHost, FileSheet, OpenFile } from './host';
+import { WHOLE } from './shapes';
 
 function decode(host: EngineHost, bytes: Bytes, mime: string): Promise<Bitmap> {
   if (/^image\/hei[cf]/.test(mime)) return decodeHeic(host, bytes);
@@ -23,12 +23,11 @@ export async function openPhoto(host: EngineHost, bytes: Bytes, mime: string): P
 
     async draw(longSide, region = WHOLE) {
       const canvas = blankCanvas(host, regionSize(size, region), longSide);
-      const width = canvas.width / region.width;
-      const height = canvas.height / region.height;
+      const { x, y, width, height } = placeOfWhole(canvas, region);
       const context = contextOf(canvas);
       // Skia's "high" is a cubic filter, which skips pixels when it shrinks by more than half.
       context.imageSmoothingQuality = width < size.width / 2 ? 'medium' : 'high';
-      context.drawImage(bitmap, -region.x * width, -region.y * height, width, height);
+      context.drawImage(bitmap, x, y, width, height);
       return canvas;
     },
   };

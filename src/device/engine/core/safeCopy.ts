@@ -4,10 +4,10 @@ import { VaultError } from '@/model/errors';
 import type { Box, Size } from '@/model/geometry';
 import type { SafeCopyOptions } from '@/model/ports/engine';
 import type { Canvas } from '../sheet';
-import { movedBox } from './shapes';
 import { contextOf, longSideOf } from './canvas';
 import type { EngineHost } from './host';
 import type { OpenFiles } from './openFiles';
+import { movedBox } from './shapes';
 import { drawWatermark } from './watermark';
 
 interface Fineness {

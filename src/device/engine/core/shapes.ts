@@ -1,4 +1,4 @@
-import type { Box, Corners, Point } from '@/model/geometry';
+import type { Box, Corners, Point, Size } from '@/model/geometry';
 
 export const WHOLE: Box = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -31,3 +31,11 @@ export function isConvex([p0, p1, p2, p3]: Corners): boolean {
   return Math.min(bend(p0, p1, p2), bend(p1, p2, p3), bend(p2, p3, p0), bend(p3, p0, p1)) > 0;
 }
 
+/** Where a point lands when its picture is turned clockwise by right angles. */
+export function turnPoint({ x, y }: Point, degrees: number): Point {
+  return degrees === 0 ? { x, y } : turnPoint({ x: 1 - y, y: x }, degrees - 90);
+}
+
+export function turnSize({ width, height }: Size, degrees: number): Size {
+  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+}

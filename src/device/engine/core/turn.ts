@@ -1,15 +1,7 @@
-import type { Point, Rotation, Size } from '@/model/geometry';
-import { movedBox, WHOLE } from './shapes';
+import type { Rotation } from '@/model/geometry';
 import { contextOf } from './canvas';
 import type { EngineHost, FileSheet } from './host';
-
-function turnPoint({ x, y }: Point, degrees: number): Point {
-  return degrees === 0 ? { x, y } : turnPoint({ x: 1 - y, y: x }, degrees - 90);
-}
-
-function turnSize({ width, height }: Size, degrees: number): Size {
-  return degrees % 180 === 0 ? { width, height } : { width: height, height: width };
-}
+import { movedBox, turnPoint, turnSize, WHOLE } from './shapes';
 
 export function turned(host: EngineHost, sheet: FileSheet, rotation: Rotation): FileSheet {
   return {
@@ -28,11 +20,6 @@ export function turned(host: EngineHost, sheet: FileSheet, rotation: Rotation): 
       return canvas;
     },
 
-    async words() {
-      return (await sheet.words()).map((word) => ({
-        ...word,
-        box: movedBox(word.box, (point) => turnPoint(point, rotation)),
-      }));
-    },
+    words: () => sheet.words(rotation),
   };
 }
