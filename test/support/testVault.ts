@@ -19,6 +19,13 @@ const running = new WeakMap();
 /** A device in a folder of its own, which goes when the test ends. */
 export function testDevice(options) {
   const device = nodeDevice(mkdtempSync(join(tmpdir(), 'vault-test-')), options);
+  const { openDatabase } = device;
+  device.openDatabase = async () => {
+    const database = await openDatabase();
+    // No test cuts the power, and waiting for the disk would take most of their time.
+    await database.exec('PRAGMA synchronous = OFF');
+    return database;
+  };
   onTestFinished(async () => {
     await stopApp(device);
     rmSync(device.folder, { recursive: true, force: true });

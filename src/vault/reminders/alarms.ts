@@ -1,13 +1,13 @@
 import { addDays, localDate, localMoment, type CalendarDate } from '@/model/calendar';
-import type { AlarmQueue, NotificationContent } from '@/model/ports/notifications';
+import type { AlarmQueue } from '@/model/ports/notifications';
 import { forRows } from '../storage/store';
-import { notificationFor, type Morning, type ReminderContext } from './context';
+import { messageFor, worded, type Message, type Morning, type ReminderContext } from './context';
 
 /** The owner gets this long to act on the notice that comes before hibernation. */
 const DAYS_OF_WARNING = 14;
 
 interface Alarm {
-  content: NotificationContent;
+  message: Message;
   day: CalendarDate;
 }
 
@@ -36,13 +36,13 @@ export async function armSoonest(
   const { mornings, notices, firstLeftOut } = await chooseAlarms(context, queue);
   const alarms = [
     ...mornings.map((morning) => ({
-      content: notificationFor(context, morning),
+      message: messageFor(context, morning),
       day: morning.day,
     })),
     ...notices,
   ];
 
-  const wanted = new Set(alarms.map((alarm) => alarm.content.id));
+  const wanted = new Set(alarms.map((alarm) => alarm.message.id));
   const stillHeld = new Set(held);
   for (const id of held) if (!wanted.has(id)) await queue.disarm(id);
   for (const id of armedHere.keys())
@@ -50,17 +50,17 @@ export async function armSoonest(
 
   const refusals: unknown[] = [];
   const changed: (string | null)[][] = [];
-  for (const [index, { content, day }] of alarms.entries()) {
+  for (const [index, { message, day }] of alarms.entries()) {
     const moment = localMoment(day, hour).toISOString();
-    const signature = JSON.stringify([content, moment]);
-    if (armedHere.get(content.id)?.signature !== signature) {
-      armedHere.delete(content.id);
-      await queue.arm(content, day, hour).then(
-        (notificationId) => armedHere.set(content.id, { signature, notificationId }),
+    const signature = JSON.stringify([message, moment]);
+    if (armedHere.get(message.id)?.signature !== signature) {
+      armedHere.delete(message.id);
+      await queue.arm(worded(context, message), day, hour).then(
+        (notificationId) => armedHere.set(message.id, { signature, notificationId }),
         (error: unknown) => refusals.push(error),
       );
     }
-    const notificationId = armedHere.get(content.id)?.notificationId ?? null;
+    const notificationId = armedHere.get(message.id)?.notificationId ?? null;
     const armedFor = notificationId && moment;
     const morning = mornings[index];
     if (morning && morning.armedFor !== armedFor) changed.push([day, notificationId, armedFor]);
@@ -68,9 +68,11 @@ export async function armSoonest(
 
   await context.store.write(
     forRows(
-      `UPDATE reminders SET notificationId = value ->> 1, armedFor = value ->> 2
-       FROM json_each(?1) WHERE state = 'scheduled' AND day = value ->> 0
-       AND day IN (SELECT value ->> 0 FROM json_each(?1))`,
+      // CROSS JOIN keeps SQLite from reading the whole list again for each reminder.
+      `UPDATE reminders SET notificationId = armed.value ->> 1, armedFor = armed.value ->> 2
+       FROM (SELECT reminders.id, value FROM json_each(?) CROSS JOIN reminders
+             WHERE state = 'scheduled' AND day = value ->> 0) AS armed
+       WHERE reminders.id = armed.id`,
       changed,
     ),
   );
@@ -90,7 +92,7 @@ export async function markUnarmed({ store }: ReminderContext, from: CalendarDate
 }
 
 async function chooseAlarms(
-  { device, store, words }: ReminderContext,
+  { device, store }: ReminderContext,
   { capacity, hibernatesAfterDays }: AlarmQueue,
 ): Promise<{ mornings: MorningRow[]; notices: Alarm[]; firstLeftOut?: CalendarDate }> {
   // With one min() in a group, SQLite takes the bare columns from the row that has it.
@@ -101,7 +103,7 @@ async function chooseAlarms(
     [capacity + 1],
   );
   const notice = (kind: 'keep-awake' | 'more-to-come', day: CalendarDate): Alarm => ({
-    content: { id: kind, ...words.notice({ kind }) },
+    message: { id: kind, notice: { kind } },
     day,
   });
 

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/model/calendar';
 import type { NotificationContent } from '@/model/ports/notifications';
 import type { ReminderSubject } from '@/model/reminders';
+import type { Notice } from '@/model/words';
 import type { VaultBase } from '../types';
 
 /** Gives nothing while the vault is locked, or where notifications must name no document. */
@@ -22,15 +23,25 @@ export interface Morning {
   daysLeft: number;
 }
 
-export function notificationFor(
-  { words, titleOf }: ReminderContext,
+/** A notification before it is worded. Wording hundreds at every reconcile would be felt. */
+export type Message = Omit<NotificationContent, 'title' | 'body'> & { notice: Notice };
+
+export function messageFor(
+  { titleOf }: ReminderContext,
   { day, documents, documentId, about, daysLeft }: Morning,
-): NotificationContent {
+): Message {
   const title = titleOf(documentId);
   return {
     id: `reminders-${day}`,
-    ...words.notice({ kind: 'reminder', about, daysLeft, title, otherDocuments: documents - 1 }),
+    notice: { kind: 'reminder', about, daysLeft, title, otherDocuments: documents - 1 },
     day,
     documentId: documents === 1 ? documentId : undefined,
   };
+}
+
+export function worded(
+  { words }: ReminderContext,
+  { notice, ...rest }: Message,
+): NotificationContent {
+  return { ...rest, ...words.notice(notice) };
 }

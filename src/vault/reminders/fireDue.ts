@@ -1,6 +1,6 @@
 import { localDate } from '@/model/calendar';
 import { lastDayDue } from '@/model/reminders';
-import { notificationFor, type Morning, type ReminderContext } from './context';
+import { messageFor, worded, type Morning, type ReminderContext } from './context';
 
 // After a flight west, a reminder that the system has delivered may not be due yet by the new
 // wall clock. `armedFor` keeps it from coming twice. No two zones are more than two days apart.
@@ -47,7 +47,7 @@ export async function fireDue(
   const [mostUrgent] = undelivered;
   if (!mostUrgent || !permitted) return;
   const documents = new Set(undelivered.map((row) => row.documentId)).size;
-  const content = notificationFor(context, { ...mostUrgent, documents });
+  const content = worded(context, messageFor(context, { ...mostUrgent, documents }));
   await device.notifications.show(content);
   await store.write([
     [
