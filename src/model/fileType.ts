@@ -2,10 +2,10 @@ import type { Bytes } from './bytes';
 import { VaultError } from './errors';
 import type { Page } from './page';
 
-export type FileType = Pick<Page, 'kind' | 'mime'>;
+export const PDF_MIME = 'application/pdf';
 
-interface Format extends FileType {
-  extension: string;
+interface Format {
+  mime: string;
   /** Judged on the file's first kilobyte. */
   signature: RegExp;
   /** Whatever follows the format's own end is allowed: a motion photo keeps its video there. */
@@ -14,52 +14,27 @@ interface Format extends FileType {
 
 const SIGNATURE_BYTES = 1024;
 
-const photo = (mime: string, extension: string): Omit<Format, 'signature' | 'isWhole'> => ({
-  kind: 'image',
-  mime,
-  extension,
-});
-
 const FORMATS: Format[] = [
-  { ...photo('image/jpeg', 'jpg'), signature: /^\xff\xd8\xff/, isWhole: isWholeJpeg },
-  { ...photo('image/png', 'png'), signature: /^\x89PNG\r\n/, isWhole: isWholePng },
-  { ...photo('image/webp', 'webp'), signature: /^RIFF[^]{4}WEBP/, isWhole: isWholeWebp },
-  {
-    ...photo('image/avif', 'avif'),
-    signature: /^[^]{4}ftyp([^]{4}){0,8}avif/,
-    isWhole: isWholeHeif,
-  },
-  {
-    ...photo('image/heic', 'heic'),
-    signature: /^[^]{4}ftyp([^]{4}){0,8}(hei[cxms]|mif1)/,
-    isWhole: isWholeHeif,
-  },
-  {
-    kind: 'pdf',
-    mime: 'application/pdf',
-    extension: 'pdf',
-    // Readers allow stray bytes before the header. A zip that holds a PDF has such bytes too.
-    signature: /^(?!PK)[^]*%PDF-\d/,
-    isWhole: isWholePdf,
-  },
+  { mime: 'image/jpeg', signature: /^\xff\xd8\xff/, isWhole: isWholeJpeg },
+  { mime: 'image/png', signature: /^\x89PNG\r\n/, isWhole: isWholePng },
+  { mime: 'image/webp', signature: /^RIFF[^]{4}WEBP/, isWhole: isWholeWebp },
+  { mime: 'image/avif', signature: /^[^]{4}ftyp([^]{4}){0,8}avif/, isWhole: isWholeHeif },
+  { mime: 'image/heic', signature: /^[^]{4}ftyp([^]{4}){0,8}(hei.|mif1)/, isWhole: isWholeHeif },
+  // Readers allow stray bytes before the header. A zip that holds a PDF has such bytes too.
+  { mime: PDF_MIME, signature: /^(?!PK)[^]*%PDF-\d/, isWhole: isWholePdf },
 ];
 
 /** Every mime that a page may have. */
 export const PAGE_MIMES = FORMATS.map((format) => format.mime);
 
-/** Without the dot. */
-export function extensionOf(mime: string): string {
-  return FORMATS.find((format) => format.mime === mime)?.extension ?? 'bin';
-}
-
 /** By content alone. `name` only goes into the error for an empty, unknown or cut-off file. */
-export function fileTypeOf(name: string, bytes: Bytes): FileType {
+export function fileTypeOf(name: string, bytes: Bytes): Pick<Page, 'kind' | 'mime'> {
   if (bytes.length === 0) throw new VaultError('file-empty', { name });
   const start = textAt(bytes, 0, SIGNATURE_BYTES);
   const format = FORMATS.find(({ signature }) => signature.test(start));
   if (!format) throw new VaultError('file-unknown', { name });
   if (!format.isWhole(bytes)) throw new VaultError('file-cut-off', { name });
-  return { kind: format.kind, mime: format.mime };
+  return { kind: format.mime === PDF_MIME ? 'pdf' : 'image', mime: format.mime };
 }
 
 const JPEG_MARKER = 0xff;

@@ -44,7 +44,7 @@ const SLICE_BYTES = 64 * 1024;
 const FRAME_MILLISECONDS = 16;
 
 /** A phone needs about 100 ms a megabyte for this, so it lets the screen draw once a frame. */
-async function checksum(clock: Clock, bytes: Bytes): Promise<number> {
+export async function checksum(clock: Clock, bytes: Bytes): Promise<number> {
   let crc = 0;
   let resumedAt = clock.now().getTime();
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {

@@ -9,4 +9,6 @@ export type IntakeErrorCode =
   | 'mixed-pages'
   | 'photos-denied'
   | 'picker-failed'
+  | 'camera-denied'
+  | 'camera-missing'
   | 'camera-failed';
