@@ -1,5 +1,6 @@
 import type { Device } from '@/model/ports/device';
 
+import { capturePorts, captureViews } from './capture';
 import { enginePorts, engineViews } from './engine';
 import { lockPorts } from './lock';
 import { notificationPorts } from './notifications';
@@ -7,6 +8,7 @@ import { storagePorts } from './storage';
 import { systemPorts } from './system';
 
 export const device = {
+  ...capturePorts,
   ...enginePorts,
   ...lockPorts,
   ...notificationPorts,
@@ -14,4 +16,4 @@ export const device = {
   ...systemPorts,
 } as Device;
 
-export const views = { ...engineViews };
+export const views = { ...captureViews, ...engineViews };

@@ -1,7 +1,12 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { DatePickerProps, ViewfinderProps } from '@/model/ports/capture';
 
 /** The components that differ between a phone and a browser. */
-export type Views = { HiddenEngine: ComponentType };
+export type Views = {
+  DatePicker: ComponentType<DatePickerProps>;
+  Viewfinder: ComponentType<ViewfinderProps>;
+  HiddenEngine: ComponentType;
+};
 
 export const ViewsContext = createContext<Views | undefined>(undefined);
 
