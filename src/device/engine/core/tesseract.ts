@@ -1,4 +1,5 @@
 import startCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
+import { VaultError } from '@/model/errors';
 import type { OcrTools } from '../sheet';
 import type { EngineHost } from './host';
 
@@ -9,7 +10,7 @@ const UPRIGHT = 1;
  * Runs tesseract.js's core in this thread. Its usual wrapper starts a worker that fetches its
  * own files, which an iOS web view cannot do.
  */
-export async function startTesseract(host: EngineHost): Promise<OcrTools['recognize']> {
+async function startTesseract(host: EngineHost): Promise<OcrTools['recognize']> {
   const [wasm, language] = await Promise.all([
     host.loadAsset('tesseract-core-simd-lstm.wasm').then((bytes) => WebAssembly.compile(bytes)),
     host.loadAsset('eng.traineddata'),
@@ -35,5 +36,23 @@ export async function startTesseract(host: EngineHost): Promise<OcrTools['recogn
       api.RestoreParameters();
       api.Clear();
     }
+  };
+}
+
+/** Tesseract starts when it is first needed, and again after a crash. */
+export function createOcrTools(host: EngineHost): OcrTools {
+  let running: OcrTools['recognize'] | undefined;
+  return {
+    createCanvas: host.createCanvas,
+
+    async recognize(image, parameters) {
+      try {
+        running ??= await startTesseract(host);
+        return await running(image, parameters);
+      } catch (error) {
+        running = undefined;
+        throw new VaultError('engine-failed', {}, error);
+      }
+    },
   };
 }

@@ -1,5 +1,5 @@
 import type { Bytes } from '@/model/bytes';
-import { encoding } from '../../storage/encoding';
+import type { Encoding } from '@/model/ports/storage';
 import type { Job, JobRunner, Outcome, ReadFile } from '../jobs';
 import { joinOutcome, PIECE_BYTES, type AppCalls } from './messages';
 
@@ -16,7 +16,7 @@ export interface Connection extends JobRunner {
 }
 
 /** The app's side of the bridge, for one life of the web view. */
-export function createConnection(): Connection {
+export function createConnection(encoding: Encoding): Connection {
   const open = new Map<number, OpenJob>();
   const unsent: { id: number; job: Job }[] = [];
   let announceJob = (): void => {};

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { encoding } from '../../storage/encoding';
 import type { JobRunner } from '../jobs';
 import { inLanes } from '../lanes';
 import { createConnection, type Connection } from './connection';
@@ -9,7 +10,7 @@ export const webViewStore = createStore<{ connection?: Connection; life: number 
 }));
 
 function openWebView(): Connection {
-  const connection = createConnection();
+  const connection = createConnection(encoding);
   webViewStore.setState(({ life }) => ({ connection, life: life + 1 }));
   return connection;
 }
