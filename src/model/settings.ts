@@ -2,9 +2,12 @@ import type { Instant } from './calendar';
 
 /** What the app needs before Unlock. It is stored in the clear and stays out of backups. */
 export interface Settings {
+  /** Whether first launch got past Lock setup, with a lock or without. */
+  lockOffered: boolean;
   biometricsEnabled: boolean;
   autoLockSeconds: number;
   adConsent: 'granted' | 'denied' | 'unset';
+  lastAdAt?: Instant;
   failedAttempts: number;
   lockedUntil?: Instant;
   /** Whether notifications name documents even though a lock is set. */
@@ -13,6 +16,7 @@ export interface Settings {
 }
 
 export const DEFAULT_SETTINGS: Settings = {
+  lockOffered: false,
   biometricsEnabled: false,
   autoLockSeconds: 60,
   adConsent: 'unset',

@@ -1,61 +1,150 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Bytes } from '@/model/bytes';
-import { VaultError } from '@/model/errors';
+import { hasCode, VaultError } from '@/model/errors';
+import type { AdPorts } from '@/model/ports/ads';
 import type { VaultDevice } from '@/model/ports/device';
 import type { VaultWords } from '@/model/words';
+import { createOpenAd, type OpenAd } from './ads/openAd';
 import { createBase } from './createBase';
-import { openVault } from './openVault';
+import { createAutoLock, type AutoLock } from './lock/autoLock';
+import { createKeys, type LockSettings } from './lock/keys';
+import { createSessions } from './lock/sessions';
 import { loadSettings } from './settings';
-import { holdsVault } from './storage/itemRows';
 import type { OpenVault, VaultBase } from './types';
 
 export type VaultState =
   | { status: 'starting' }
+  | { status: 'locked' }
   | { status: 'open'; open: OpenVault }
   | { status: 'failed'; error: unknown };
 
-export interface Vault extends VaultBase {
+export interface Vault extends VaultBase, Pick<AutoLock, 'noticePresence' | 'withGrace'> {
   state: StoreApi<VaultState>;
-  /** Never rejects: a failure becomes the state. */
+  lock: LockSettings;
+  openAd: OpenAd;
+  /** Never rejects: a failure becomes the state, and it may then be called again. */
   start(): Promise<void>;
+  unlock(secret: string): Promise<void>;
+  unlockWithBiometrics(promptTitle: string): Promise<void>;
+  /** Does nothing where no lock is set. */
+  lockNow(): void;
+  /** Works in any state, and leads to first launch. A failure becomes the state. */
+  deleteAllData(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function createVault(device: VaultDevice, words: VaultWords): Vault {
+export function createVault(device: VaultDevice & AdPorts, words: VaultWords): Vault {
   const state = createStore<VaultState>(() => ({ status: 'starting' }));
-  let open: OpenVault | undefined;
-  const base = createBase(device, words, (id) => open?.snapshot.getState().byId.get(id)?.title);
+  const base = createBase(device, words, titleOf);
+  const { lock, ...keys } = createKeys(base);
+  const { noticePresence, withGrace, endGrace } = createAutoLock(base, lockNow);
+  const openAd = createOpenAd(base, device.ads, withGrace);
+  // Starting, opening and deleting never overlap.
+  const inTurn = pLimit(1);
+  let sessions = createSessions(base);
+
+  function opened(): OpenVault | undefined {
+    const now = state.getState();
+    return now.status === 'open' ? now.open : undefined;
+  }
+
+  function titleOf(id: string): string | undefined {
+    const named = lock.kind.getState() === 'none' || base.settings.getState().titlesInNotifications;
+    return named ? opened()?.snapshot.getState().byId.get(id)?.title : undefined;
+  }
+
+  function become(next: VaultState): void {
+    opened()?.close();
+    state.setState(next, true);
+  }
+
+  const fail = (error: unknown): void => become({ status: 'failed', error });
+
+  async function openWith(key: Bytes): Promise<void> {
+    const open = await sessions.open(key).finally(() => key.fill(0));
+    become({ status: 'open', open });
+    void base.reminders.reconcile();
+  }
 
   async function start(): Promise<void> {
+    if (opened() || state.getState().status === 'locked') return;
+    await loadSettings(base);
+    openAd.load();
+    // A copy that can't be removed now is met again at the next lock.
+    await device.removePlainCopies?.().catch(() => undefined);
+    const key = await keys.atStart();
+    if (key) return openWith(key);
+    become({ status: 'locked' });
+    void base.reminders.reconcile();
+  }
+
+  async function unlockWith(release: () => Promise<Bytes>): Promise<void> {
+    const asked = state.getState();
+    const key = await release();
+    // Meanwhile another way in may have won, or the vault that this key belongs to may be deleted.
+    await inTurn(async () => {
+      if (asked.status === 'locked' && state.getState() === asked) await openWith(key);
+    });
+  }
+
+  async function unlockWithBiometrics(promptTitle: string): Promise<void> {
     try {
-      await loadSettings(base);
-      open = await openVault(base, await vaultKey(base));
-      state.setState({ status: 'open', open }, true);
-      void base.reminders.reconcile();
+      await unlockWith(() => withGrace(() => keys.byBiometrics(promptTitle)));
     } catch (error) {
-      state.setState({ status: 'failed', error }, true);
+      if (!hasCode(error, 'key-missing')) throw error;
+      await lock.disableBiometrics();
+      throw new VaultError('biometrics-changed', {}, error);
     }
   }
 
+  async function dropDecryptedCopies(): Promise<void> {
+    await device.engine.forget().catch(() => undefined);
+    await device.removePlainCopies?.().catch(() => undefined);
+  }
+
+  function lockNow(): void {
+    if (!opened() || lock.kind.getState() === 'none') return;
+    become({ status: 'locked' });
+    openAd.forgo();
+    void endGrace().then(() => (opened() ? undefined : dropDecryptedCopies()));
+  }
+
+  // Storage goes before the key. A stop in between leaves a key with no vault, which start replaces.
+  async function deleteAllData(): Promise<void> {
+    become({ status: 'starting' });
+    openAd.forgo();
+    sessions.revoke();
+    sessions = createSessions(base);
+    await keys.settled();
+    await base.store.close(device.eraseStorage);
+    await base.reminders.settled();
+    // What stays armed is disarmed by the next reconcile, which finds no reminder for it.
+    await device.notifications.clear().catch(() => undefined);
+    await dropDecryptedCopies();
+    await start();
+  }
+
   async function stop(): Promise<void> {
-    open?.close();
+    opened()?.close();
     await base.reminders.settled();
     await base.store.close();
   }
 
-  return { ...base, state, start, stop };
-}
+  lock.kind.subscribe(() => void base.reminders.reconcile());
 
-const KEY_NAME = 'vault-key';
-const KEY_BYTES = 32;
-
-async function vaultKey({ device, store }: VaultBase): Promise<Bytes> {
-  if (await store.exclusive(holdsVault)) {
-    const stored = await device.secrets.read(KEY_NAME);
-    if (!stored) throw new VaultError('key-missing');
-    return device.encoding.fromBase64(stored);
-  }
-  const key = device.crypto.randomBytes(KEY_BYTES);
-  await device.secrets.write(KEY_NAME, device.encoding.toBase64(key));
-  return key;
+  return {
+    ...base,
+    state,
+    lock,
+    openAd,
+    noticePresence,
+    withGrace,
+    start: () => inTurn(() => start().catch(fail)),
+    unlock: (secret) => unlockWith(() => keys.bySecret(secret)),
+    unlockWithBiometrics,
+    lockNow,
+    deleteAllData: () => inTurn(() => deleteAllData().catch(fail)),
+    stop,
+  };
 }

@@ -24,6 +24,7 @@ export function nodeDevice(folder, { now = '2027-01-07T10:24', platform = 'ios',
   return {
     ...nodeStorage(folder),
     clock,
+    uptime: () => 0,
     notifications: system.port,
     engine: deadEngine,
     secrets: {

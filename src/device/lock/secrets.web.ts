@@ -1,4 +1,4 @@
-import { createStore, get, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 
 import type { Secrets } from '@/model/ports/lock';
 
@@ -23,6 +23,7 @@ async function makeDeviceKey(): Promise<CryptoKey> {
 }
 
 export const secrets: Secrets = {
+  copyable: true,
   async read(name) {
     const [sealed, key] = await Promise.all([files.read(name), get<CryptoKey>(KEY_NAME, keyStore)]);
     // A first write that was cut off leaves an empty file.
@@ -38,5 +39,8 @@ export const secrets: Secrets = {
     const body = await crypto.subtle.encrypt(gcm, key, encoding.encodeUtf8(value));
     await files.write(name, new Uint8Array([...iv, ...new Uint8Array(body)]));
   },
-  remove: files.remove,
+  async remove(name) {
+    await files.remove(name);
+    if ((await files.list()).length === 0) await del(KEY_NAME, keyStore);
+  },
 };

@@ -1,1 +1,11 @@
-export type LockErrorCode = 'key-missing';
+export type LockErrorCode =
+  | 'key-missing'
+  | 'secure-store-failed'
+  | 'pin-invalid'
+  | 'passphrase-invalid'
+  | 'pin-wrong'
+  | 'passphrase-wrong'
+  | 'locked-out'
+  | 'biometrics-refused'
+  | 'biometrics-changed'
+  | 'vault-erased';
