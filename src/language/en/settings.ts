@@ -9,6 +9,7 @@ export const settings = {
   privacy: 'Privacy',
   data: 'Your data',
   setLock: 'Set a PIN',
+  lockSetup: 'Lock setup',
   noLock: 'Without one, anyone who uses this device can open the vault.',
   pin: {
     change: 'Change PIN',

@@ -1,0 +1,3 @@
+import type { AdPorts } from '@/model/ports/ads';
+
+export const adPorts: AdPorts = {};

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Bell from 'lucide-react-native/icons/bell';
+import History from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { t } from '@/language';
+import { Card, ListRow, Screen, SectionHeading, type Glyph } from '@/ui';
+import { DeleteAllDialog } from '../lock/DeleteAllDialog';
+import { PrivacySettings } from './PrivacySettings';
+
+export function Settings(): ReactNode {
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <Screen large title={t('settings.title')}>
+      <Card rows>
+        <RouteRow icon={Bell} title={t('settings.reminders')} route="/reminders" />
+        <RouteRow icon={ArchiveRestore} title={t('settings.backup')} route="/backup" />
+      </Card>
+
+      <SectionHeading title={t('settings.privacy')} />
+      <PrivacySettings />
+
+      <SectionHeading title={t('settings.data')} />
+      <Card rows>
+        <RouteRow icon={History} title={t('settings.deleted')} route="/deleted" />
+      </Card>
+      <Card rows>
+        <ListRow
+          danger
+          icon={Trash}
+          title={t('lock.deleteAll.action')}
+          trailing={null}
+          onPress={() => setDeleting(true)}
+        />
+      </Card>
+      {deleting && (
+        <DeleteAllDialog message={t('lock.deleteAll.message')} onClose={() => setDeleting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function RouteRow({ route, ...row }: { icon: Glyph; title: string; route: string }): ReactNode {
+  return <ListRow {...row} onPress={() => router.navigate(route)} />;
+}
