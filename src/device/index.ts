@@ -1,5 +1,6 @@
 import type { Device } from '@/model/ports/device';
 
+import { adPorts } from './ads';
 import { capturePorts, captureViews } from './capture';
 import { enginePorts, engineViews } from './engine';
 import { lockPorts } from './lock';
@@ -8,6 +9,7 @@ import { storagePorts } from './storage';
 import { systemPorts } from './system';
 
 export const device = {
+  ...adPorts,
   ...capturePorts,
   ...enginePorts,
   ...lockPorts,
