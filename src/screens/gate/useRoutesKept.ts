@@ -10,7 +10,9 @@ export function useRoutesKept(mounted: boolean, locked: boolean): void {
   const routes = useRef<ReturnType<typeof navigation.getRootState>>(undefined);
   useLayoutEffect(() => {
     if (!mounted) return undefined;
-    return () => void (routes.current = navigation.current?.getRootState());
+    return () => {
+      if (navigation.isReady()) routes.current = navigation.getRootState();
+    };
   }, [mounted, navigation]);
   useEffect(() => {
     if (locked && routes.current) navigation.resetRoot(routes.current);
