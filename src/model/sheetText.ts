@@ -4,6 +4,11 @@ export interface Word {
   text: string;
   /** Its place on the sheet as the owner sees it. */
   box: Box;
+  /**
+   * Its place once the text is turned level, on axes of one scale with any origin. Absent where
+   * nothing was turned.
+   */
+  uprightBox?: Box;
   /** From 0 to 1. */
   confidence: number;
 }
@@ -14,4 +19,6 @@ export interface SheetText {
   /** Width divided by height. */
   aspect: number;
   words: Word[];
+  /** Only the machine-readable zone was read, with a word for each of its lines. */
+  zoneOnly?: boolean;
 }

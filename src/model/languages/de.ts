@@ -20,6 +20,7 @@ export const de: Language = {
   weekdays: 'montag, dienstag, mittwoch, donnerstag, freitag, samstag, sonntag',
   ordinalEndings: 'ten',
   dateFillers: 'den',
+  clockWords: `uhr, mittags, mitternacht`,
   dayFirstPatterns: 'tt mm jj*, tag monat jahr',
   numbers: {
     1: 'ein, eine, einem, einen, eines',

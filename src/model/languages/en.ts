@@ -21,6 +21,7 @@ export const en: Language = {
     thu, thur, thurs, fri, sat, sun`,
   ordinalEndings: 'st, nd, rd, th',
   dateFillers: 'day, of, the',
+  clockWords: `am, pm, a.m, p.m, midnight, noon, hours, hrs, o'clock, local time, standard time, gmt, utc, on`,
   dayFirstPatterns: 'dd mm yy*, day month year',
   numbers: {
     1: 'one',

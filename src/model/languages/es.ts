@@ -19,7 +19,8 @@ export const es: Language = {
   ],
   weekdays: 'lunes, martes, miércoles, jueves, viernes, sábado, domingo',
   ordinalEndings: 'o, ro',
-  dateFillers: 'de, del, días, mes, año',
+  dateFillers: 'de, del, el, día, días, mes, año',
+  clockWords: `h, horas, hrs, medianoche, las, día`,
   dayFirstPatterns: 'dd mm aa*, día mes año',
   numbers: {
     1: 'un, uno, una',

@@ -20,6 +20,7 @@ export const fr: Language = {
   weekdays: 'lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche',
   ordinalEndings: 'er',
   dateFillers: 'le',
+  clockWords: `h, heure, heures, minuit`,
   dayFirstPatterns: 'jj mm aa*, jour mois année',
   numbers: {
     1: 'un, une',

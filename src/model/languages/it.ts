@@ -20,6 +20,7 @@ export const it: Language = {
   weekdays: 'lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica',
   ordinalEndings: 'o',
   dateFillers: 'del, il',
+  clockWords: `ore, mezzanotte, giorno`,
   dayFirstPatterns: 'gg mm aa*, giorno mese anno',
   numbers: {
     1: 'un, uno, una',
@@ -54,7 +55,7 @@ export const it: Language = {
     renewal: 'rinnovo, rinnovare entro, prossima revisione, aggiornamento entro',
     validity:
       'validità, valido, valida, durata, periodo di copertura, periodo assicurativo, periodo di assicurazione',
-    until: 'al, a, fino al, sino al, fino a',
+    until: 'al, a, alle, fino alle, fino al, sino al, fino a',
     from: 'dal, da, dalle',
     start: `decorrenza, decorre*, inizio, effetto, a partire dal, valido dal, valida dal,
       data di acquisto, data d'acquisto, data acquisto, acquistato il, data di consegna`,

@@ -65,6 +65,8 @@ export interface Language {
   ordinalEndings: Phrases;
   /** What may stand between or after a date's parts, as in "1st day of May". */
   dateFillers: Phrases;
+  /** The words of a time of day, as in "12:01 a.m. on". */
+  clockWords: Phrases;
   /** How a form spells out the order of day and month. */
   dayFirstPatterns: Phrases;
   numbers: Record<number, Phrases>;

@@ -20,6 +20,7 @@ export const pt: Language = {
   weekdays: 'segunda, terça, quarta, quinta, sexta, feira, sábado, domingo',
   ordinalEndings: 'o',
   dateFillers: 'de',
+  clockWords: `h, horas, meia-noite, do dia`,
   dayFirstPatterns: 'dd mm aa*, dia mês ano',
   numbers: {
     1: 'um, uma',
@@ -50,7 +51,7 @@ export const pt: Language = {
     renewal: 'renovação, renovar até, próxima inspeção, reciclagem',
     validity:
       'validade, vigência, válido, válida, duração, período do seguro, período de cobertura, prazo da locação',
-    until: 'até, a, ao',
+    until: 'até, a, ao, às, até às',
     from: 'desde, das, entre',
     start: `início, iniciando, inicia, a partir de, a contar de, início de vigência, início da vigência,
       válido de, válida de, data da compra, data de compra, data de entrega`,

@@ -20,6 +20,7 @@ export const ru: Language = {
   weekdays: 'понедельник, вторник, среда, четверг, пятница, суббота, воскресенье',
   ordinalEndings: 'го, е',
   dateFillers: 'г, год, года',
+  clockWords: `ч, час, часов, часа, мин, минут`,
   dayFirstPatterns: 'дд мм гг*',
   numbers: {
     1: 'один, одного, одна',

@@ -1,0 +1,161 @@
+import { type Bounds, centreX, centreY, widthOf } from '@/model/bounds';
+import { median } from '@/model/median';
+import type { Word } from '@/model/sheetText';
+import type { GreyImage } from './greyImage';
+import { type Survey, turnedOver } from './survey';
+import { lineThrough, type TextLine, upsideDown } from './textLines';
+import { lineView, type Look, readView, type View } from './view';
+import { type Cell, findCells, LETTER_PIXELS } from './zoneCells';
+
+/** The lines of a machine-readable zone, on a survey that their fillers have turned upright. */
+export interface Zone {
+  survey: Survey;
+  lines: TextLine[];
+}
+
+/** The characters between two runs of fillers. */
+interface Field {
+  cells: Cell[];
+  fillersAfter: number;
+}
+
+const PLAIN_LOOK: Look = { ink: 'dark', letterPixels: LETTER_PIXELS };
+const MARGIN = 1.5;
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789 ';
+/** Torn between two characters, Tesseract often writes both. */
+const ECHO =
+  /[OQD](?=0)|(?<=0)[OQD]|[IT](?=1)|(?<=1)[IT]|(?<=T)7|7(?=T)|(?<=Z)[27]|S(?=5)|(?<=5)S|B(?=8)|(?<=8)B|O(?=[ODGQ])/;
+
+/** The line, with any pieces that glare or a stamp has broken off it. */
+function withItsPieces(line: TextLine, lines: TextLine[]): TextLine {
+  const { letterHeight, slope, intercept } = line;
+  const pieces = lines.filter(
+    (other) =>
+      Math.abs(centreY(other) - intercept - slope * centreX(other)) < letterHeight * 0.5 &&
+      Math.abs(other.letterHeight - letterHeight) < letterHeight * 0.35 &&
+      Math.max(other.left - line.right, line.left - other.right) < letterHeight * 3,
+  );
+  const marks = new Set<Bounds>([line, ...pieces].flatMap((piece) => piece.marks));
+  return lineThrough([...marks].sort((a, b) => a.left - b.left));
+}
+
+/** Fillers in a row. A single one may be a letter of ordinary text. */
+function fillerPairs(cells: Cell[], filler: Cell['filler']): number {
+  return cells.filter((cell, at) => cell.filler === filler && cells[at + 1]?.filler === filler)
+    .length;
+}
+
+function areStacked(a: TextLine, b: TextLine): boolean {
+  return (
+    Math.abs(centreY(a) - centreY(b)) < a.letterHeight * 5 &&
+    Math.abs(centreX(a) - centreX(b)) < widthOf(a) * 0.2 &&
+    Math.abs(a.letterHeight - b.letterHeight) < a.letterHeight * 0.35
+  );
+}
+
+export function findZone(survey: Survey): Zone | undefined {
+  const dark = survey.lines.filter(({ ink }) => ink === 'dark');
+  const taken = new Set<Bounds>();
+  const candidates = dark
+    .filter((line) => widthOf(line) > line.letterHeight * 10 && line.marks.length < 70)
+    .sort((a, b) => widthOf(b) - widthOf(a))
+    .flatMap((piece) => {
+      if (piece.marks.some((mark) => taken.has(mark))) return [];
+      const line = withItsPieces(piece, dark);
+      line.marks.forEach((mark) => taken.add(mark));
+      const length = widthOf(line) / line.letterHeight;
+      if (length < 18 || length > 62) return [];
+      const cells = findCells(lineView(survey, line, PLAIN_LOOK, MARGIN).image);
+      return cells.length > 0
+        ? { line, lean: fillerPairs(cells, '<') - fillerPairs(cells, '>') }
+        : [];
+    });
+  const certain = candidates.filter(({ lean }) => Math.abs(lean) >= 2);
+  if (certain.length === 0) return undefined;
+
+  const lines = candidates
+    .map(({ line }) => line)
+    .filter((line) => certain.some((other) => areStacked(other.line, line)));
+  return certain.reduce((sum, { lean }) => sum + lean, 0) > 0
+    ? { survey, lines }
+    : { survey: turnedOver(survey), lines: lines.map(upsideDown) };
+}
+
+function fieldsOf(cells: Cell[]): Field[] {
+  const fields: Field[] = [];
+  for (const cell of cells) {
+    const field = fields.at(-1);
+    if (cell.filler !== '<' && field?.fillersAfter === 0) field.cells.push(cell);
+    else if (cell.filler !== '<') fields.push({ cells: [cell], fillersAfter: 0 });
+    else if (field) field.fillersAfter++;
+  }
+  return fields;
+}
+
+/** The fields alone, a space apart, and the column at which each starts. */
+function withoutFillers(line: GreyImage, fields: Field[]): { image: GreyImage; starts: number[] } {
+  const spans = fields.map(({ cells }) => [cells[0]!.left, cells.at(-1)!.right] as const);
+  const starts = [LETTER_PIXELS];
+  for (const [left, right] of spans) starts.push(starts.at(-1)! + right - left + LETTER_PIXELS);
+  const width = starts.pop()!;
+  const data = new Uint8ClampedArray(width * line.height).fill(255);
+  spans.forEach(([left, right], at) => {
+    for (let y = 0; y < line.height; y++) {
+      data.set(
+        line.data.subarray(y * line.width + left, y * line.width + right),
+        y * width + starts[at]!,
+      );
+    }
+  });
+  return { image: { width, height: line.height, data }, starts };
+}
+
+function withoutEchoes(text: string, length: number): string {
+  return text.length > length && ECHO.test(text)
+    ? withoutEchoes(text.replace(ECHO, ''), length)
+    : text;
+}
+
+/**
+ * Tesseract's model takes fillers for letters, and then misreads their neighbours too. So they are
+ * told by their shape, left out of the picture, and put back into the text.
+ */
+async function readZoneLine(view: View): Promise<Word[]> {
+  const cells = findCells(view.image);
+  const fields = fieldsOf(cells);
+  if (fields.length === 0) return [];
+  const { image, starts } = withoutFillers(view.image, fields);
+  const placeOf: View['placeOf'] = ({ left, right }) => ({
+    box: { x: left, y: 0, width: right - left, height: image.height },
+  });
+  const words = await readView({ ...view, image, placeOf }, 'line', {
+    tessedit_char_whitelist: ALPHABET,
+  });
+  const text = fields
+    .map((field, at) => {
+      const own = words.filter(
+        ({ box }) => starts.findLastIndex((x) => x <= box.x + box.width / 2) === at,
+      );
+      const read = own.map((word) => word.text.trim()).join('');
+      return withoutEchoes(read, field.cells.length) + '<'.repeat(field.fillersAfter);
+    })
+    .join('');
+  const top = (image.height - LETTER_PIXELS) / 2;
+  const bounds = {
+    left: cells[0]!.left,
+    right: cells.at(-1)!.right,
+    top,
+    bottom: top + LETTER_PIXELS,
+  };
+  return [
+    { text, confidence: median(words.map((word) => word.confidence)), ...view.placeOf(bounds) },
+  ];
+}
+
+/** One word for each line. */
+export async function readZone({ survey, lines }: Zone, look: Partial<Look>): Promise<Word[]> {
+  const words: Word[] = [];
+  for (const line of lines)
+    words.push(...(await readZoneLine(lineView(survey, line, { ...PLAIN_LOOK, ...look }, MARGIN))));
+  return words;
+}

@@ -1,0 +1,112 @@
+import type { DefaultCategory } from '@/model/category';
+import type { DocumentKind } from '@/model/languages';
+import { median } from '@/model/median';
+import { lineAt, type Passage, plainOf } from './layout';
+import { languageFinder } from './phrases';
+import { wordCount } from './sentences';
+
+interface Traits {
+  category: DefaultCategory;
+  expires: 'usually' | 'sometimes' | 'never';
+  /** Its title names the holder, and not the issuer. */
+  isPersonal?: boolean;
+  /** Documents of other kinds go by this name too. */
+  isBroad?: boolean;
+}
+
+export const KINDS: Record<DocumentKind, Traits> = {
+  passport: { category: 'Identity', expires: 'usually', isPersonal: true },
+  identityCard: { category: 'Identity', expires: 'usually', isPersonal: true },
+  visa: { category: 'Identity', expires: 'usually', isPersonal: true },
+  residencePermit: { category: 'Identity', expires: 'usually', isPersonal: true },
+  civilRecord: { category: 'Identity', expires: 'sometimes', isPersonal: true },
+  drivingLicence: { category: 'Vehicle', expires: 'usually', isPersonal: true },
+  vehicleRegistration: { category: 'Vehicle', expires: 'sometimes' },
+  vehicleInspection: { category: 'Vehicle', expires: 'usually' },
+  insurance: { category: 'Insurance', expires: 'usually' },
+  warranty: { category: 'Warranty', expires: 'usually' },
+  lease: { category: 'Contracts', expires: 'usually' },
+  contract: { category: 'Contracts', expires: 'usually', isBroad: true },
+  statement: { category: 'Finance', expires: 'never', isBroad: true },
+  invoice: { category: 'Finance', expires: 'never' },
+  receipt: { category: 'Finance', expires: 'never' },
+  taxForm: { category: 'Finance', expires: 'never' },
+  paymentCard: { category: 'Finance', expires: 'usually' },
+  payslip: { category: 'Work', expires: 'never' },
+  employmentContract: { category: 'Work', expires: 'usually' },
+  badge: { category: 'Work', expires: 'usually', isPersonal: true },
+  professionalLicence: { category: 'Work', expires: 'usually', isPersonal: true },
+  certificate: { category: 'Work', expires: 'sometimes', isPersonal: true, isBroad: true },
+  membership: { category: 'Other', expires: 'usually' },
+  permit: { category: 'Other', expires: 'usually', isPersonal: true, isBroad: true },
+  healthRecord: { category: 'Other', expires: 'sometimes', isPersonal: true },
+  voucher: { category: 'Other', expires: 'sometimes' },
+};
+
+/** A phrase that speaks for a kind. Each counts once, however often it is seen. */
+export interface KindSign {
+  kind: DocumentKind;
+  phrase: string;
+  weight: number;
+}
+
+const LEAST_SCORE = 2;
+const CARD_NUMBER = /^\W{0,2}\d{4} ?(?:\d{4} ?\d{4} \d{4}|\d{6} \d{5})\W{0,2}$/;
+
+const ALL_KINDS = Object.keys(KINDS) as DocumentKind[];
+export const findKindNames = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][0]);
+const findTypicalWords = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][1]);
+
+export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindSign[] {
+  const lines = passages.flatMap((passage) => passage.lines);
+  const usualHeight = median(lines.map(({ letterHeight }) => letterHeight));
+  const topLines = lines.filter((line) => /[a-zа-я]{4}/.test(plainOf(line))).slice(0, 8);
+
+  return passages.flatMap((passage): KindSign[] => {
+    const { plain } = passage;
+    const names = findKindNames(plain).map(({ tag: kind, start, end }) => {
+      const phrase = plain.slice(start, end);
+      const line = lineAt(passage, start);
+      const isHeading =
+        wordCount(plainOf(line)) <= wordCount(phrase) + 4 && !plainOf(line).includes(':');
+      const isLarge = line.letterHeight > usualHeight * 1.2;
+      const prominence =
+        isHeading && isFirstSheet
+          ? 1 + Number(isLarge) * 2 + Number(topLines.includes(line)) * 2
+          : 0;
+      const precision = phrase.length > 11 ? 1.5 : KINDS[kind].isBroad ? 0.7 : 1;
+      return { kind, phrase, weight: (1.2 + prominence) * precision };
+    });
+    const typical = findTypicalWords(plain).map(({ tag: kind, start, end }) => ({
+      kind,
+      phrase: plain.slice(start, end),
+      weight: isFirstSheet ? 1 : 0.4,
+    }));
+    return [
+      ...names,
+      ...typical,
+      ...(CARD_NUMBER.test(plain) && lines.length < 30
+        ? [{ kind: 'paymentCard' as const, phrase: '0000', weight: 7 }]
+        : []),
+      ...(/(?:^| )4[ab]\W{1,2}\d\d\W/.test(plain)
+        ? [{ kind: 'drivingLicence' as const, phrase: '4b', weight: 5 }]
+        : []),
+    ];
+  });
+}
+
+export function likeliestKind(signs: KindSign[]): DocumentKind | undefined {
+  const scores = ALL_KINDS.map((kind) => {
+    const own = signs.filter((sign) => sign.kind === kind).sort((a, b) => a.weight - b.weight);
+    const weights = [...new Map(own.map(({ phrase, weight }) => [phrase, weight])).values()];
+    // Each further sign adds less, or a long text's passing words would outweigh its heading.
+    return {
+      kind,
+      score: weights
+        .sort((a, b) => b - a)
+        .reduce((sum, weight, at) => sum + weight * 0.88 ** Math.max(0, at - 1), 0),
+    };
+  });
+  const best = scores.reduce((a, b) => (b.score > a.score ? b : a));
+  return best.score >= LEAST_SCORE ? best.kind : undefined;
+}

@@ -1,0 +1,83 @@
+import { LANGUAGES, plainText } from '@/model/languages';
+
+const SHORTEST_TO_MEND = 5;
+const TRUSTED_CONFIDENCE = 0.88;
+
+/** What an OCR model for English makes of letters that it doesn't have. */
+const FOREIGN_LETTERS: Record<string, string[]> = {
+  á: ['e', 'd', '4'],
+  ä: ['e', 'd', 'ea', 'i'],
+  ã: ['d', 'e'],
+  ç: ['g', 'gc', 'cg'],
+  í: ['f', 'l'],
+  ñ: ['fi', 'ri', 'ii', 'fn', 'f'],
+  ó: ['e', 'd', '6', 'eo'],
+  ö: ['e', 'd', '6'],
+  ú: ['i', 'd'],
+  û: ['i', 'l', 'ii'],
+  ü: ['ii', 'i', 'ti', 'li', 'iu', 'ui'],
+};
+
+function wordsIn(entry: unknown): string[] {
+  if (typeof entry === 'object') return Object.values(entry ?? {}).flatMap(wordsIn);
+  return (
+    String(entry)
+      .toLowerCase()
+      .match(/[a-zß-ÿ]+/g) ?? []
+  );
+}
+
+function withOneDropped(word: string): string[] {
+  return [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
+}
+
+function buildIndex(): { exact: Map<string, string>; near: Map<string, string> } {
+  const exact = new Map<string, string>();
+  const known = wordsIn(LANGUAGES);
+  for (const word of known) {
+    for (const letter of word) {
+      for (const misread of FOREIGN_LETTERS[letter] ?? []) {
+        if (word.length > 3 || letter === 'ñ')
+          exact.set(plainText(word.replace(letter, misread)), plainText(word));
+      }
+    }
+  }
+  for (const word of known.map(plainText)) exact.set(word, word);
+
+  const near = new Map<string, string>();
+  const telling = wordsIn(
+    Object.values(LANGUAGES).map(({ dateCues, months, kinds, labels }) => [
+      dateCues,
+      months,
+      kinds,
+      labels,
+    ]),
+  );
+  for (const word of telling.map(plainText).filter(({ length }) => length >= SHORTEST_TO_MEND)) {
+    for (const key of [word, ...withOneDropped(word)]) if (!near.has(key)) near.set(key, word);
+  }
+  return { exact, near };
+}
+
+let index: ReturnType<typeof buildIndex> | undefined;
+
+/** An OCR word's plain text, with the usual slips undone where that gives a date or a known word. */
+export function mended(plain: string, confidence: number): string {
+  if (
+    /^[\dolis|]{1,4}([./-])[\dolis|]{1,2}\1[\dolis|]{2,4}\W?$|^(?:o\d|\do|2o\d\d)\W?$/.test(plain)
+  ) {
+    return plain.replace(/o/g, '0').replace(/[li|]/g, '1').replace(/s/g, '5');
+  }
+  const { exact, near } = (index ??= buildIndex());
+  return plain.replace(/0(?=[ck]t)|(?<=n)0(?=v)/g, 'o').replace(/[a-z]+(?:\d[a-z]+)?/g, (word) => {
+    if (
+      exact.has(word) ||
+      word.length < SHORTEST_TO_MEND ||
+      word.length > 30 ||
+      confidence > TRUSTED_CONFIDENCE
+    ) {
+      return exact.get(word) ?? word;
+    }
+    return [word, ...withOneDropped(word)].map((key) => near.get(key)).find(Boolean) ?? word;
+  });
+}

@@ -1,0 +1,131 @@
+import { type Guess, labelFinder, leastConfidence, valuesOf } from './fieldValues';
+import { findKindNames } from './kinds';
+import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './layout';
+import { isZoneLine } from './machineZone';
+import { inEveryLanguage } from '@/model/languages';
+import { phraseFinder } from './phrases';
+import type { Surroundings } from './printedDates';
+import { wordCount } from './sentences';
+
+const WEIGHTS = {
+  ownNumber: 6,
+  licenceField: 5,
+  relatedNumber: 3.5,
+  number: 3,
+  unlabelled: 1.6,
+  foreignNumber: 0,
+};
+const MOST_LABELS = 80;
+const MOST_LINES_ON_A_CARD = 70;
+
+const SUBJECTS = ['ownNumber', 'relatedNumber', 'foreignNumber'] as const;
+const findNumberWords = labelFinder('number');
+const findSubjects = labelFinder(...SUBJECTS);
+/** German joins the two into one word: "Vertragsnummer". */
+const findCompounds = phraseFinder(
+  SUBJECTS.map((tag) => [
+    tag,
+    inEveryLanguage(({ labels }) =>
+      labels[tag]
+        .split(',')
+        .flatMap((subject) => labels.number.split(',', 2).map((word) => subject + word))
+        .join(),
+    ).join(),
+  ]),
+);
+
+/** A driving licence's number is its field 5 in Europe, and 4d in North America. */
+const LICENCE_FIELD = /^(?:5[.,]|4d\.?)$/;
+
+/** The identifier that these words start with, which may be printed in groups. */
+function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefined {
+  const groups: Token[] = [];
+  for (const token of tokens.slice(0, 8)) {
+    const isGroup =
+      /^[(]?[\dA-ZА-Я][\dA-Za-zА-Я./-]*[,;)]*$/.test(token.text) &&
+      (/\d/.test(token.text) || /^[A-ZА-Я-]{1,4}$/.test(token.text));
+    const isDate = dates.some(
+      (date) => !date.needsLabel && date.tokens.includes(token) && token.start >= date.start,
+    );
+    const last = groups.at(-1);
+    if (!isGroup || isDate || (last && last.text.length > 6)) break;
+    groups.push(token);
+    if (/[,;.)]$/.test(token.text)) break;
+  }
+  while (groups.length > 0 && /^\D{2,}$/.test(groups.at(-1)!.text)) groups.pop();
+  const text = textOf(groups).replace(/^\(|[,;.)/-]+$/g, '');
+  const isAmount = /^\d{1,6}[.,]\d\d$/.test(text);
+  return /\d.*\d/.test(text) && text.length >= 3 && text.length <= 34 && !isAmount
+    ? { text, weight: (0.6 + 0.4 * leastConfidence(groups)) * (text.length < 5 ? 0.7 : 1) }
+    : undefined;
+}
+
+function labelsIn(passage: Passage): { start: number; end: number; weight: number }[] {
+  const { plain } = passage;
+  const subjects = findSubjects(plain);
+  const named = findNumberWords(plain).map((word) => {
+    const line = lineAt(passage, word.start);
+    const before = subjects.find(
+      ({ end }) => end <= word.start && word.start - end <= 3 && end > line.start,
+    );
+    const after = subjects.find(
+      ({ start }) =>
+        start >= word.end && /^\W{0,3}(?:[a-z]{1,5}\W){0,2}$/.test(plain.slice(word.end, start)),
+    );
+    const subject = before ?? after;
+    const lead = plain.slice(line.start, word.start);
+    const bare =
+      findKindNames(lead).length > 0
+        ? WEIGHTS.licenceField
+        : wordCount(lead) === 0
+          ? WEIGHTS.number
+          : WEIGHTS.unlabelled;
+    return {
+      start: before?.start ?? word.start,
+      end: before || !after ? word.end : after.end,
+      weight: subject ? WEIGHTS[subject.tag] : bare,
+    };
+  });
+  return [
+    ...named,
+    ...findCompounds(plain).map((compound) => ({ ...compound, weight: WEIGHTS[compound.tag] })),
+    ...subjects
+      .filter(({ end }) => /^\.?:|^ \S*\d/.test(plain.slice(end, end + 12)) || end === plain.length)
+      .map((subject) => ({ ...subject, weight: WEIGHTS[subject.tag] * 0.55 })),
+  ];
+}
+
+function unlabelled(line: Line, around: Surroundings): Guess[] {
+  const tokens = tokensIn(line.passage, line).filter(({ plain }) => /[a-zа-я\d]/.test(plain));
+  const isField = LICENCE_FIELD.test(tokens[0]?.plain ?? '');
+  const guess = identifierIn(tokens.slice(isField ? 1 : 0), around);
+  const digits = guess?.text.replace(/\D/g, '').length ?? 0;
+  if (!guess || digits < 5 || isZoneLine(line)) return [];
+  if (isField) return [{ ...guess, weight: guess.weight * WEIGHTS.licenceField }];
+  if (guess.text.length < plainOf(line).length * 0.7 || guess.text.length < 6) return [];
+  const tallest = Math.max(...around.lines.map(({ letterHeight }) => letterHeight));
+  return [{ ...guess, weight: guess.weight * (WEIGHTS.unlabelled + line.letterHeight / tallest) }];
+}
+
+export function findNumbers(passages: Passage[], around: Surroundings): Guess[] {
+  const labelled = passages
+    .flatMap((passage) => labelsIn(passage).map((label) => ({ ...label, passage })))
+    .filter(({ weight }) => weight > 0)
+    .slice(0, MOST_LABELS)
+    .flatMap(({ passage, weight, ...label }) => {
+      const [rest = [], ...elsewhere] = valuesOf(passage, label, around.lines);
+      // Only a label, perhaps repeated in other languages, has its value on another line.
+      const isLabel =
+        rest.length === 0 || /^[/(]/.test(passage.plain.slice(label.end).replace(/^[ .]+/, ''));
+      const guess = [rest, ...(isLabel ? elsewhere : [])].flatMap(
+        (tokens) => identifierIn(tokens, around) ?? [],
+      )[0];
+      return guess ? { ...guess, weight: guess.weight * weight } : [];
+    });
+  return [
+    ...labelled,
+    ...(around.lines.length > MOST_LINES_ON_A_CARD
+      ? []
+      : around.lines.flatMap((line) => unlabelled(line, around))),
+  ];
+}

@@ -1,0 +1,80 @@
+import type { Span } from '@/model/dateSpelling/patterns';
+import { inEveryLanguage, type Language, listOf, type Phrases, plainText } from '@/model/languages';
+
+export interface Found<Tag> extends Span {
+  tag: Tag;
+}
+
+export type PhraseFinder<Tag> = (plain: string) => Found<Tag>[];
+
+interface Branch<Tag> {
+  next: Map<string, Branch<Tag>>;
+  endings: { tag: Tag; isStem: boolean; mostGaps: number }[];
+}
+
+const GAPS = " .'-/()";
+const WIDEST_GAP = 3;
+
+function isLetter(character = ''): boolean {
+  return (character >= 'a' && character <= 'z') || (character >= 'а' && character <= 'я');
+}
+
+/**
+ * Finds phrases in plain text, the longest at each word. Spaces and punctuation are passed over,
+ * since OCR drops some and headings are spaced out.
+ */
+export function phraseFinder<Tag>(entries: (readonly [Tag, Phrases])[]): PhraseFinder<Tag> {
+  const root: Branch<Tag> = { next: new Map(), endings: [] };
+  for (const [tag, phrases] of entries) {
+    for (const phrase of listOf(plainText(phrases))) {
+      const letters = [...phrase].filter((character) => !`${GAPS}*`.includes(character));
+      let branch = root;
+      for (const letter of letters) {
+        if (!branch.next.has(letter)) branch.next.set(letter, { next: new Map(), endings: [] });
+        branch = branch.next.get(letter)!;
+      }
+      // Otherwise the French "en d'autres" would hold the English "end".
+      const mostGaps = letters.length > 5 ? Infinity : phrase.length - letters.length;
+      branch.endings.push({ tag, isStem: phrase.endsWith('*'), mostGaps });
+    }
+  }
+
+  function longestAt(plain: string, start: number): Found<Tag>[] {
+    let longest: Found<Tag>[] = [];
+    let branch = root.next.get(plain[start]!);
+    for (let at = start + 1, gaps = 0; branch;) {
+      const endings = branch.endings.filter(
+        ({ isStem, mostGaps }) =>
+          gaps <= mostGaps && (isStem || !isLetter(plain[at]) || !isLetter(plain[at - 1])),
+      );
+      if (endings.length > 0) {
+        let end = at;
+        while (isLetter(plain[end - 1]) && isLetter(plain[end])) end++;
+        longest = [...new Set(endings.map(({ tag }) => tag))].map((tag) => ({ tag, start, end }));
+      }
+      const gapStart = at;
+      while (at < gapStart + WIDEST_GAP && GAPS.includes(plain[at] ?? '$')) at++;
+      if (at > gapStart) gaps++;
+      branch = branch.next.get(plain[at++]!);
+    }
+    return longest;
+  }
+
+  return (plain) => {
+    const found: Found<Tag>[] = [];
+    for (const { index } of plain.matchAll(/[a-zа-я]+|#/g)) {
+      if (index >= (found.at(-1)?.end ?? 0)) found.push(...longestAt(plain, index));
+    }
+    return found;
+  };
+}
+
+/** A finder for some entries of every language, each under its tag. */
+export function languageFinder<Tag extends string>(
+  tags: readonly Tag[],
+  entry: (language: Language, tag: Tag) => Phrases | undefined,
+): PhraseFinder<Tag> {
+  return phraseFinder(
+    tags.map((tag) => [tag, inEveryLanguage((language) => entry(language, tag)).join()]),
+  );
+}

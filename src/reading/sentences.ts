@@ -1,0 +1,34 @@
+import type { Span } from '@/model/dateSpelling/patterns';
+import { type Passage, tokensIn } from './layout';
+import { languageFinder } from './phrases';
+
+const LONGEST_REACH = 260;
+
+export const findSideMatters = languageFinder(['side'], ({ sideMatters }) => sideMatters);
+export const findTermCues = languageFinder(['term'], ({ termCues }) => termCues);
+
+/** The sentence around a span. A list's next "Label: value" line starts a new one too. */
+export function sentenceAround(passage: Passage, span: Span): Span {
+  const tokens = tokensIn(passage, {
+    start: span.start - LONGEST_REACH,
+    end: span.end + LONGEST_REACH,
+  });
+  const starts = tokens.filter((token, at) => {
+    const before = tokens[at - 1]?.text ?? '';
+    if (!/^[A-ZÀ-ÞА-Я]/.test(token.text) || before.endsWith(':')) return false;
+    // A short word with a full stop is more likely "Exp." or "No." than a sentence's last.
+    if (/(?:[^.]{5}|\d\d|[)"”])[.;!?]$/.test(before)) return true;
+    return (
+      passage.lines.some(({ start }) => start === token.start) &&
+      tokens.slice(at, at + 4).some(({ text }) => text.endsWith(':'))
+    );
+  });
+  return {
+    start: (starts.findLast(({ start }) => start <= span.start) ?? tokens[0]!).start,
+    end: starts.find(({ start }) => start >= span.end)?.start ?? tokens.at(-1)!.end,
+  };
+}
+
+export function wordCount(plain: string): number {
+  return plain.match(/[a-zа-я]{2,}/g)?.length ?? 0;
+}

@@ -1,0 +1,50 @@
+import type { CalendarDate } from '@/model/calendar';
+import type { SheetText, Word } from '@/model/sheetText';
+import type { Place } from '@/model/suggestions';
+import { findOrderSigns, type OrderSign } from './dayOrder';
+import type { Guess } from './fieldValues';
+import { findKindSigns, type KindSign } from './kinds';
+import { boxAround, layOut } from './layout';
+import { findMachineZones, type MachineZone } from './machineZone';
+import { findNumbers } from './numbers';
+import { findParties, type Parties } from './parties';
+import { languageFinder } from './phrases';
+import { findPrintedDates, type Surroundings } from './printedDates';
+import { findStatedTerms, type StatedTerm } from './statedTerms';
+
+export type SheetAddress = Omit<Place, 'box'>;
+
+/** What one pass over one sheet found. It is worked out once, and weighed again after each pass. */
+export interface SheetFacts extends SheetAddress, Surroundings, Parties {
+  isOcr: boolean;
+  zones: MachineZone[];
+  terms: StatedTerm[];
+  numbers: Guess[];
+  kindSigns: KindSign[];
+  orderSigns: OrderSign[];
+  deniesExpiry: boolean;
+}
+
+const findDenials = languageFinder(['denial'], ({ neverExpires }) => neverExpires);
+
+export function factsOf(text: SheetText, address: SheetAddress, today: CalendarDate): SheetFacts {
+  const passages = layOut(text);
+  const lines = passages.flatMap((passage) => passage.lines);
+  const around = { lines, dates: findPrintedDates(passages, today) };
+  return {
+    ...address,
+    ...around,
+    ...findParties(passages, lines),
+    isOcr: text.origin === 'ocr',
+    zones: findMachineZones(lines, today),
+    terms: findStatedTerms(passages, around),
+    numbers: findNumbers(passages, around),
+    kindSigns: findKindSigns(passages, address.sheet === 0),
+    orderSigns: findOrderSigns(passages, around.dates),
+    deniesExpiry: passages.some(({ plain }) => findDenials(plain).length > 0),
+  };
+}
+
+export function placeOn({ file, sheet }: SheetAddress, words: Word[]): Place {
+  return { file, sheet, box: boxAround(words) };
+}
