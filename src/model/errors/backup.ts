@@ -1,1 +1,9 @@
-export type BackupErrorCode = 'backup-unreadable';
+export type BackupErrorCode =
+  | 'backup-unreadable'
+  | 'backup-too-new'
+  | 'backup-too-large'
+  | 'backup-unverified'
+  | 'backup-password-short'
+  | 'not-enough-space'
+  | 'folder-unavailable'
+  | 'zip-unreadable';
