@@ -1,0 +1,42 @@
+import type { Collection } from '@/model/collection';
+import { everyPage, type Document } from '@/model/document';
+import { matchCategories } from '@/model/matchCategories';
+import type { Page } from '@/model/page';
+import { tools } from '../backupFile';
+import { warn } from '../terminal';
+import { findFiles } from './findFiles';
+import { looseFiles } from './looseFiles';
+import type { Source } from './source';
+
+/** Turns what `pack` was given into one collection, and names all that it could not take. */
+export async function gather(paths: string[]): Promise<Collection> {
+  const files = (await Promise.all(paths.map(findFiles))).flat();
+  const sources: Source[] = [await looseFiles(files)];
+
+  for (const { place, reason } of sources.flatMap((source) => source.skipped)) {
+    warn(`Skipped ${place}: ${reason}`);
+  }
+  const collection = joinCollections(sources);
+  if (collection.documents.length === 0) throw new Error('Found no documents to pack.');
+  return collection;
+}
+
+function joinCollections(collections: Collection[]): Collection {
+  const documents = new Map<string, Document>();
+  const owners = new Map<Page, Collection>();
+  let categories: Collection['categories'] = [];
+  for (const collection of collections) {
+    const matched = matchCategories(categories, collection.categories, tools.crypto.randomId);
+    categories = matched.categories;
+    for (const document of collection.documents) {
+      documents.set(document.id, { ...document, categoryId: matched.idFor(document.categoryId) });
+      for (const page of everyPage(document)) owners.set(page, collection);
+    }
+  }
+  return {
+    documents: [...documents.values()],
+    categories,
+    partial: true,
+    readPage: (page) => (owners.get(page) as Collection).readPage(page),
+  };
+}
