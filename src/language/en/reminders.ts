@@ -72,6 +72,7 @@ export const reminders = {
   checkedAt: 'Checked today at {{time}}',
   allow: 'Allow notifications',
   openSettings: 'Open settings',
+  cannotArrive: "Your reminders can't reach you",
   fix: 'Fix',
   checks: {
     permission: 'Notifications',
@@ -83,11 +84,11 @@ export const reminders = {
     off: 'Off',
     armed: 'Held by the system',
     armedNone: 'None',
-    armedThrough_one: '{{count}} day, on {{date}}',
-    armedThrough_other: '{{count}} days, up to {{date}}',
+    armedThrough_one: '{{count}} notification, on {{date}}',
+    armedThrough_other: '{{count}} notifications, up to {{date}}',
     moreWaiting:
       'The system has no room for later ones. They are set whenever you open the vault, and it will ask you in time.',
-    whileClosed: 'While the page is closed',
+    whileClosed: 'While closed',
     whileClosedNo: 'Calendar only',
     hibernation: 'Pause app activity if unused',
     hibernationAdvice:

@@ -1,3 +1,4 @@
+import type { AdPorts } from './ads';
 import type { CapturePorts } from './capture';
 import type { EnginePorts } from './engine';
 import type { LockPorts } from './lock';
@@ -15,4 +16,9 @@ export type VaultDevice = StoragePorts &
   Pick<SystemPorts, 'clock'>;
 
 /** What the whole app needs of a phone or a browser. */
-export type Device = VaultDevice & SystemPorts & CapturePorts & SharingPorts & TransferPorts;
+export type Device = VaultDevice &
+  SystemPorts &
+  CapturePorts &
+  SharingPorts &
+  TransferPorts &
+  AdPorts;

@@ -28,7 +28,7 @@ export async function readPageText(
     return kept;
   }
 
-  const { textOfSheet } = await import('@/reading/textOfSheet');
+  const { textOfSheet } = await import('@/reading');
   const { engine } = vault.device;
   const source = pageSource(vault, page);
   try {

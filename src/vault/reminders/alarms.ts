@@ -1,6 +1,6 @@
 import { addDays, localDate, localMoment, type CalendarDate } from '@/model/calendar';
 import type { AlarmQueue } from '@/model/ports/notifications';
-import { forRows } from '../storage/store';
+import type { Statement } from '../storage/store';
 import { messageFor, worded, type Message, type Morning, type ReminderContext } from './context';
 
 /** The owner gets this long to act on the notice that comes before hibernation. */
@@ -24,6 +24,9 @@ export interface Coverage {
 }
 
 type MorningRow = Morning & { armedFor: string | null };
+
+const RECORD_ARMING = `UPDATE reminders SET notificationId = ?, armedFor = ?
+  WHERE state = 'scheduled' AND day = ?`;
 
 /** Makes the system's queue hold the soonest mornings, and records on each reminder if it does. */
 export async function armSoonest(
@@ -49,7 +52,7 @@ export async function armSoonest(
     if (!wanted.has(id) || !stillHeld.has(id)) armedHere.delete(id);
 
   const refusals: unknown[] = [];
-  const changed: (string | null)[][] = [];
+  const records: Statement[] = [];
   for (const [index, { message, day }] of alarms.entries()) {
     const moment = localMoment(day, hour).toISOString();
     const signature = JSON.stringify([message, moment]);
@@ -63,19 +66,12 @@ export async function armSoonest(
     const notificationId = armedHere.get(message.id)?.notificationId ?? null;
     const armedFor = notificationId && moment;
     const morning = mornings[index];
-    if (morning && morning.armedFor !== armedFor) changed.push([day, notificationId, armedFor]);
+    if (morning && morning.armedFor !== armedFor) {
+      records.push([RECORD_ARMING, [notificationId, armedFor, day]]);
+    }
   }
 
-  await context.store.write(
-    forRows(
-      // CROSS JOIN keeps SQLite from reading the whole list again for each reminder.
-      `UPDATE reminders SET notificationId = armed.value ->> 1, armedFor = armed.value ->> 2
-       FROM (SELECT reminders.id, value FROM json_each(?) CROSS JOIN reminders
-             WHERE state = 'scheduled' AND day = value ->> 0) AS armed
-       WHERE reminders.id = armed.id`,
-      changed,
-    ),
-  );
+  await context.store.write(records);
   if (firstLeftOut) await markUnarmed(context, firstLeftOut);
   if (refusals.length > 0) throw refusals[0];
   return { mornings: mornings.length, through: mornings.at(-1)?.day, moreWaiting: !!firstLeftOut };
