@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { t } from '@/language';
-import { Button, Card, Icon, ListRow, Sheet, Text } from '@/ui';
+import { Card, Icon, ListRow } from '@/ui';
 import { AUTO_LOCK_CHOICES } from '@/vault/lock/rules';
 import { updateSettings } from '@/vault/settings';
 import { useLockableVault, useSettings } from '../shared/vaultContext';
+import { SheetRow } from './SheetRow';
 
 function delayName(seconds: number): string {
   if (seconds === 0) return t('settings.immediately');
@@ -16,37 +17,26 @@ function delayName(seconds: number): string {
 export function AutoLockRow(): ReactNode {
   const vault = useLockableVault();
   const { autoLockSeconds } = useSettings();
-  const [choosing, setChoosing] = useState(false);
-  const close = (): void => setChoosing(false);
+  const title = t('settings.autoLock');
   return (
-    <>
-      <ListRow
-        icon={Timer}
-        title={t('settings.autoLock')}
-        value={delayName(autoLockSeconds)}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <Sheet
-          title={t('settings.autoLock')}
-          onClose={close}
-          footer={<Button kind="accent" label={t('common.done')} onPress={close} />}
-        >
-          <Text color="muted">{t('settings.autoLockNote')}</Text>
-          <Card rows role="radiogroup" aria-label={t('settings.autoLock')}>
-            {AUTO_LOCK_CHOICES.map((seconds) => (
-              <ListRow
-                key={seconds}
-                role="radio"
-                aria-checked={seconds === autoLockSeconds}
-                title={delayName(seconds)}
-                trailing={seconds === autoLockSeconds && <Icon icon={Check} color="accent" />}
-                onPress={() => updateSettings(vault, { autoLockSeconds: seconds })}
-              />
-            ))}
-          </Card>
-        </Sheet>
-      )}
-    </>
+    <SheetRow
+      icon={Timer}
+      title={title}
+      chosen={delayName(autoLockSeconds)}
+      note={t('settings.autoLockNote')}
+    >
+      <Card rows role="radiogroup" aria-label={title}>
+        {AUTO_LOCK_CHOICES.map((seconds) => (
+          <ListRow
+            key={seconds}
+            role="radio"
+            aria-checked={seconds === autoLockSeconds}
+            title={delayName(seconds)}
+            trailing={seconds === autoLockSeconds && <Icon icon={Check} color="accent" />}
+            onPress={() => updateSettings(vault, { autoLockSeconds: seconds })}
+          />
+        ))}
+      </Card>
+    </SheetRow>
   );
 }

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { t } from '@/language';
 import { Card, ListRow, Screen, SectionHeading, type Glyph } from '@/ui';
 import { DeleteAllDialog } from '../lock/DeleteAllDialog';
+import { DefaultLeadTimesRow } from './DefaultLeadTimesRow';
 import { PrivacySettings } from './PrivacySettings';
 
 export function Settings(): ReactNode {
@@ -15,6 +16,7 @@ export function Settings(): ReactNode {
     <Screen large title={t('settings.title')}>
       <Card rows>
         <RouteRow icon={Bell} title={t('settings.reminders')} route="/reminders" />
+        <DefaultLeadTimesRow />
         <RouteRow icon={ArchiveRestore} title={t('settings.backup')} route="/backup" />
       </Card>
 
