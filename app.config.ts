@@ -1,8 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { description, version } from './package.json';
+import permissionTexts from './plugins/permissionTexts.json';
 
 const APP_ID = process.env.VAULT_APP_ID ?? 'app.documentexpiryvault';
+const ACCENT = '#2450C8';
+const CANVAS = { light: '#F6F5F1', dark: '#101216' };
+const SHARED_IN_TYPES = ['application/pdf', 'image/*'];
+const SHARED_IN_COUNT = 20;
+
+// Libraries and Expo's template ask for these. The system's pickers need none of them.
+const UNWANTED_PERMISSIONS = [
+  'android.permission.ACCESS_COARSE_LOCATION',
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.gms.permission.AD_ID',
+];
 
 const config: ExpoConfig = {
   name: 'Expiry Vault',
@@ -10,11 +28,72 @@ const config: ExpoConfig = {
   description,
   version,
   scheme: 'expiryvault',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: true }, sitemap: false }]],
+  backgroundColor: CANVAS.light,
+  locales: permissionTexts,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      ...permissionTexts.en.ios,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: ACCENT,
+    },
+    allowBackup: false,
+    blockedPermissions: UNWANTED_PERMISSIONS,
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    // First in the list runs last, after expo-notifications has added its entitlement.
+    './plugins/withoutPush',
+    './plugins/withoutAndroidBackup',
+    './plugins/withAds',
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: CANVAS.light,
+        dark: { image: './assets/splash-icon.png', backgroundColor: CANVAS.dark },
+      },
+    ],
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+    [
+      'expo-camera',
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    'expo-local-authentication',
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APP_ID}`,
+          activationRule: {
+            supportsImageWithMaxCount: SHARED_IN_COUNT,
+            supportsFileWithMaxCount: SHARED_IN_COUNT,
+          },
+        },
+        android: {
+          enabled: true,
+          singleShareMimeTypes: SHARED_IN_TYPES,
+          multipleShareMimeTypes: SHARED_IN_TYPES,
+        },
+      },
+    ],
+    'react-native-quick-crypto',
+  ],
 };
 
 export default config;

@@ -1,7 +1,8 @@
 #!/usr/bin/env node
-import { Command, CommanderError, InvalidArgumentError } from 'commander';
+import { Command, CommanderError, InvalidArgumentError, Option } from 'commander';
 import { description, version } from '../package.json';
 
+const DEFAULT_PORT = 8437;
 const FAILURE = 1;
 const WRONG_CALL = 2;
 
@@ -17,12 +18,29 @@ function wholeNumber(text: string): number {
   return Number(text);
 }
 
+function portNumber(text: string): number {
+  const port = wholeNumber(text);
+  if (port > 65535) throw new InvalidArgumentError('It must be at most 65535.');
+  return port;
+}
+
 const program = new Command('expiry-vault')
   .description(description)
   .version(version)
   .addHelpText('after', '\nA password comes from a hidden prompt, or from VAULT_PASSWORD.')
   .showHelpAfterError('Add --help to see how to call it.')
   .exitOverride();
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the browser app to this computer alone')
+  .addOption(
+    new Option('--port <number>', 'a browser keeps a separate vault for each port')
+      .env('PORT')
+      .default(DEFAULT_PORT)
+      .argParser(portNumber),
+  )
+  .action(lazily(() => import('./commands/serve')));
 
 program
   .command('verify')

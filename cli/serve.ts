@@ -5,8 +5,6 @@ import type { AddressInfo } from 'node:net';
 import { extname, join } from 'node:path';
 import sirv from 'sirv';
 
-export const DEFAULT_PORT = 8437;
-
 const HEADERS = {
   // The page carries its own, stricter policy. This one binds its workers, and forbids framing.
   'Content-Security-Policy':

@@ -4,9 +4,12 @@ import { installWhatIsMissing } from './lib/install.mjs';
 import { main } from './lib/run.mjs';
 
 main(async () => {
-  const { values } = parseArgs({ options: { 'ad-stand-in': { type: 'boolean' } } });
+  const { values } = parseArgs({
+    options: { 'ad-stand-in': { type: 'boolean' }, phone: { type: 'boolean' } },
+  });
   await installWhatIsMissing();
-  const { buildAll, buildWebWithAdStandIn } = await import('./lib/builds.mjs');
+  const { buildAll, buildPhoneBundles, buildWebWithAdStandIn } = await import('./lib/builds.mjs');
   await buildAll();
   if (values['ad-stand-in']) await buildWebWithAdStandIn();
+  if (values.phone) await buildPhoneBundles();
 });

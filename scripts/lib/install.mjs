@@ -19,8 +19,8 @@ export async function installWhatIsMissing() {
   const finishedBefore = existsSync(join(root, 'node_modules', '.package-lock.json'));
   if (finishedBefore && names.every((name) => isInstalled(name, lock))) return;
 
-  console.log('Installing packages…');
+  console.error('Installing packages…');
   // No package needs its install script, and this project's own would start a build.
-  const flags = '--include=dev --ignore-scripts --no-audit --no-fund';
+  const flags = '--include=dev --no-global --ignore-scripts --no-audit --no-fund';
   await run(`npm ${finishedBefore ? 'install' : 'ci'} ${flags}`, [], { shell: true });
 }

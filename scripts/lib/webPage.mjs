@@ -6,6 +6,10 @@ import { root } from './run.mjs';
 
 const SCRIPTS = 'bundles/static/js/web';
 const SCRIPT_TAG = /<script src="([^"]+)" defer><\/script>\s*/g;
+const INSTALL_LINKS = `
+  <link rel="manifest" href="manifest.json" />
+  <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
+`;
 
 function rewrite(file, change) {
   writeFileSync(file, change(readFileSync(file, 'utf8')));
@@ -72,6 +76,7 @@ export function finishPage(folder) {
     return page
       .replace(SCRIPT_TAG, '')
       .replace('<base href="/" />', () => `${policy}\n    <base />`)
+      .replace('</head>', `${INSTALL_LINKS}</head>`)
       .replace('</body>', () => `<script>${script}</script></body>`);
   });
 }

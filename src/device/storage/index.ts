@@ -1,5 +1,8 @@
-import type { StoragePorts } from '@/model/ports/storage';
+import type { ScratchPorts, StoragePorts } from '@/model/ports/storage';
 
 import { storageNamed } from './storage';
 
-export const storagePorts: StoragePorts = storageNamed('vault');
+export const storagePorts: StoragePorts & ScratchPorts = {
+  ...storageNamed('vault'),
+  scratchStorage: storageNamed('self-check'),
+};

@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { HostPorts } from '@/model/ports/system';
 
@@ -10,4 +10,5 @@ export const host: HostPorts = {
     return () => subscription.remove();
   },
   openSystemSettings: () => Linking.openSettings(),
+  describeHost: () => `${Platform.OS} ${Platform.Version}`,
 };

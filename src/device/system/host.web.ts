@@ -1,5 +1,7 @@
 import type { HostPorts } from '@/model/ports/system';
 
+import { startBrowser } from './browser';
+
 export const host: HostPorts = {
   onPresence(listener) {
     const report = (): void =>
@@ -7,4 +9,6 @@ export const host: HostPorts = {
     document.addEventListener('visibilitychange', report);
     return () => document.removeEventListener('visibilitychange', report);
   },
+  browser: startBrowser(),
+  describeHost: () => navigator.userAgent,
 };

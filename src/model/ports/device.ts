@@ -4,7 +4,7 @@ import type { EnginePorts } from './engine';
 import type { LockPorts } from './lock';
 import type { NotificationPorts } from './notifications';
 import type { SharingPorts } from './sharing';
-import type { StoragePorts } from './storage';
+import type { ScratchPorts, StoragePorts } from './storage';
 import type { SystemPorts } from './system';
 import type { TransferPorts } from './transfer';
 
@@ -18,6 +18,7 @@ export type VaultDevice = StoragePorts &
 /** What the whole app needs of a phone or a browser. */
 export type Device = VaultDevice &
   SystemPorts &
+  ScratchPorts &
   CapturePorts &
   SharingPorts &
   TransferPorts &

@@ -60,3 +60,8 @@ export interface StoragePorts {
   crypto: Crypto;
   encoding: Encoding;
 }
+
+export interface ScratchPorts {
+  /** Storage apart from the vault's, which the self-check may fill and erase. */
+  scratchStorage: StoragePorts;
+}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
 import History from 'lucide-react-native/icons/rotate-ccw';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { t } from '@/language';
@@ -26,6 +27,7 @@ export function Settings(): ReactNode {
       <SectionHeading title={t('settings.data')} />
       <Card rows>
         <RouteRow icon={History} title={t('settings.deleted')} route="/deleted" />
+        <RouteRow icon={Stethoscope} title={t('platform.selfCheck.title')} route="/self-check" />
       </Card>
       <Card rows>
         <ListRow

@@ -1,0 +1,34 @@
+import { parseArgs, stripVTControlCharacters } from 'node:util';
+
+import { installWhatIsMissing } from './lib/install.mjs';
+import { main } from './lib/run.mjs';
+
+async function passes([name, step]) {
+  const start = performance.now();
+  const seconds = () => `${Math.round((performance.now() - start) / 1000)} s`;
+  try {
+    const output = stripVTControlCharacters((await step()) ?? '');
+    const count = output.match(/\d+ passed/g)?.slice(-1) ?? [];
+    console.log(`ok      ${name} (${[...count, seconds()].join(', ')})`);
+    return true;
+  } catch (error) {
+    console.log(`${error.message}\nFAILED  ${name} (${seconds()})`);
+    return false;
+  }
+}
+
+main(async () => {
+  const { values } = parseArgs({ options: { quick: { type: 'boolean' } } });
+  await installWhatIsMissing();
+  const { ALL_STAGES, QUICK_STAGES } = await import('./lib/checks.mjs');
+
+  const failed = [];
+  for (const stage of values.quick ? QUICK_STAGES : ALL_STAGES) {
+    const names = Object.keys(stage);
+    console.log(`running ${names.join(', ')}`);
+    const results = await Promise.all(Object.entries(stage).map(passes));
+    failed.push(...names.filter((_, index) => !results[index]));
+  }
+  if (failed.length > 0) throw new Error(`\nFailed: ${failed.join(', ')}.`);
+  console.log(`\nEvery check passed, in ${Math.round(process.uptime())} s.`);
+});
