@@ -1,10 +1,5 @@
-import {
-  daysBetween,
-  wholeMonthsBetween,
-  type CalendarDate,
-  type Instant,
-  type Period,
-} from '@/model/calendar';
+import type { CalendarDate, Instant, Period } from '@/model/calendar';
+import { timeBetween } from '@/model/expiry';
 import { currentLocale, t } from './translator';
 
 const DATE_STYLES = {
@@ -24,9 +19,6 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const STYLES = { ...DATE_STYLES, time: { timeStyle: 'short' } } as const;
-
-const MOST_DAYS_COUNTED = 90;
-const MOST_MONTHS_COUNTED = 23;
 
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -71,19 +63,11 @@ export function formatLeadTime(leadTime: Period): string {
 /** "in 6 days", "today" or "3 months ago". */
 export function formatRelative(date: CalendarDate, today: CalendarDate): string {
   if (date === today) return t('common.today');
-  const { count, unit } = date > today ? span(today, date) : span(date, today);
+  const { count, unit } = timeBetween(today, date);
   return t(`common.${date > today ? 'ahead' : 'ago'}.${unit}`, { count });
 }
 
 /** "20 days", "today" or "3 days ago". */
 export function formatTimeLeft(date: CalendarDate, today: CalendarDate): string {
-  return date > today ? formatPeriod(span(today, date)) : formatRelative(date, today);
-}
-
-function span(from: CalendarDate, to: CalendarDate): Period & { unit: 'day' | 'month' | 'year' } {
-  const days = daysBetween(from, to);
-  if (days <= MOST_DAYS_COUNTED) return { count: days, unit: 'day' };
-  const months = wholeMonthsBetween(from, to);
-  if (months <= MOST_MONTHS_COUNTED) return { count: months, unit: 'month' };
-  return { count: Math.floor(months / 12), unit: 'year' };
+  return date > today ? formatPeriod(timeBetween(today, date)) : formatRelative(date, today);
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/model/calendar';
 import { isDefaultCategory, type Category } from '@/model/category';
 import { VaultError } from '@/model/errors';
+import type { ExpiryStatus } from '@/model/expiry';
 import { formatTimeLeft } from './dates';
 import { t } from './translator';
 
@@ -20,10 +21,6 @@ export function joinFacts(...facts: (string | false | undefined)[]): string {
 }
 
 /** "Soon · 20 days" */
-export function badgeText(
-  status: 'expired' | 'soon' | 'valid',
-  expiry: CalendarDate,
-  today: CalendarDate,
-): string {
+export function badgeText(status: ExpiryStatus, expiry: CalendarDate, today: CalendarDate): string {
   return joinFacts(t(`common.status.${status}`), formatTimeLeft(expiry, today));
 }

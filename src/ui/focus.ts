@@ -36,3 +36,6 @@ export function useAnnouncement(message: string | undefined): void {
     if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
+
+/** Tells a screen reader which voice to use. On a phone it follows the system. */
+export function declareLanguage(_language: string): void {}

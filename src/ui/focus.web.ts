@@ -52,17 +52,29 @@ export function useFocusWithin(view: RefObject<HTMLElement | null>): void {
   }, [view, opener]);
 }
 
+/** As with Android's Back, only the latest listener hears the key. */
+const listeners = new Set<unknown>();
+
 export function useDismissKey(dismiss: (() => void) | undefined): void {
   useEffect(() => {
     if (!dismiss) return undefined;
     const answer = (event: KeyboardEvent): void => {
-      if (event.key === 'Escape' && !event.isComposing) dismiss();
+      if (event.key === 'Escape' && !event.isComposing && [...listeners].at(-1) === answer)
+        dismiss();
     };
+    listeners.add(answer);
     // Captured, because a text field stops its keys from bubbling.
     document.addEventListener('keydown', answer, true);
-    return () => document.removeEventListener('keydown', answer, true);
+    return () => {
+      listeners.delete(answer);
+      document.removeEventListener('keydown', answer, true);
+    };
   }, [dismiss]);
 }
 
 /** A browser speaks live regions by itself. */
 export function useAnnouncement(_message: string | undefined): void {}
+
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language;
+}

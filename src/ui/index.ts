@@ -4,7 +4,7 @@ export { Card, Divider, SectionHeading } from './Card';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { EmptyState } from './EmptyState';
-export { outOfReach, useAnnouncement, useDismissKey } from './focus';
+export { declareLanguage, outOfReach, useAnnouncement, useDismissKey } from './focus';
 export { goBack } from './goBack';
 export { Header } from './Header';
 export { Emblem, Icon, type Glyph } from './Icon';

@@ -16,6 +16,7 @@ export const common = {
   tryAgain: 'Try again',
   undo: 'Undo',
   unexpectedError: 'Something went wrong. Try again.',
+  crash: { title: "This screen can't be shown", message: 'Your saved documents are not affected.' },
   documents_one: '{{count, number}} document',
   documents_other: '{{count, number}} documents',
   pages_one: '{{count, number}} page',
@@ -46,6 +47,8 @@ export const common = {
   ahead: {
     day_one: 'in {{count}} day',
     day_other: 'in {{count}} days',
+    week_one: 'in {{count}} week',
+    week_other: 'in {{count}} weeks',
     month_one: 'in {{count}} month',
     month_other: 'in {{count}} months',
     year_one: 'in {{count}} year',
@@ -54,6 +57,8 @@ export const common = {
   ago: {
     day_one: '{{count}} day ago',
     day_other: '{{count}} days ago',
+    week_one: '{{count}} week ago',
+    week_other: '{{count}} weeks ago',
     month_one: '{{count}} month ago',
     month_other: '{{count}} months ago',
     year_one: '{{count}} year ago',

@@ -1,1 +1,1 @@
-export const year = {} as const;
+export const year = { title: 'Year ahead' } as const;

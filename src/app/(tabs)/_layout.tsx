@@ -1,0 +1,1 @@
+export { TabScreens as default } from '@/screens/frame/TabScreens';

@@ -1,0 +1,91 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/language';
+import type { Document } from '@/model/document';
+import { Button, Emblem, EmptyState } from '@/ui';
+import { CardList } from '../shared/CardList';
+import { DocumentRow } from '../shared/DocumentRow';
+import { openDocument } from '../shared/openDocument';
+import { HomeNotices } from './HomeNotices';
+import { UNFILTERED, useChangeHome, useHome } from './homeState';
+import { Shelves } from './Shelves';
+import { useHomeSections } from './useHomeSections';
+
+export function DocumentList({ openId }: { openId?: string }): ReactNode {
+  const { sections, narrowed, nothingFound, reasonAt, excerptOf } = useHomeSections();
+  const filters = useHome(({ query, categoryId, belongsTo, subset }) =>
+    [query, categoryId, belongsTo, subset].join(),
+  );
+  return (
+    <CardList
+      sections={sections}
+      subject={filters}
+      renderRow={(document, sectionKey, index) => (
+        <HomeRow
+          document={document}
+          reason={reasonAt(sectionKey, index)}
+          excerpt={excerptOf(document.id)}
+          open={document.id === openId}
+          replace={openId !== undefined}
+        />
+      )}
+      header={narrowed ? undefined : <HomeNotices />}
+      footer={
+        <View style={styles.clearOfAddButton}>
+          {nothingFound ? <NothingFound /> : !narrowed && <Shelves />}
+        </View>
+      }
+    />
+  );
+}
+
+interface HomeRowProps {
+  document: Document;
+  reason?: string;
+  excerpt?: string;
+  open: boolean;
+  /** Another document is open beside the list, and gives way to this one. */
+  replace: boolean;
+}
+
+const HomeRow = memo(function HomeRow({ replace, ...row }: HomeRowProps): ReactNode {
+  const { id } = row.document;
+  const checked = useHome((home) => home.selection?.has(id));
+  const changeHome = useChangeHome();
+
+  function toggle(): void {
+    changeHome((home) => {
+      const selection = new Set(home.selection);
+      if (!selection.delete(id)) selection.add(id);
+      return { selection };
+    });
+  }
+
+  return (
+    <DocumentRow
+      {...row}
+      checked={checked}
+      onPress={checked === undefined ? () => openDocument(id, { replace }) : toggle}
+      onLongPress={toggle}
+    />
+  );
+});
+
+function NothingFound(): ReactNode {
+  const searching = useHome((home) => home.query.trim() !== '');
+  const changeHome = useChangeHome();
+  return (
+    <View aria-live="polite">
+      <EmptyState
+        picture={<Emblem icon={SearchX} tone="neutral" />}
+        title={t(searching ? 'home.search.nothing' : 'home.filter.nothing')}
+        message={t(searching ? 'home.search.nothingHint' : 'home.filter.nothingHint')}
+      >
+        <Button label={t('home.filter.showAll')} onPress={() => changeHome(UNFILTERED)} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ clearOfAddButton: { paddingBottom: 88 } });

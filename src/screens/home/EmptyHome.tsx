@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/language';
+import { Button, EmptyState, Icon, Screen, space, Text } from '@/ui';
+import { Shelves } from './Shelves';
+import { DocumentsPicture } from './DocumentsPicture';
+
+export function EmptyHome(): ReactNode {
+  return (
+    <Screen large title={t('home.title')}>
+      <EmptyState
+        picture={<DocumentsPicture />}
+        title={t('home.empty.title')}
+        message={t('home.empty.message')}
+      >
+        <Button
+          kind="accent"
+          icon={Plus}
+          label={t('home.add')}
+          onPress={() => router.navigate('/add')}
+        />
+        <View>
+          <Button
+            kind="text"
+            label={t('home.empty.restore')}
+            onPress={() => router.navigate('/restore')}
+          />
+        </View>
+      </EmptyState>
+      <Shelves />
+      <View style={styles.promise}>
+        <Icon icon={Lock} size={14} color="muted" />
+        <Text variant="label" color="muted" style={styles.words}>
+          {t('home.empty.private')}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: space.s,
+  },
+  words: { flexShrink: 1 },
+});

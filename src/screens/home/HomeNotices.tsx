@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/ui';
+import { DamagedNotice } from './DamagedNotice';
+
+/** Quiet lines above the list. Each draws nothing while it has nothing to say. */
+export function HomeNotices(): ReactNode {
+  return (
+    <View style={styles.lines}>
+      <DamagedNotice />
+      {/* Makes the gap follow the last line too, and leaves none where there is no line. */}
+      <View />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: space.s } });

@@ -1,0 +1,133 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { categoryName, t } from '@/language';
+import type { Category } from '@/model/category';
+import {
+  Card,
+  Icon,
+  ListRow,
+  radius,
+  Sheet,
+  space,
+  Text,
+  Touchable,
+  useConfirm,
+  useDismissKey,
+  useToast,
+  type Glyph,
+} from '@/ui';
+import { bringBack, deleteDocuments, moveDocuments, setArchived } from '@/vault/documents';
+import { categoryIcon } from '../shared/categoryIcon';
+import { useSnapshot, useVault } from '../shared/vaultContext';
+import { useChangeHome, useHome } from './homeState';
+
+/** What can be done with the ticked documents. */
+export function SelectionBar(): ReactNode {
+  const vault = useVault();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const changeHome = useChangeHome();
+  const selection = useHome((home) => home.selection);
+  const documents = useSnapshot((snapshot) => snapshot.documents).filter(({ id }) =>
+    selection?.has(id),
+  );
+  const [sheet, setSheet] = useState<'move'>();
+  const finish = useCallback(() => changeHome({ selection: undefined }), [changeHome]);
+  useDismissKey(finish);
+
+  const ids = documents.map(({ id }) => id);
+  const count = ids.length;
+  const archiving = count === 0 || documents.some((document) => !document.archivedAt);
+
+  async function move(category: Category): Promise<void> {
+    await moveDocuments(vault, ids, category.id);
+    finish();
+    toast(t('home.select.moved', { count, category: categoryName(category) }));
+  }
+
+  async function archive(): Promise<void> {
+    await setArchived(vault, ids, archiving);
+    finish();
+    toast(t(archiving ? 'home.select.archived' : 'home.select.unarchived', { count }));
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('home.select.deleteTitle', { count }),
+      message: t('home.select.deleteMessage', { count }),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (!confirmed) return;
+    await deleteDocuments(vault, ids);
+    finish();
+    toast(t('home.select.deleted', { count }), {
+      label: t('common.undo'),
+      onPress: () => bringBack(vault, ids),
+    });
+  }
+
+  const tool = (icon: Glyph, label: string, onPress: () => unknown): ReactNode => (
+    <Touchable disabled={count === 0} onPress={onPress} style={styles.tool}>
+      <Icon icon={icon} size={22} color="accent" />
+      <Text variant="label">{label}</Text>
+    </Touchable>
+  );
+
+  return (
+    <Card style={styles.bar}>
+      <Text aria-live="polite" weight="semibold" align="center">
+        {t('home.select.count', { count })}
+      </Text>
+      <View style={styles.tools}>
+        {tool(FolderInput, t('home.select.move'), () => setSheet('move'))}
+        {archiving
+          ? tool(Archive, t('home.select.archive'), archive)
+          : tool(ArchiveRestore, t('home.select.unarchive'), archive)}
+        {tool(Trash, t('common.delete'), remove)}
+      </View>
+      {sheet === 'move' && <MoveSheet onChoose={move} onClose={() => setSheet(undefined)} />}
+    </Card>
+  );
+}
+
+interface MoveSheetProps {
+  onChoose(category: Category): unknown;
+  onClose(): void;
+}
+
+function MoveSheet({ onChoose, onClose }: MoveSheetProps): ReactNode {
+  const categories = useSnapshot((snapshot) => snapshot.categories);
+  return (
+    <Sheet title={t('home.select.moveTo')} onClose={onClose}>
+      <Card rows>
+        {categories.map((category) => (
+          <ListRow
+            key={category.id}
+            icon={categoryIcon(category)}
+            title={categoryName(category)}
+            trailing={null}
+            onPress={() => onChoose(category)}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.xs, padding: space.xs, paddingTop: space.m },
+  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  tool: {
+    flexGrow: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.s,
+    borderRadius: radius.search,
+  },
+});

@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { formatNearDate, formatRelative, joinFacts, t } from '@/language';
+import { expiringSoon, type Attention } from '@/model/attention';
+import type { CalendarDate } from '@/model/calendar';
+import type { Document } from '@/model/document';
+import { filterDocuments } from '@/model/listFilter';
+import type { CardSection } from '../shared/CardList';
+import { useSearch } from '../shared/useSearch';
+import { useSnapshot, useToday } from '../shared/vaultContext';
+import { useHome } from './homeState';
+
+interface HomeSections {
+  sections: CardSection<Document>[];
+  /** A search or a subset is listed, in place of Home's usual sections. */
+  narrowed: boolean;
+  nothingFound: boolean;
+  reasonAt(sectionKey: string, index: number): string | undefined;
+  excerptOf(documentId: string): string | undefined;
+}
+
+export function useHomeSections(): HomeSections {
+  const today = useToday();
+  const categories = useSnapshot((snapshot) => snapshot.categories);
+  const category = useHome((home) => categories.find(({ id }) => id === home.categoryId));
+  const belongsTo = useHome((home) => home.belongsTo);
+  const subset = useHome((home) => home.subset);
+  const query = useHome((home) => home.query.trim());
+  const found = useSearch(query);
+  const searching = query !== '';
+  const narrowed = searching || subset !== undefined;
+
+  const { listed, pinned, soon } = useMemo(() => {
+    const listed = filterDocuments(found.documents, categories, {
+      category,
+      belongsTo,
+      subset,
+      searching,
+    });
+    const featured = narrowed ? [] : listed;
+    return {
+      listed,
+      pinned: featured.filter((document) => document.pinned),
+      soon: expiringSoon(featured, today),
+    };
+  }, [found.documents, categories, category, belongsTo, subset, searching, narrowed, today]);
+
+  return {
+    sections: [
+      { key: 'pinned', title: t('home.pinned'), data: pinned },
+      { key: 'soon', title: t('home.expiringSoon'), data: soon.map(({ document }) => document) },
+      {
+        key: 'listed',
+        title: searching ? t('home.search.results') : t(`home.${subset ?? 'allDocuments'}`),
+        data: listed,
+      },
+    ],
+    narrowed,
+    nothingFound: listed.length === 0 && !found.searching,
+    reasonAt: (sectionKey, index) => {
+      const attention = sectionKey === 'soon' ? soon[index] : undefined;
+      return attention && reasonText(attention, today);
+    },
+    excerptOf: found.lineOf,
+  };
+}
+
+/** A near expiry needs no words beside its badge. */
+function reasonText({ reason, date }: Attention, today: CalendarDate): string | undefined {
+  if (reason === 'expiry') return undefined;
+  const day = { date: formatNearDate(date, today) };
+  return reason === 'act-by'
+    ? joinFacts(t('home.actBy', day), formatRelative(date, today))
+    : t('home.earlyReminder', day);
+}
