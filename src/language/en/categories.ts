@@ -14,4 +14,5 @@ export const categories = {
     "Other takes in the documents of a deleted category, so it can't be renamed or deleted.",
   ownReminders: 'Its own reminders',
   ownRemindersHint: 'For new documents in this category',
+  remindBefore: 'Remind me before it expires',
 } as const;

@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Files from 'lucide-react-native/icons/files';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { categoryName, formatNumber, t } from '@/language';
 import type { Category } from '@/model/category';
-import { Card, ListRow, Sheet, Text, useConfirm } from '@/ui';
-import { deleteCategory } from '@/vault/categories';
+import type { LeadTimes } from '@/model/document';
+import { Card, ListRow, Sheet, SwitchRow, Text, useConfirm } from '@/ui';
+import { deleteCategory, setCategoryLeadTimes } from '@/vault/categories';
+import { defaultLeadTimes } from '@/vault/defaultLeadTimes';
 import { UNFILTERED, useChangeHome } from '../home/homeState';
-import { useVault } from '../shared/vaultContext';
+import { LeadTimePicker } from '../shared/LeadTimePicker';
+import { useSnapshot, useVault } from '../shared/vaultContext';
 import { NameDialog } from './NameDialog';
 
 interface CategorySheetProps {
@@ -22,7 +26,12 @@ export function CategorySheet({ category, count, onClose }: CategorySheetProps):
   const confirm = useConfirm();
   const changeHome = useChangeHome();
   const [renaming, setRenaming] = useState(false);
+  const vaultLeadTimes = useSnapshot(defaultLeadTimes.read);
   const name = categoryName(category);
+
+  function setLeadTimes(leadTimes: LeadTimes | undefined): Promise<void> {
+    return setCategoryLeadTimes(vault, category.id, leadTimes);
+  }
 
   function showDocuments(): void {
     changeHome({ ...UNFILTERED, categoryId: category.id });
@@ -72,6 +81,22 @@ export function CategorySheet({ category, count, onClose }: CategorySheetProps):
           />
         )}
       </Card>
+      <Card rows>
+        <SwitchRow
+          icon={Bell}
+          title={t('categories.ownReminders')}
+          subtitle={t('categories.ownRemindersHint')}
+          value={!!category.leadTimes}
+          onChange={(own) => setLeadTimes(own ? vaultLeadTimes : undefined)}
+        />
+      </Card>
+      {category.leadTimes && (
+        <LeadTimePicker
+          label={t('categories.remindBefore')}
+          value={category.leadTimes}
+          onChange={setLeadTimes}
+        />
+      )}
       {category.isSystem && (
         <Text variant="label" color="muted" align="center">
           {t('categories.otherStays')}

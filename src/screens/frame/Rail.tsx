@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { categoryName, formatNumber, t } from '@/language';
 import { Icon, makeStyles, radius, space, Text, TOUCH_TARGET, Touchable, useLayout } from '@/ui';
+import { LockNowButton } from '../gate/LockNowButton';
 import { useChangeHome, useHome, useVaultIsEmpty } from '../home/homeState';
 import { categoryIcon } from '../shared/categoryIcon';
 import { useCategoryCounts } from '../shared/useCategoryCounts';
@@ -34,6 +35,7 @@ export function Rail(): ReactNode {
               {t('home.brand')}
             </Text>
           )}
+          {broad && <LockNowButton />}
         </View>
         {filled && (
           <Touchable

@@ -15,6 +15,7 @@ import {
   Touchable,
   useLayout,
 } from '@/ui';
+import { LockNowButton } from '../gate/LockNowButton';
 import { DocumentList } from './DocumentList';
 import { ActiveFilters, CategoryChips } from './FilterChips';
 import { useChangeHome, useHome } from './homeState';
@@ -35,12 +36,15 @@ export function DocumentBrowser({ openId }: { openId?: string }): ReactNode {
       onPress={() => changeHome({ selection: undefined })}
     />
   ) : (
-    <IconButton
-      icon={CalendarRange}
-      color="accent"
-      label={t('year.title')}
-      onPress={() => router.navigate('/year')}
-    />
+    <>
+      <IconButton
+        icon={CalendarRange}
+        color="accent"
+        label={t('year.title')}
+        onPress={() => router.navigate('/year')}
+      />
+      {layout !== 'panes' && <LockNowButton />}
+    </>
   );
 
   return (

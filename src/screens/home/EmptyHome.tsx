@@ -4,13 +4,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
-import { Button, EmptyState, Icon, Screen, space, Text } from '@/ui';
+import { Button, EmptyState, Icon, Screen, space, Text, useLayout } from '@/ui';
+import { LockNowButton } from '../gate/LockNowButton';
 import { Shelves } from './Shelves';
 import { DocumentsPicture } from './DocumentsPicture';
 
 export function EmptyHome(): ReactNode {
+  const layout = useLayout();
   return (
-    <Screen large title={t('home.title')}>
+    <Screen large title={t('home.title')} actions={layout !== 'panes' && <LockNowButton />}>
       <EmptyState
         picture={<DocumentsPicture />}
         title={t('home.empty.title')}
