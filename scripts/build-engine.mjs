@@ -59,8 +59,8 @@ async function bundleWorker() {
     minify: true,
     write: false,
     target: ['chrome110', 'safari16.4'],
-    // Tesseract's loader names it for Node alone.
-    external: ['fs'],
+    // Tesseract's loader names these for Node alone.
+    external: ['fs', 'crypto'],
     logLevel: 'error',
   });
   await writeAsset('worker.js', outputFiles[0].contents);

@@ -38,8 +38,10 @@ export function nodeEngine(assetFolder = join('public', 'engine')): PageEngine {
 
     async startLibheif(options) {
       const script = new TextDecoder().decode(await loadAsset('libheif.js'));
-      const load = compileFunction(`${script};return libheif`, ['require', '__dirname']);
-      return load(createRequire(folder), folder)(options);
+      const load = compileFunction(`${script};return libheif`, ['require', '__dirname', 'console']);
+      // It logs a damaged file to standard output, which would spoil the command line's JSON.
+      const silent = { log() {}, error() {} };
+      return load(createRequire(folder), folder, silent)(options);
     },
   });
 }

@@ -96,3 +96,10 @@ export async function makeScene(seed: number, paper?: Canvas) {
   castShadow(canvas, between);
   return { bytes: new Uint8Array(await canvas.encode('jpeg', 80)), corners };
 }
+
+/** Right means that every corner is within 2% of the photo's size of the true one. */
+export function judgeCorners(found: Corners | undefined, truth: Corners) {
+  if (!found) return 'silent';
+  const misses = found.map(({ x, y }, at) => Math.hypot(x - truth[at]!.x, y - truth[at]!.y));
+  return Math.max(...misses) < 0.02 ? 'right' : 'wrong';
+}

@@ -61,7 +61,8 @@ function within(box: Box, { x, y }: Point): Point {
 
 /** The paper between four corners of a photo, as if it had been seen from straight above. */
 export function cropped(host: EngineHost, photo: FileSheet, corners: Corners): FileSheet {
-  if (!isConvex(corners)) throw new Error('The corners of the crop enclose no page');
+  // A crop that makes no sense must not hide the page.
+  if (!isConvex(corners)) return photo;
   const size = straightenedSize(photo.size, corners);
   const toPhoto = perspective(corners);
   return {

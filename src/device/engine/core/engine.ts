@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
 import { VaultError } from '@/model/errors';
 import type { PageEngine, PageSource, Picture, RenderOptions } from '@/model/ports/engine';
+import { recognizeSheet } from '../ocr';
 import { THUMBNAIL } from '../thumbnail';
 import { longSideOf, regionSize } from './canvas';
 import { findCorners } from './findCorners';
 import type { EngineHost } from './host';
 import { createOpenFiles } from './openFiles';
 import { WHOLE } from './shapes';
+import { createOcrTools } from './tesseract';
 import { drawWatermark } from './watermark';
 
 const DEFAULT_QUALITY = 0.88;
@@ -14,6 +16,7 @@ const DEFAULT_QUALITY = 0.88;
 /** The page engine itself. It does one job at a time, in the thread that calls it. */
 export function createEngine(host: EngineHost): PageEngine {
   const files = createOpenFiles(host);
+  const ocrTools = createOcrTools(host);
   const inTurn = pLimit(1);
 
   function job<Args extends unknown[], Result>(
@@ -52,7 +55,7 @@ export function createEngine(host: EngineHost): PageEngine {
 
     readText: job(async (source, index, pass) => {
       const sheet = await files.sheet(source, index);
-      if (pass > 0) return undefined;
+      if (pass > 0) return recognizeSheet(sheet, pass, ocrTools);
       const aspect = sheet.size.width / sheet.size.height;
       return { origin: 'text-layer', aspect, words: await sheet.words() };
     }),
