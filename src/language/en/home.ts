@@ -79,5 +79,17 @@ export const home = {
     eraseAllTitle_other: 'Erase {{count, number}} documents for good?',
     eraseMessage: "Pages and earlier versions go too. This can't be undone.",
   },
-  samples: { mark: 'Sample' },
+  samples: {
+    add: 'Try with samples',
+    notice: 'The samples are made up.',
+    remove: 'Remove samples',
+    titles: {
+      passport: 'Sample passport',
+      tenancy: 'Sample tenancy agreement',
+      warranty: 'Sample boiler warranty',
+      insurance: 'Sample car insurance',
+      permit: 'Sample parking permit',
+    },
+    owners: { me: 'Me', car: 'Car', flat: 'Flat' },
+  },
 } as const;

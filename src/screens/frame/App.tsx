@@ -7,6 +7,7 @@ import { declareLanguage, loadTypeface, makeStyles } from '@/ui';
 import type { Vault } from '@/vault/createVault';
 import { followClock } from '@/vault/followClock';
 import { Gate } from '../gate/Gate';
+import { VaultDuties } from '../reminders/VaultDuties';
 import { AppContext } from '../shared/vaultContext';
 import { ViewsContext, type Views } from '../shared/viewsContext';
 import { Frame } from './Frame';
@@ -42,6 +43,7 @@ export function App({ app, views }: AppProps): ReactNode {
           {ready && (
             <Gate>
               <Frame />
+              <VaultDuties />
             </Gate>
           )}
         </View>

@@ -6,10 +6,13 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { categoryName, formatNumber, t } from '@/language';
 import { Icon, makeStyles, radius, space, Text, TOUCH_TARGET, Touchable, useLayout } from '@/ui';
+import { healthOf, isProblem } from '@/vault/reminders/health';
 import { LockNowButton } from '../gate/LockNowButton';
 import { useChangeHome, useHome, useVaultIsEmpty } from '../home/homeState';
+import { healthLook } from '../reminders/healthLook';
 import { categoryIcon } from '../shared/categoryIcon';
 import { useCategoryCounts } from '../shared/useCategoryCounts';
+import { useReminderStatus } from '../shared/useReminders';
 import { TabList } from './TabList';
 import { useTabs } from './tabs';
 
@@ -26,7 +29,7 @@ export function Rail(): ReactNode {
     >
       <ScrollView
         style={broad ? styles.broad : styles.narrow}
-        contentContainerStyle={{ padding: broad ? space.m : space.s }}
+        contentContainerStyle={{ flexGrow: 1, padding: broad ? space.m : space.s }}
       >
         <View style={[styles.row, styles.brand, !broad && styles.centred]}>
           <Icon icon={Vault} size={24} color="accent" />
@@ -52,7 +55,12 @@ export function Rail(): ReactNode {
           </Touchable>
         )}
         <TabList />
-        {broad && filled && <CategoryFilter />}
+        {broad && filled && (
+          <>
+            <CategoryFilter />
+            <HealthLine />
+          </>
+        )}
       </ScrollView>
     </View>
   );
@@ -91,6 +99,22 @@ function CategoryFilter(): ReactNode {
   );
 }
 
+function HealthLine(): ReactNode {
+  const styles = useStyles();
+  const health = healthOf(useReminderStatus());
+  const { icon, tone } = healthLook(health);
+  // Home has its own line for a problem.
+  if (isProblem(health)) return null;
+  return (
+    <Touchable onPress={() => router.navigate('/reminders')} style={[styles.row, styles.last]}>
+      <Icon icon={icon} color={tone} />
+      <Text variant="label" color="muted" style={styles.name}>
+        {t(`reminders.health.${health}.title`)}
+      </Text>
+    </Touchable>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
   rail: { backgroundColor: colors.fill },
   broad: { width: 232 },
@@ -106,6 +130,7 @@ const useStyles = makeStyles((colors) => ({
   brand: { marginTop: 2, marginBottom: space.m, paddingRight: 0 },
   centred: { justifyContent: 'center', paddingLeft: 0, paddingRight: 0 },
   name: { flex: 1 },
+  last: { marginTop: 'auto' },
   add: {
     marginBottom: space.l,
     borderWidth: 1.5,

@@ -5,11 +5,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
 import { Button, EmptyState, Icon, Screen, space, Text, useLayout } from '@/ui';
+import { addSamples } from '@/vault/samples/samples';
 import { LockNowButton } from '../gate/LockNowButton';
+import { useVault } from '../shared/vaultContext';
 import { Shelves } from './Shelves';
 import { DocumentsPicture } from './DocumentsPicture';
 
 export function EmptyHome(): ReactNode {
+  const vault = useVault();
   const layout = useLayout();
   return (
     <Screen large title={t('home.title')} actions={layout !== 'panes' && <LockNowButton />}>
@@ -29,6 +32,11 @@ export function EmptyHome(): ReactNode {
             kind="text"
             label={t('home.empty.restore')}
             onPress={() => router.navigate('/restore')}
+          />
+          <Button
+            kind="text"
+            label={t('home.samples.add')}
+            onPress={() => addSamples(vault, t('home.samples', { returnObjects: true }))}
           />
         </View>
       </EmptyState>

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/ui';
+import { BrowserNotices } from '../browser/BrowserNotices';
+import { ReminderNotices } from '../reminders/ReminderNotices';
 import { DamagedNotice } from './DamagedNotice';
+import { SamplesNotice } from './SamplesNotice';
 
 /** Quiet lines above the list. Each draws nothing while it has nothing to say. */
 export function HomeNotices(): ReactNode {
   return (
     <View style={styles.lines}>
       <DamagedNotice />
+      <ReminderNotices />
+      <SamplesNotice />
+      <BrowserNotices />
       {/* Makes the gap follow the last line too, and leaves none where there is no line. */}
       <View />
     </View>

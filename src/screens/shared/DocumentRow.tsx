@@ -71,10 +71,7 @@ export function DocumentRow({
         </Text>
         <View style={styles.line}>
           <Text color="muted" numberOfLines={1}>
-            {joinFacts(
-              fact ?? categoryName(category),
-              document.sample ? t('home.samples.mark') : document.belongsTo,
-            )}
+            {joinFacts(fact ?? categoryName(category), document.belongsTo)}
           </Text>
           <ExpiryBadge document={document} />
         </View>
