@@ -64,6 +64,12 @@ program
   .action(lazily(() => import('./commands/extract')));
 
 program
+  .command('calendar')
+  .description("print a backup's dates as an iCalendar file")
+  .argument('<backup>')
+  .action(lazily(() => import('./commands/calendar')));
+
+program
   .command('pack')
   .description('make a backup from files and folders, ready to merge in the app')
   .argument('<source...>')

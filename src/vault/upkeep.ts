@@ -2,7 +2,7 @@ import { deriveInBackground } from './derived/queue';
 import { eraseLongDeleted } from './documents';
 import { sweepPageFiles } from './pageFiles';
 import { prepareSearch } from './search/fields';
-import { pause } from './slices';
+import { pause } from '@/model/slices';
 import { missingBundles, writeBundle } from './storage/documentRows';
 import { BUNDLE_SIZE } from './storage/migrations';
 import type { OpenVault } from './types';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { fold } from '@/model/fold';
 import { perVault } from '../perVault';
-import { pause } from '../slices';
+import { pause } from '@/model/slices';
 import type { OpenVault } from '../types';
 import { readDerived, type Derived } from './rows';
 

@@ -1,6 +1,6 @@
 import type { Document } from '@/model/document';
 import { perVault } from '../perVault';
-import { pause } from '../slices';
+import { pause } from '@/model/slices';
 import type { OpenVault } from '../types';
 import { loadPageTexts, pageTextsOf } from './pageText';
 import { readPageText } from './readPageText';

@@ -2,7 +2,7 @@ import { localDate } from '@/model/calendar';
 import type { Document } from '@/model/document';
 import type { Database } from '@/model/ports/storage';
 import { planReminders, reminderDays, type Reminder, type ReminderDay } from '@/model/reminders';
-import { mapInSlices } from '../slices';
+import { mapInSlices } from '@/model/slices';
 import { forRows, transact, type Statement } from '../storage/store';
 import type { OpenVault, VaultBase } from '../types';
 

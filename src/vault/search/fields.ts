@@ -4,7 +4,7 @@ import type { Document, EarlierVersion } from '@/model/document';
 import { currentTerm } from '@/model/expiry';
 import { fold, searchWords } from '@/model/fold';
 import { perVault } from '../perVault';
-import { mapInSlices } from '../slices';
+import { mapInSlices } from '@/model/slices';
 import type { OpenVault } from '../types';
 
 /** A document beside the folded text of all its fields. */

@@ -1,7 +1,7 @@
 import type { Document } from '@/model/document';
 import { fold, searchWords } from '@/model/fold';
 import { pageTextsOf } from '../derived/pageText';
-import { pause } from '../slices';
+import { pause } from '@/model/slices';
 import type { OpenVault } from '../types';
 import { everyEntry } from './fields';
 

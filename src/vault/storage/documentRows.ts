@@ -1,6 +1,6 @@
 import type { Document } from '@/model/document';
 import type { Database } from '@/model/ports/storage';
-import { mapInSlices } from '../slices';
+import { mapInSlices } from '@/model/slices';
 import { BUNDLE_SIZE } from './migrations';
 import type { Sealer } from './sealer';
 import { forRows, type Statement } from './store';
