@@ -4,6 +4,7 @@ import type { Bytes } from '@/model/bytes';
 import { hasCode, VaultError } from '@/model/errors';
 import type { AdPorts } from '@/model/ports/ads';
 import type { VaultDevice } from '@/model/ports/device';
+import type { TransferPorts } from '@/model/ports/transfer';
 import type { VaultWords } from '@/model/words';
 import { createOpenAd, type OpenAd } from './ads/openAd';
 import { createBase } from './createBase';
@@ -34,7 +35,10 @@ export interface Vault extends VaultBase, Pick<AutoLock, 'noticePresence' | 'wit
   stop(): Promise<void>;
 }
 
-export function createVault(device: VaultDevice & AdPorts, words: VaultWords): Vault {
+/** Node has no ads, and no temporary files to clear away. */
+type AppPorts = AdPorts & Partial<Pick<TransferPorts, 'sweepTransfers' | 'eraseTransfers'>>;
+
+export function createVault(device: VaultDevice & AppPorts, words: VaultWords): Vault {
   const state = createStore<VaultState>(() => ({ status: 'starting' }));
   const base = createBase(device, words, titleOf);
   const { lock, ...keys } = createKeys(base);
@@ -71,9 +75,7 @@ export function createVault(device: VaultDevice & AdPorts, words: VaultWords): V
     if (opened() || state.getState().status === 'locked') return;
     await loadSettings(base);
     openAd.load();
-    // A copy that can't be removed now is met again at the next lock.
-    await device.removePlainCopies?.().catch(() => undefined);
-    const key = await keys.atStart();
+    const [key] = await Promise.all([keys.atStart(), sweep()]);
     if (key) return openWith(key);
     become({ status: 'locked' });
     void base.reminders.reconcile();
@@ -98,9 +100,14 @@ export function createVault(device: VaultDevice & AdPorts, words: VaultWords): V
     }
   }
 
+  /** A copy that can't be removed now is met again at the next lock or start. */
+  async function sweep(): Promise<void> {
+    await Promise.allSettled([device.removePlainCopies?.(), device.sweepTransfers?.()]);
+  }
+
   async function dropDecryptedCopies(): Promise<void> {
     await device.engine.forget().catch(() => undefined);
-    await device.removePlainCopies?.().catch(() => undefined);
+    await sweep();
   }
 
   function lockNow(): void {
@@ -120,7 +127,7 @@ export function createVault(device: VaultDevice & AdPorts, words: VaultWords): V
     await base.store.close(device.eraseStorage);
     await base.reminders.settled();
     // What stays armed is disarmed by the next reconcile, which finds no reminder for it.
-    await device.notifications.clear().catch(() => undefined);
+    await Promise.allSettled([device.notifications.clear(), device.eraseTransfers?.()]);
     await dropDecryptedCopies();
     await start();
   }
