@@ -105,8 +105,10 @@ export function createVault(device: VaultDevice & AppPorts, words: VaultWords): 
     await Promise.allSettled([device.removePlainCopies?.(), device.sweepTransfers?.()]);
   }
 
+  const forgetPages = (): Promise<void> => device.engine.forget().catch(() => undefined);
+
   async function dropDecryptedCopies(): Promise<void> {
-    await device.engine.forget().catch(() => undefined);
+    await forgetPages();
     await sweep();
   }
 
@@ -114,6 +116,8 @@ export function createVault(device: VaultDevice & AppPorts, words: VaultWords): 
     if (!opened() || lock.kind.getState() === 'none') return;
     become({ status: 'locked' });
     openAd.forgo();
+    void forgetPages();
+    // Once more when our own flows have ended, since they may open pages and hold plain copies.
     void endGrace().then(() => (opened() ? undefined : dropDecryptedCopies()));
   }
 

@@ -2,8 +2,8 @@ import type { LockErrorCode } from '@/model/errors/lock';
 
 export const lock = {
   consent: {
-    title: 'Your documents stay on this device',
-    privacy: 'They are encrypted here. There is no account, and nothing is uploaded.',
+    title: 'Kept on this device',
+    privacy: 'Your documents are encrypted here. There is no account, and nothing is uploaded.',
     question: 'Allow personalized ads?',
     ads: 'An ad may appear when the app opens. If you accept, Yandex may use data about this device to choose it. The app gives it nothing from your vault.',
     noAds: 'This version shows no ads, whichever you choose.',
@@ -13,7 +13,7 @@ export const lock = {
   },
   pin: {
     choose: 'Choose a PIN',
-    rule: 'Use 4 to 8 digits. A forgotten PIN cannot be recovered.',
+    rule: 'Use 4 to 8 digits to lock the vault.\nA forgotten PIN cannot be recovered.',
     repeat: 'Repeat your PIN',
     mismatch: "The PINs didn't match. Start again.",
     enter: 'Enter your PIN',

@@ -11,6 +11,8 @@ interface LockScreenProps {
   title: string;
   message: string;
   onClose?: () => unknown;
+  /** In the top corner, where it stays in view on a small screen. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -24,12 +26,13 @@ export function LockScreen({
   title,
   message,
   onClose,
+  action,
   children,
 }: LockScreenProps): ReactNode {
   const roomy = useRoomyWindow();
   useAnnouncement(title);
   return (
-    <Screen leave={onClose && 'close'} onLeave={onClose}>
+    <Screen leave={onClose && 'close'} onLeave={onClose} actions={action}>
       <View style={styles.column}>
         <View style={styles.words}>
           {roomy && (

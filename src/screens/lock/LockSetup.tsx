@@ -81,6 +81,9 @@ export function LockSetup({ current, onDone, onSkip, onClose }: LockSetupProps):
       title={t(first ? `lock.${kind}.repeat` : `lock.${kind}.choose`)}
       message={t(`lock.${kind}.rule`)}
       onClose={onClose}
+      action={
+        onSkip && <Button kind="text" label={t('lock.skip')} disabled={saving} onPress={onSkip} />
+      }
     >
       <SecretEntry kind={kind} onSubmit={submit} error={error} busy={saving} disabled={saving} />
       {device.secrets.copyable && (
@@ -91,7 +94,6 @@ export function LockSetup({ current, onDone, onSkip, onClose }: LockSetupProps):
           onPress={switchKind}
         />
       )}
-      {onSkip && <Button kind="text" label={t('lock.skip')} disabled={saving} onPress={onSkip} />}
     </LockScreen>
   );
 }

@@ -45,8 +45,8 @@ export function createSessions(base: VaultBase): Sessions {
 function handingOn(vault: OpenVault, succession: Succession): OpenVault {
   const commitHere = vault.commit;
   vault.commit = async (plan) => {
-    if (!succession.next) return commitHere(plan);
-    const successor = await succession.next;
+    const successor = succession.next && (await succession.next.catch(() => undefined));
+    if (!successor) return commitHere(plan);
     await successor.commit(plan);
     vault.snapshot.setState(successor.snapshot.getState(), true);
   };
