@@ -19,6 +19,9 @@ export interface SheetText {
   /** Width divided by height. */
   aspect: number;
   words: Word[];
-  /** Only the machine-readable zone was read, with a word for each of its lines. */
-  zoneOnly?: boolean;
+  /**
+   * Set where only a part was read: the machine-readable zone, with a word for each of its lines,
+   * or the lines in which earlier passes saw numbers.
+   */
+  part?: 'zone' | 'numbers';
 }

@@ -12,6 +12,8 @@ interface Traits {
   isPersonal?: boolean;
   /** Documents of other kinds go by this name too. */
   isBroad?: boolean;
+  /** Its typical words are seen on nothing else, while it names other kinds in passing. */
+  hasOwnWords?: boolean;
 }
 
 export const KINDS: Record<DocumentKind, Traits> = {
@@ -32,7 +34,7 @@ export const KINDS: Record<DocumentKind, Traits> = {
   receipt: { category: 'Finance', expires: 'never' },
   taxForm: { category: 'Finance', expires: 'never' },
   paymentCard: { category: 'Finance', expires: 'usually' },
-  payslip: { category: 'Work', expires: 'never' },
+  payslip: { category: 'Work', expires: 'never', hasOwnWords: true },
   employmentContract: { category: 'Work', expires: 'usually' },
   badge: { category: 'Work', expires: 'usually', isPersonal: true },
   professionalLicence: { category: 'Work', expires: 'usually', isPersonal: true },
@@ -68,11 +70,14 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
       const phrase = plain.slice(start, end);
       const line = lineAt(passage, start);
       const isHeading =
-        wordCount(plainOf(line)) <= wordCount(phrase) + 4 && !plainOf(line).includes(':');
+        wordCount(plainOf(line)) <= wordCount(phrase) + 4 &&
+        !/:|\d[.,]\d\d(?![.\d])|\*\*|xxxx/.test(plainOf(line));
       const isLarge = line.letterHeight > usualHeight * 1.2;
       const prominence =
         isHeading && isFirstSheet
-          ? 1 + Number(isLarge) * 2 + Number(topLines.includes(line)) * 2
+          ? 1 +
+            Number(isLarge) * 2 +
+            (topLines.includes(line) ? 2.5 - topLines.indexOf(line) * 0.3 : 0)
           : 0;
       const precision = phrase.length > 11 ? 1.5 : KINDS[kind].isBroad ? 0.7 : 1;
       return { kind, phrase, weight: (1.2 + prominence) * precision };
@@ -80,7 +85,7 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
     const typical = findTypicalWords(plain).map(({ tag: kind, start, end }) => ({
       kind,
       phrase: plain.slice(start, end),
-      weight: isFirstSheet ? 1 : 0.4,
+      weight: (isFirstSheet ? 1 : 0.4) * (KINDS[kind].hasOwnWords ? 2.2 : 1),
     }));
     return [
       ...names,
@@ -88,15 +93,17 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
       ...(CARD_NUMBER.test(plain) && lines.length < 30
         ? [{ kind: 'paymentCard' as const, phrase: '0000', weight: 7 }]
         : []),
-      ...(/(?:^| )4[ab]\W{1,2}\d\d\W/.test(plain)
-        ? [{ kind: 'drivingLicence' as const, phrase: '4b', weight: 5 }]
-        : []),
+      ...(plain.match(/(?<=^| )4[a-d](?=[. ]|$)/g) ?? []).map((phrase) => ({
+        kind: 'drivingLicence' as const,
+        phrase,
+        weight: lines.length < 60 ? 1.9 : 0,
+      })),
     ];
   });
 }
 
-export function likeliestKind(signs: KindSign[]): DocumentKind | undefined {
-  const scores = ALL_KINDS.map((kind) => {
+function ranking(signs: KindSign[]): { kind: DocumentKind; score: number }[] {
+  return ALL_KINDS.map((kind) => {
     const own = signs.filter((sign) => sign.kind === kind).sort((a, b) => a.weight - b.weight);
     const weights = [...new Map(own.map(({ phrase, weight }) => [phrase, weight])).values()];
     // Each further sign adds less, or a long text's passing words would outweigh its heading.
@@ -106,7 +113,16 @@ export function likeliestKind(signs: KindSign[]): DocumentKind | undefined {
         .sort((a, b) => b - a)
         .reduce((sum, weight, at) => sum + weight * 0.88 ** Math.max(0, at - 1), 0),
     };
-  });
-  const best = scores.reduce((a, b) => (b.score > a.score ? b : a));
-  return best.score >= LEAST_SCORE ? best.kind : undefined;
+  }).sort((a, b) => b.score - a.score);
+}
+
+export function likeliestKind(signs: KindSign[]): DocumentKind | undefined {
+  return ranking(signs).find(({ score }) => score >= LEAST_SCORE)?.kind;
+}
+
+/** Whether it is beyond doubt a statement, a receipt or another kind that has no expiry. */
+export function surelyNeverExpires(signs: KindSign[]): boolean {
+  const kinds = ranking(signs);
+  const rival = kinds.find(({ kind }) => KINDS[kind].expires !== 'never')!;
+  return kinds[0]!.score > Math.max(LEAST_SCORE * 2, rival.score * 1.4);
 }

@@ -4,6 +4,7 @@ import {
   boundsAround,
   boundsOf,
   boxOf,
+  centreX,
   centreY,
   heightOf,
   widthOf,
@@ -36,14 +37,16 @@ export interface Passage {
 const MOST_WORDS = 4000;
 const LONGEST_WORD = 400;
 const FEWEST_WORDS_IN_PROSE = 5;
+/** A narrow cell breaks a period after its "to" or its dash. */
+const BROKEN_PERIOD = /\d\d (?:-|[a-zа-я]{1,7})\n(?:\d|[a-z]{3,9}$)/;
 
-function tokensOf(word: Word, { origin, aspect, zoneOnly }: SheetText): Token[] {
+function tokensOf(word: Word, { origin, aspect, part }: SheetText): Token[] {
   const { box, uprightBox = { ...box, x: box.x * aspect, width: box.width * aspect } } = word;
   const bounds = boundsOf(uprightBox);
   const whole = word.text.slice(0, LONGEST_WORD);
   // A filled field comes as one word, in a box that may be far wider than its text.
   const step = Math.min(widthOf(bounds) / whole.length, heightOf(bounds));
-  return [...whole.matchAll(/[^\s:#№°_]+[:#°]?|[:#№]/g)].map(({ 0: text, index }) => {
+  return [...whole.matchAll(/[^\s:#№°_]+[:#°]?|[:#№]|_+/g)].map(({ 0: text, index }) => {
     const plain = plainText(text);
     return {
       ...word,
@@ -54,7 +57,7 @@ function tokensOf(word: Word, { origin, aspect, zoneOnly }: SheetText): Token[] 
           ? bounds.left + (index + text.length) * step
           : bounds.right,
       text,
-      plain: origin === 'ocr' && !zoneOnly ? mended(plain, word.confidence) : plain,
+      plain: origin === 'ocr' && part !== 'zone' ? mended(plain, word.confidence) : plain,
       start: 0,
       end: 0,
     };
@@ -68,52 +71,77 @@ function levelness(a: Bounds, b: Bounds): number {
   );
 }
 
-function follows(last: Token, token: Token, widestGap: number): boolean {
+/** A form's underscores, over which a value may be typed. They hold a line together. */
+const isBlank = ({ text }: Token): boolean => text.startsWith('_');
+
+/** OCR makes short words of specks, borders and patterns. */
+function isSpeck({ text, confidence }: Token): boolean {
+  return (
+    confidence < 1 &&
+    !/[\d<]|^[-–/:#&]$/.test(text) &&
+    (!/[a-z]/i.test(text) || (text.length <= 2 && confidence < 0.6))
+  );
+}
+
+interface Row {
+  tokens: Token[];
+  last: Token;
+  right: number;
+}
+
+function continues({ last, right }: Row, token: Token, widestGap: number): boolean {
   const height = Math.max(heightOf(last), heightOf(token));
-  const gap = (token.left - last.right) / height;
   // Passports and forms set a date's parts well apart.
   const isDatePart = /^\d\d$/.test(last.text) || /^\d\d(\d\d)?$/.test(token.text);
-  return gap > -1 && gap < widestGap * (isDatePart ? 1.8 : 1) && levelness(last, token) > 0.5;
+  return (
+    (isBlank(last) || isBlank(token) || token.left > last.right - height) &&
+    token.left - right < height * widestGap * (isDatePart ? 1.8 : 1) &&
+    levelness(last, token) > 0.5
+  );
 }
 
 function rowsOf(tokens: Token[], widestGap: number): Token[][] {
-  const rows: Token[][] = [];
-  let open: Token[][] = [];
+  const rows: Row[] = [];
+  let open: Row[] = [];
   for (const token of [...tokens].sort((a, b) => a.left - b.left)) {
-    let best: Token[] | undefined;
+    let best: Row | undefined;
     let leastOffset = Infinity;
     for (const row of open) {
-      const last = row[row.length - 1]!;
-      if (last.bottom < token.top || last.top > token.bottom) continue;
-      const offset = Math.abs(centreY(last) - centreY(token));
-      if (offset < leastOffset && follows(last, token, widestGap))
+      if (row.last.bottom < token.top || row.last.top > token.bottom) continue;
+      const offset = Math.abs(centreY(row.last) - centreY(token));
+      if (offset < leastOffset && continues(row, token, widestGap))
         [best, leastOffset] = [row, offset];
     }
-    if (best) best.push(token);
-    else {
-      rows.push([token]);
-      open = [
-        ...open.filter(
-          (row) => token.left - row.at(-1)!.right < heightOf(token) * 8 + heightOf(row.at(-1)!) * 3,
-        ),
-        rows.at(-1)!,
-      ];
+    if (!best) {
+      best = { tokens: [], last: token, right: token.right };
+      rows.push(best);
+      open = [...open.filter(({ last, right }) => token.left - right < heightOf(last) * 12), best];
     }
+    best.tokens.push(token);
+    best.right = Math.max(best.right, token.right);
+    // A dash's box is too low to tell the level of the line.
+    if (token.plain !== '-') best.last = token;
   }
-  return rows.sort((a, b) => centreY(a[0]!) - centreY(b[0]!));
+  return rows.map((row) => row.tokens).sort((a, b) => centreY(a[0]!) - centreY(b[0]!));
 }
 
 function wrapsInto(line: Line, next: Bounds, firstWord: Token): boolean {
-  const { letterHeight, passage } = line;
+  const slack = line.letterHeight * 4;
+  const isJustBelow =
+    next.top - line.bottom < line.letterHeight * 1.5 && centreY(next) > line.bottom;
+  if (!isJustBelow || next.right < line.left || next.left > line.right) return false;
+  const isAligned =
+    next.left < line.left + slack ||
+    Math.abs(centreX(next) - centreX(line)) < slack / 4 ||
+    Math.abs(next.right - line.right) < slack / 8;
+  const plain = plainOf(line);
   return (
-    next.top - line.bottom < letterHeight * 1.5 &&
-    centreY(next) > line.bottom &&
-    next.left <
-      line.left + Math.max(letterHeight * 4, (widthOf(line) - widthOf(next)) / 2 + letterHeight) &&
-    next.right > line.left &&
-    line.right + widthOf(firstWord) + letterHeight * 3 > next.right &&
+    isAligned &&
+    line.right + widthOf(firstWord) + slack >
+      Math.max(next.right, (line.passage.lines.at(-2)?.right ?? -Infinity) - slack) &&
     heightOf(next) > heightOf(line) * 0.6 &&
-    passage.plain.slice(line.start).split(' ').length >= FEWEST_WORDS_IN_PROSE
+    (plain.split(' ').length >= FEWEST_WORDS_IN_PROSE ||
+      BROKEN_PERIOD.test(`${plain}\n${firstWord.plain}`))
   );
 }
 
@@ -122,16 +150,21 @@ export function layOut(sheet: SheetText): Passage[] {
   const tokens = sheet.words
     .slice(0, MOST_WORDS)
     .flatMap((word) => tokensOf(word, sheet))
+    .filter((token) => !isSpeck(token))
     .slice(0, MOST_WORDS);
   const passages: Passage[] = [];
-  for (const row of rowsOf(tokens, sheet.origin === 'ocr' ? 1.5 : 1.1)) {
-    const bounds = boundsAround(row);
+  for (const withBlanks of rowsOf(tokens, sheet.origin === 'ocr' ? 1.5 : 1.1)) {
+    const row = withBlanks.filter((token) => !isBlank(token));
+    if (row.length === 0) continue;
+    const bounds = boundsAround(withBlanks);
     let passage = passages
       .slice(-12)
       .findLast(({ lines }) => wrapsInto(lines.at(-1)!, bounds, row[0]!));
     if (!passage) passages.push((passage = { plain: '', tokens: [], lines: [] }));
     for (const token of row) {
-      if (passage.plain) passage.plain += ' ';
+      // A form prints "20__" for the year.
+      const endsYear = /^\d\d\W?$/.test(token.plain) && /, 20$/.test(passage.plain.slice(-4));
+      if (passage.plain && !endsYear) passage.plain += ' ';
       token.start = passage.plain.length;
       passage.plain += token.plain;
       token.end = passage.plain.length;

@@ -48,7 +48,9 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
       (date) => !date.needsLabel && date.tokens.includes(token) && token.start >= date.start,
     );
     const last = groups.at(-1);
-    if (!isGroup || isDate || (last && last.text.length > 6)) break;
+    const isCheckLetter =
+      token === tokens.at(-1) && token.text.length === 1 && token.confidence > 0.9;
+    if (!isGroup || isDate || (last && last.text.length > 6 && !isCheckLetter)) break;
     groups.push(token);
     if (/[,;.)]$/.test(token.text)) break;
   }
@@ -79,7 +81,9 @@ function labelsIn(passage: Passage): { start: number; end: number; weight: numbe
         ? WEIGHTS.licenceField
         : wordCount(lead) === 0
           ? WEIGHTS.number
-          : WEIGHTS.unlabelled;
+          : wordCount(lead) <= 3
+            ? WEIGHTS.unlabelled
+            : 0;
     return {
       start: before?.start ?? word.start,
       end: before || !after ? word.end : after.end,
@@ -102,7 +106,12 @@ function unlabelled(line: Line, around: Surroundings): Guess[] {
   const digits = guess?.text.replace(/\D/g, '').length ?? 0;
   if (!guess || digits < 5 || isZoneLine(line)) return [];
   if (isField) return [{ ...guess, weight: guess.weight * WEIGHTS.licenceField }];
-  if (guess.text.length < plainOf(line).length * 0.7 || guess.text.length < 6) return [];
+  if (
+    guess.text.length < plainOf(line).length * 0.7 ||
+    guess.text.length < 6 ||
+    /(?:^| )\D{3,} /.test(guess.text)
+  )
+    return [];
   const tallest = Math.max(...around.lines.map(({ letterHeight }) => letterHeight));
   return [{ ...guess, weight: guess.weight * (WEIGHTS.unlabelled + line.letterHeight / tallest) }];
 }

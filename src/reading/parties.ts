@@ -20,6 +20,7 @@ const NAME_WORD = /^[A-ZÀ-ÞĀ-žА-ЯЁ][A-Za-zÀ-žА-яЁё'’.-]*,?$/;
 const PARTICLE = /^(?:[a-zà-ÿ]{1,3}|&)$/;
 
 const findLabels = labelFinder('surname', 'givenNames', 'holder', 'issuer', 'otherField', 'number');
+const findNumberSubjects = labelFinder('ownNumber', 'foreignNumber');
 const findOrganisationWords = languageFinder(
   ['organisation'],
   ({ organisations }) => organisations,
@@ -86,7 +87,10 @@ function personIn(value: Token[]): string | undefined {
 
 function issuerIn(value: Token[]): string | undefined {
   const text = tidy(properName(value));
-  return findLabels(plainText(text))[0]?.start === 0 ? undefined : text || undefined;
+  const isLabel = [findLabels, findNumberSubjects].some(
+    (find) => find(plainText(text))[0]?.start === 0,
+  );
+  return isLabel ? undefined : text || undefined;
 }
 
 /** Tells "Tenant: …" and "… certifies that …" from "the Tenant shall …". */
@@ -168,11 +172,8 @@ export function findParties(passages: Passage[], lines: Line[]): Parties {
     ],
     territories: lines
       .filter((line) => wordCount(plainOf(line)) <= 6)
-      .flatMap((line) =>
-        findTerritories(plainOf(line)).map(({ tag }) => ({
-          text: tag,
-          weight: 1 + line.letterHeight / lines[0]!.letterHeight,
-        })),
+      .flatMap((line, rank) =>
+        findTerritories(plainOf(line)).map(({ tag }) => ({ text: tag, weight: 3 - rank * 0.2 })),
       ),
   };
 }

@@ -1,8 +1,8 @@
-import { type Bounds, boundsAround, heightOf, overlap } from '@/model/bounds';
+import { type Bounds, boundsAround, centreY, heightOf, overlap } from '@/model/bounds';
 import type { CalendarDate } from '@/model/calendar';
 import { findDates, type SpelledDate } from '@/model/dateSpelling/dates';
 import { anyOf, type Span, WORD_END, WORD_START } from '@/model/dateSpelling/patterns';
-import { type DateCue, inEveryLanguage } from '@/model/languages';
+import { type DateCue, type DocumentKind, inEveryLanguage } from '@/model/languages';
 import {
   type Line,
   lineAt,
@@ -13,6 +13,7 @@ import {
   type Token,
   tokensIn,
 } from './layout';
+import { findKindNames } from './kinds';
 import { type Found, languageFinder } from './phrases';
 import { findSideMatters, sentenceAround, wordCount } from './sentences';
 
@@ -21,6 +22,8 @@ export interface Label {
   tokens: Token[];
   /** It heads a column from some way off, so it may be another date's. */
   isDistant?: boolean;
+  /** The kind of document that its sentence speaks of, as in "passport no. 1, valid until". */
+  subject?: DocumentKind;
 }
 
 export interface PrintedDate extends SpelledDate {
@@ -39,6 +42,7 @@ const CUES: DateCue[] = [
   'renewal',
   'validity',
   'start',
+  'purchase',
   'issue',
   'birth',
   'other',
@@ -48,7 +52,7 @@ const CUES: DateCue[] = [
 const MOST_WORDS_AFTER_CUE = 6;
 const MOST_WORDS_IN_LABEL = 12;
 
-const findEveryCue = languageFinder(CUES, ({ dateCues }, cue) => dateCues[cue]);
+export const findDateCues = languageFinder(CUES, ({ dateCues }, cue) => dateCues[cue]);
 
 function wordsPattern(words: string[]): string {
   return `${WORD_START}${anyOf(words).replaceAll('.', '\\.')}${WORD_END}`;
@@ -76,7 +80,7 @@ function withoutTimes(plain: string): string {
 function cuesIn({ plain }: Passage, { start, end }: Span): Found<DateCue>[] {
   const text = plain.slice(start, end);
   const timeless = withoutTimes(text);
-  return findEveryCue(text)
+  return findDateCues(text)
     .filter((cue, at, all) => cue.start !== all[at - 1]?.start && timeless[cue.start] !== ' ')
     .map((cue) => ({ ...cue, start: start + cue.start, end: start + cue.end }));
 }
@@ -86,12 +90,15 @@ function wordsBetween({ plain }: Passage, start: number, end: number): number {
 }
 
 function labelFrom(passage: Passage, cue: Found<DateCue>, within: Span): Label {
-  const lead = passage.plain.slice(
-    Math.max(within.start, cue.start - 45),
+  const near = passage.plain.slice(
+    Math.max(within.start, cue.start - 70),
     Math.min(within.end, cue.end + 30),
   );
-  const tokens = tokensIn(passage, cue);
-  return { cue: findSideMatters(lead).length > 0 ? 'other' : cue.tag, tokens };
+  return {
+    cue: findSideMatters(near).length > 0 ? 'other' : cue.tag,
+    tokens: tokensIn(passage, cue),
+    subject: findKindNames(near).at(-1)?.tag,
+  };
 }
 
 /** What the words at the end of a span say of whatever comes next, leaving "from" and "to" aside. */
@@ -116,7 +123,9 @@ function labelBefore(passage: Passage, span: Span): Label | undefined {
   if (!link || !isLink(link.tag) || wordsBetween(passage, link.end, span.end) > 0) return name;
   if (name?.cue === 'validity') return { ...name, cue: link.tag === 'until' ? 'expiry' : 'start' };
   const holds =
-    link.tag === 'until' ? ['expiry', 'end', 'renewal', 'other'] : ['start', 'issue', 'other'];
+    link.tag === 'until'
+      ? ['expiry', 'end', 'renewal', 'other']
+      : ['start', 'purchase', 'issue', 'other'];
   const isOwnWord = name && wordsBetween(passage, name.tokens.at(-1)!.end, span.end) === 0;
   return name && (holds.includes(name.cue) || isOwnWord) ? name : labelFrom(passage, link, span);
 }
@@ -159,7 +168,7 @@ function datesOn(line: Line, { dates }: Surroundings): PrintedDate[] {
 
 function labelToTheLeft(bounds: Bounds, around: Surroundings): Label | undefined {
   const lines = linesBeside(around.lines, bounds, 'left').filter((line) =>
-    /[a-zа-я]/.test(plainOf(line)),
+    /[a-zа-я]|\d{4}/.test(plainOf(line)),
   );
   // A label may take two lines beside one large value: "VALID" over "THRU".
   const labels = lines
@@ -178,18 +187,41 @@ function labelToTheLeft(bounds: Bounds, around: Surroundings): Label | undefined
   return labels.sort((a, b) => offset(a) - offset(b))[0];
 }
 
+function isLabelledInRow({ label, bounds }: PrintedDate): boolean {
+  return label?.tokens.some(({ bottom }) => bottom > centreY(bounds)) ?? false;
+}
+
 function labelAbove(bounds: Bounds, around: Surroundings): Label | undefined {
   const height = heightOf(bounds);
-  const column = { ...bounds, left: bounds.left - height };
+  // A heading that spans two columns, as "Expiration" does "Date" and "Time", stands to one side.
+  const wide = { ...bounds, left: bounds.left - height * 3, right: bounds.right + height * 3 };
+  const isOver = ({ left, right }: Line): boolean =>
+    right > bounds.left - height && left < bounds.right;
+  const above = linesInColumn(around.lines, wide, 'above');
   let [reached, strangers, isDistant] = [bounds.top, 0, false];
-  for (const line of linesInColumn(around.lines, column, 'above')) {
+  for (const line of above) {
+    if (!isOver(line)) {
+      const isOutranked = above.some(
+        (other) => isOver(other) && other.bottom > centreY(line) && other.top < centreY(line),
+      );
+      const headsAnother = around.dates.some(
+        (other) =>
+          other.bounds !== bounds && overlap(other.bounds, { ...line, bottom: bounds.bottom }),
+      );
+      if (
+        isOutranked ||
+        headsAnother ||
+        reached - line.bottom > height * 2 ||
+        !headingOver(line, bounds)
+      )
+        continue;
+    }
     if (reached - line.bottom > height * 14 || strangers > 2) return undefined;
     isDistant ||= reached - line.bottom > height * 3;
     reached = line.top;
     const [other] = datesOn(line, around);
     if (other) {
-      if (other.label?.tokens.some(({ bottom }) => bottom > other.bounds.top + height / 2))
-        return undefined;
+      if (isLabelledInRow(other)) return undefined;
       isDistant = true;
       continue;
     }
@@ -198,6 +230,7 @@ function labelAbove(bounds: Bounds, around: Surroundings): Label | undefined {
     const [beside] = label ? linesBeside(around.lines, line, 'right') : [];
     if (beside && datesOn(beside, around).some(({ start }) => start === beside.start))
       return undefined;
+    if (label && strangers > 0 && isLink(label.cue)) return undefined;
     if (label) return { ...label, isDistant: isDistant || strangers > 1 };
     if (wordCount(plainOf(line)) > 0) strangers++;
   }
@@ -208,6 +241,9 @@ function labelAbove(bounds: Bounds, around: Surroundings): Label | undefined {
 function captionBelow(bounds: Bounds, around: Surroundings): Label | undefined {
   const [line, next] = linesInColumn(around.lines, bounds, 'below');
   if (!line || line.top - bounds.bottom > heightOf(bounds) * 1.5 || wordCount(plainOf(line)) > 4)
+    return undefined;
+  const [above] = linesInColumn(around.lines, bounds, 'above');
+  if (above && bounds.top - above.bottom < line.top - bounds.bottom + heightOf(bounds) / 2)
     return undefined;
   const near = next && next.top - line.bottom < heightOf(bounds) * 2 ? [next] : [];
   const values = [line, ...near, ...linesBeside(around.lines, line, 'right').slice(0, 1)];
@@ -252,7 +288,11 @@ function openingOf(
   if (previous?.passage === passage) {
     const link = withoutTimes(passage.plain.slice(previous.end, date.start));
     const isNear = sentenceAround(passage, date).start <= previous.start;
-    if (/^[\s,()]*[-/~>→]+[\s(]*$/.test(link) || (label?.cue === 'until' && isNear))
+    if (
+      /^[\s,()]*[-/~>→]+[\s(]*$/.test(link) ||
+      (link === ' ' && previous.label?.cue === 'validity') ||
+      (label?.cue === 'until' && isNear)
+    )
       return previous;
   }
   const nearest = (lines: Line[]): PrintedDate | undefined =>
@@ -264,7 +304,10 @@ function openingOf(
     /-\s*$/.test(`${left[0] ? plainOf(left[0]) : ''}${passage.plain.slice(line.start, date.start)}`)
   )
     return nearest(left);
-  if (label?.cue !== 'until') return undefined;
+  const beside = nearest(left.slice(0, 1));
+  if (!label && beside?.label?.cue === 'validity' && isLabelledInRow(beside)) return beside;
+  if (label?.cue !== 'until' || wordsBetween(passage, leadOf(date, previous).start, date.start) > 3)
+    return undefined;
   return (
     nearest(left) ??
     nearest(
@@ -297,6 +340,19 @@ function periodLabel(
   );
 }
 
+/** A form's own approval and a notary's stamp expire too, and say so under their names. */
+function isUnderSideMatter({ passage, start }: PrintedDate, { lines }: Surroundings): boolean {
+  const line = lineAt(passage, start);
+  const [above] = linesInColumn(lines, line, 'above');
+  if (!above || line.top - above.bottom > line.letterHeight || wordCount(plainOf(line)) > 3)
+    return false;
+  return (
+    wordCount(plainOf(above)) <= 4 &&
+    findSideMatters(plainOf(above))[0]?.start === 0 &&
+    !/:./.test(plainOf(above).replace(/: [\d-]{9}$/, ''))
+  );
+}
+
 /** More than this on a sheet is a table of transactions, whose further rows say nothing new. */
 const MOST_DATES = 80;
 
@@ -311,7 +367,11 @@ export function findPrintedDates(passages: Passage[], today: CalendarDate): Prin
     });
   const around = { lines: passages.flatMap(({ lines }) => lines), dates };
   dates.forEach((date, at) => {
-    date.label = labelBefore(date.passage, leadOf(date, dates[at - 1]));
+    const label = labelBefore(date.passage, leadOf(date, dates[at - 1]));
+    date.label =
+      label?.cue === 'expiry' && isUnderSideMatter(date, around)
+        ? { ...label, cue: 'other' }
+        : label;
   });
   dates.forEach((date, at) => {
     let opening = openingOf(date, dates[at - 1], around);
@@ -320,6 +380,9 @@ export function findPrintedDates(passages: Passage[], today: CalendarDate): Prin
       opening = openingOf(date, dates[at - 1], around);
     }
     if (opening) date.period = { opening, label: periodLabel(opening, date, around) };
+    // Outside a period, the Spanish "a" is the "on" of "Madrid, a 1 de marzo".
+    else if (date.label?.cue === 'until' && date.label.tokens[0]!.plain.length === 1)
+      date.label = undefined;
   });
   return dates;
 }

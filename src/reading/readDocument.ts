@@ -3,10 +3,10 @@ import { hasCode, VaultError } from '@/model/errors';
 import type { PageEngine, PageSource } from '@/model/ports/engine';
 import type { SheetText } from '@/model/sheetText';
 import type { Suggestions } from '@/model/suggestions';
-import { KINDS } from './kinds';
+import { surelyNeverExpires } from './kinds';
 import { holdsContent, recognizeUntil } from './passes';
 import { factsOf, type SheetAddress, type SheetFacts } from './sheetFacts';
-import { kindOf, suggest } from './suggest';
+import { suggest } from './suggest';
 
 export interface ReadingOptions {
   today: CalendarDate;
@@ -53,11 +53,10 @@ export async function readDocument(
   }
 
   function isOver(): boolean {
-    const kind = kindOf(sheets);
     return (
       !!signal?.aborted ||
       !!suggestions.expiry ||
-      (kind !== undefined && KINDS[kind].expires === 'never') ||
+      surelyNeverExpires(sheets.flatMap(({ kindSigns }) => kindSigns)) ||
       failures.some((failure) => hasCode(failure, 'engine-failed'))
     );
   }
@@ -85,7 +84,7 @@ export async function readDocument(
     await recognizeUntil(engine, sources[address.file]!, address.sheet, (text) => {
       take(text, address);
       if (signal?.aborted) return true;
-      if (text.zoneOnly)
+      if (text.part === 'zone')
         return (
           isOver() &&
           sheets.some(({ zones }) => zones.some(({ number }) => number?.isChecked)) &&

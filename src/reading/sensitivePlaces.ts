@@ -92,7 +92,9 @@ function boxesOn(text: SheetText, number: string): Box[] {
   const ofNumber = wordsOfNumber(rows.flat(), number, text.origin === 'ocr');
   return rows
     .map((row, at) =>
-      text.zoneOnly || isZoneLine(lines[at]!) ? row : row.filter((token) => ofNumber.has(token)),
+      text.part === 'zone' || isZoneLine(lines[at]!)
+        ? row
+        : row.filter((token) => ofNumber.has(token)),
     )
     .filter((tokens) => tokens.length > 0)
     .map((tokens) => cover(tokens, text.aspect));
@@ -133,7 +135,7 @@ export async function sensitivePlaces(
               engine,
               source,
               sheet,
-              ({ zoneOnly }) => !!signal?.aborted || (!zoneOnly && ++wholePasses === 2),
+              ({ part }) => !!signal?.aborted || (!part && ++wholePasses === 2),
             );
       const boxes = [layer ?? [], recognized].flat().flatMap((text) => boxesOn(text, number));
       places.push(...merged(boxes).map((box) => ({ file, sheet, box })));

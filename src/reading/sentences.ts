@@ -1,8 +1,10 @@
 import type { Span } from '@/model/dateSpelling/patterns';
+import { inEveryLanguage } from '@/model/languages';
 import { type Passage, tokensIn } from './layout';
 import { languageFinder } from './phrases';
 
 const LONGEST_REACH = 260;
+const MONTH_NAMES = new Set(inEveryLanguage(({ months }) => months.join()));
 
 export const findSideMatters = languageFinder(['side'], ({ sideMatters }) => sideMatters);
 export const findTermCues = languageFinder(['term'], ({ termCues }) => termCues);
@@ -15,9 +17,14 @@ export function sentenceAround(passage: Passage, span: Span): Span {
   });
   const starts = tokens.filter((token, at) => {
     const before = tokens[at - 1]?.text ?? '';
-    if (!/^[A-ZÀ-ÞА-Я]/.test(token.text) || before.endsWith(':')) return false;
+    if (
+      !/^[A-ZÀ-ÞА-Я]/.test(token.text) ||
+      before.endsWith(':') ||
+      MONTH_NAMES.has(token.plain.replace('.', ''))
+    )
+      return false;
     // A short word with a full stop is more likely "Exp." or "No." than a sentence's last.
-    if (/(?:[^.]{5}|\d\d|[)"”])[.;!?]$/.test(before)) return true;
+    if (/(?:[^.]{4}|\d\d|[)"”])[.;!?]$/.test(before)) return true;
     return (
       passage.lines.some(({ start }) => start === token.start) &&
       tokens.slice(at, at + 4).some(({ text }) => text.endsWith(':'))

@@ -1,5 +1,6 @@
 import type { Period } from '@/model/calendar';
 import { findTerms } from '@/model/dateSpelling/terms';
+import type { DateCue } from '@/model/languages';
 import {
   lineAt,
   linesBeside,
@@ -9,8 +10,9 @@ import {
   type Token,
   tokensIn,
 } from './layout';
-import type { PrintedDate, Surroundings } from './printedDates';
-import { findSideMatters, findTermCues, sentenceAround, wordCount } from './sentences';
+import { languageFinder } from './phrases';
+import { findDateCues, type PrintedDate, type Surroundings } from './printedDates';
+import { findTermCues, sentenceAround, wordCount } from './sentences';
 
 /** A length of time for which a document says that it holds. */
 export interface StatedTerm {
@@ -18,10 +20,21 @@ export interface StatedTerm {
   tokens: Token[];
   /** The date from which its own sentence counts it. */
   start: PrintedDate | undefined;
+  /** What it counts from where no date is given, as in "from the date of purchase". */
+  countsFrom: DateCue | undefined;
+  /** It is a field's value, and not a part of the small print. */
+  isField: boolean;
 }
 
 const MOST_TERMS = 40;
 const LONGEST: Record<Period['unit'], number> = { day: 1100, week: 160, month: 360, year: 50 };
+
+export const STARTING_CUES: DateCue[] = ['start', 'purchase', 'issue'];
+
+const findSideTerms = languageFinder(
+  ['sideMatters', 'sideTerms'] as const,
+  (language, entry) => language[entry],
+);
 
 export function findStatedTerms(passages: Passage[], { lines, dates }: Surroundings): StatedTerm[] {
   return passages
@@ -35,23 +48,34 @@ export function findStatedTerms(passages: Passage[], { lines, dates }: Surroundi
       const sentence = sentenceAround(passage, span);
       const line = lineAt(passage, span.start);
       const lead = passage.plain.slice(sentence.start, span.start);
-      const [label] =
-        wordCount(lead) > 1
-          ? []
-          : [...linesBeside(lines, line, 'left'), ...linesInColumn(lines, line, 'above')].filter(
-              (other) => !/\d{3}/.test(plainOf(other)),
-            );
-      const before = label ? `${plainOf(label)} ${lead}` : lead;
-      const after = passage.plain.slice(span.end, sentence.end).split(/[,;]/)[0]!.slice(0, 36);
-
-      const isOwn = findTermCues(`${before} ; ${after}`).length > 0;
-      if (!isOwn || findSideMatters(`${before.slice(-70)} ; ${after}`).length > 0) return [];
-      const start = own.find(
-        (date) =>
-          date.start >= sentence.start &&
-          date.start < sentence.end &&
-          (date.label?.cue === 'start' || date.label?.cue === 'from'),
+      const neighbours = [
+        linesBeside(lines, line, 'left')[0],
+        linesInColumn(lines, line, 'above')[0],
+      ];
+      const label = neighbours.find(
+        (other) => other && wordCount(lead) <= 1 && !/\d{3}/.test(plainOf(other)),
       );
-      return { term, tokens: tokensIn(passage, span), start };
+      const before = label ? `${plainOf(label)} ${lead}` : lead;
+      const after = passage.plain.slice(span.end, sentence.end).split(/[,;]/)[0]!;
+
+      const isOwn = findTermCues(`${before} ; ${after.slice(0, 36)}`).length > 0;
+      const closeBy = `${before.slice(-60)} ; ${after.split(' ').slice(0, 4).join(' ')}`;
+      if (!isOwn || findSideTerms(closeBy).length > 0) return [];
+      return {
+        term,
+        tokens: tokensIn(passage, span),
+        start: own
+          .filter(
+            ({ start, label }) =>
+              start >= sentence.start &&
+              start < sentence.end &&
+              ['start', 'purchase', 'from'].includes(label?.cue ?? ''),
+          )
+          .sort((a, b) => Math.abs(a.start - span.end) - Math.abs(b.start - span.end))[0],
+        countsFrom: findDateCues(after.slice(0, 70)).findLast(({ tag }) =>
+          STARTING_CUES.includes(tag),
+        )?.tag,
+        isField: wordCount(before) <= 4 && (before.includes(':') || wordCount(lead) === 0),
+      };
     });
 }

@@ -11,7 +11,7 @@ import type { SheetFacts } from './sheetFacts';
 const ZONE_WEIGHT = { checked: 10, name: 3.9, unchecked: 2.4 };
 const LONGEST_NAME = 60;
 
-export function kindOf(sheets: SheetFacts[]): DocumentKind | undefined {
+function kindOf(sheets: SheetFacts[]): DocumentKind | undefined {
   const zone = sheets.flatMap(({ zones }) => zones)[0];
   return zone?.kind ?? likeliestKind(sheets.flatMap(({ kindSigns }) => kindSigns));
 }

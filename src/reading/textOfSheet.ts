@@ -15,7 +15,7 @@ export async function textOfSheet(
   const recognized =
     layer && holdsContent(layer)
       ? []
-      : await recognizeUntil(engine, source, sheet, ({ zoneOnly }) => !zoneOnly);
+      : await recognizeUntil(engine, source, sheet, ({ part }) => !part);
   const lines = [layer, recognized.at(-1)].flatMap((text) =>
     text
       ? layOut({

@@ -65,7 +65,7 @@ function spelling(source: string, read: Spelling['read'], needsLabel = false): S
 
 /** Fuller spellings come first. Every repetition is bounded, so a search takes linear time. */
 const SPELLINGS = [
-  spelling(`${START}(${YEAR}) ?[-./年] ?(\\d\\d?) ?[-./月] ?(\\d\\d?)(?!\\d)`, yearFirst),
+  spelling(`${START}(?<!\\d-)(${YEAR}) ?[-./年] ?(\\d\\d?) ?[-./月] ?(\\d\\d?)(?!\\d)`, yearFirst),
   spelling(`${START}(\\d\\d?) ?[-./] ?(\\d\\d?) ?[-./] ?(${YEAR})(?!\\d)`, eitherOrder),
   spelling(
     `${START}(\\d\\d?)${ORDINAL}${GAP}(${NAMES})${GAP}(${YEAR})(?!\\d)`,

@@ -19,6 +19,7 @@ export type DateCue =
   | 'until'
   | 'from'
   | 'start'
+  | 'purchase'
   | 'issue'
   | 'birth'
   /** Any other date or period: "payment due", "pay period". */
@@ -76,6 +77,8 @@ export interface Language {
   termCues: Phrases;
   /** In a sentence, these say that its dates and lengths of time are about something else. */
   sideMatters: Phrases;
+  /** The same, of its lengths of time alone. */
+  sideTerms: Phrases;
   neverExpires: Phrases;
   /**
    * What a document calls itself, then the words that are typical of it. Its first name is the one

@@ -1,4 +1,4 @@
-import { boundsAround } from '@/model/bounds';
+import { boundsAround, boundsOf, centreY, overlap } from '@/model/bounds';
 import { median } from '@/model/median';
 import type { SheetText, Word } from '@/model/sheetText';
 import type { OcrTools, Sheet } from '../sheet';
@@ -7,12 +7,13 @@ import { looksPrinted } from './textLines';
 import { lineView, type Look, readView, SURVEY_SIDE, viewOf } from './view';
 import { findZone, readZone } from './zone';
 
-type Pass = () => Promise<Pick<SheetText, 'words' | 'zoneOnly'>>;
+type Pass = () => Promise<Pick<SheetText, 'words' | 'part'>>;
 
 const LARGEST_PICTURE = 3000;
 /** Below this height on the survey, letters are drawn again from the file. */
 const SMALL_LETTERS = 18;
 const MOST_LINES_ALONE = 120;
+const DATE_LIKE = /\d[./-]\d+[./-]|\d\/\d|(?:19|20)\d\d|^\d\d$/;
 
 function usualLetterHeight({ lines }: Survey): number {
   const printed = lines.filter(looksPrinted);
@@ -32,7 +33,7 @@ async function sharpened(survey: Survey, sheet: Sheet): Promise<Survey> {
 async function readLineByLine(
   survey: Survey,
   lines: InkedLine[],
-  letterPixels: number,
+  look: Omit<Look, 'ink'>,
 ): Promise<Word[]> {
   const likeliest = lines
     .filter((line) => line.marks.length >= 3 && line.letterHeight >= 8)
@@ -43,9 +44,7 @@ async function readLineByLine(
     .slice(0, MOST_LINES_ALONE);
   const words: Word[] = [];
   for (const line of likeliest) {
-    words.push(
-      ...(await readView(lineView(survey, line, { ink: line.ink, letterPixels }), 'line')),
-    );
+    words.push(...(await readView(lineView(survey, line, { ...look, ink: line.ink }), 'line')));
   }
   return words;
 }
@@ -64,8 +63,22 @@ async function readWhole(survey: Survey, look: Look): Promise<Word[]> {
   const lightLines = survey.lines.filter((line) => line.ink === 'light' && looksPrinted(line));
   return [
     ...(await readView(viewOf(survey, { bounds, letterHeight }, look), 'scattered')),
-    ...(await readLineByLine(survey, lightLines, look.letterPixels)),
+    ...(await readLineByLine(survey, lightLines, look)),
   ];
+}
+
+function linesWithNumbers({ lines, picture }: Survey, words: Word[]): InkedLine[] {
+  const unit = (picture.height * SURVEY_SIDE) / Math.max(picture.width, picture.height);
+  const numbers = words
+    .filter(({ text }) => DATE_LIKE.test(text))
+    .map(({ uprightBox }) => boundsOf(uprightBox!))
+    .map((word) => ({
+      left: word.left * unit,
+      right: word.right * unit,
+      top: centreY(word) * unit,
+      bottom: centreY(word) * unit,
+    }));
+  return lines.filter((line) => numbers.some((number) => overlap(number, line)));
 }
 
 /** The cheapest ways of reading come first, and each later one differs from those before it. */
@@ -73,21 +86,28 @@ async function planPasses(sheet: Sheet, tools: OcrTools): Promise<Pass[]> {
   const survey = await surveySheet(sheet, tools);
   const zone = findZone(survey);
   let upright: Survey | undefined;
+  const seen: Word[] = [];
   const ofText =
-    (read: (survey: Survey) => Promise<Word[]>): Pass =>
+    (read: (survey: Survey) => Promise<Word[]>, part?: SheetText['part']): Pass =>
     async () => {
       upright ??= await sharpened(zone?.survey ?? (await rightWayUp(survey)), sheet);
-      return { words: await read(upright) };
+      const words = await read(upright);
+      seen.push(...words);
+      return { words, part };
     };
+  const ofNumbers = (look: Omit<Look, 'ink'>): Pass =>
+    ofText((text) => readLineByLine(text, linesWithNumbers(text, seen), look), 'numbers');
   const ofZone = (look: Partial<Look>): Pass[] =>
-    zone ? [async () => ({ words: await readZone(zone, look), zoneOnly: true })] : [];
+    zone ? [async () => ({ words: await readZone(zone, look), part: 'zone' })] : [];
   return [
     ...ofZone({ stretch: 0.85 }),
     ...ofZone({ ink: 'black' }),
     ...ofZone({ stretch: 0.7 }),
     ofText((text) => readWhole(text, { ink: 'dark', letterPixels: 22 })),
-    ofText((text) => readLineByLine(text, text.lines, 30)),
+    ofNumbers({ letterPixels: 26, stretch: 1.15 }),
+    ofText((text) => readLineByLine(text, text.lines, { letterPixels: 32 })),
     ofText((text) => readWhole(text, { ink: 'black', letterPixels: 30 })),
+    ofNumbers({ letterPixels: 18, stretch: 1.3 }),
   ];
 }
 

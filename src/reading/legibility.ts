@@ -1,0 +1,60 @@
+import { centreY, overlap } from '@/model/bounds';
+import type { DateOrder } from '@/model/dateSpelling';
+import { exactMonths, readingIn } from './dayOrder';
+import { leastConfidence } from './fieldValues';
+import type { PrintedDate } from './printedDates';
+import type { SheetFacts } from './sheetFacts';
+
+const ENOUGH_VOTES = 2;
+const LONGEST_VALIDITY_IN_YEARS = 20;
+
+/** What each pass over a sheet read at a date's place. */
+export function readsOf({ bounds }: PrintedDate, passes: SheetFacts[]): PrintedDate[] {
+  const middle = { ...bounds, top: centreY(bounds), bottom: centreY(bounds) };
+  return passes.flatMap(({ dates }) => dates).filter((other) => overlap(other.bounds, middle));
+}
+
+/** Whether another date is a whole number of years before it, as an issue date usually is. */
+export function isAnniversary(
+  date: PrintedDate,
+  passes: SheetFacts[],
+  order: DateOrder | undefined,
+): boolean {
+  return (
+    !date.monthOnly &&
+    passes
+      .flatMap(({ dates }) => dates)
+      .some((other) => {
+        const years = other.monthOnly
+          ? 0
+          : exactMonths(readingIn(other, order)[0]!, readingIn(date, order)[0]!) / 12;
+        return Number.isInteger(years) && years > 0 && years <= LONGEST_VALIDITY_IN_YEARS;
+      })
+  );
+}
+
+function votesOf({ tokens, passage, start, end }: PrintedDate): number {
+  // Nobody pads one part and not the other, so a digit was lost.
+  if (/^(?:0\d\W+\d|\d\W+0\d)\W/.test(passage.plain.slice(start, end))) return 0.4;
+  const confidence = leastConfidence(tokens.filter(({ plain }) => /\d/.test(plain)));
+  return confidence >= 0.93 ? 2 : confidence >= 0.7 ? 1 : 0.6;
+}
+
+/** OCR is believed where it is very confident or its passes agree. Those that differ count against. */
+export function isLegible(
+  date: PrintedDate,
+  passes: SheetFacts[],
+  order: DateOrder | undefined,
+): boolean {
+  if (!passes[0]?.isOcr) return true;
+  const votes = readsOf(date, passes)
+    .filter((other) => date.monthOnly || !other.monthOnly)
+    .reduce(
+      (sum, other) =>
+        sum + votesOf(other) * (other.readings[0]!.date === date.readings[0]!.date ? 1 : -1),
+      0,
+    );
+  // A month and year may be what is left of a full date, so one read of it is never enough.
+  const doubt = date.monthOnly ? 0.5 : 0;
+  return votes + (isAnniversary(date, passes, order) ? 0.5 : 0) >= ENOUGH_VOTES + doubt;
+}

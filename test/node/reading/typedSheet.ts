@@ -1,0 +1,34 @@
+import type { SheetText } from '@/model/sheetText';
+import { factsOf } from '@/reading/sheetFacts';
+import { suggest } from '@/reading/suggest';
+
+export const TODAY = '2027-01-07';
+
+const COLUMNS = 120;
+const ROWS = 60;
+
+/** A sheet whose words stand where they do in this text. A "|" starts a new line too. */
+export function typedSheet(text: string, confidence = 1): SheetText {
+  const words = text.split(/\n|\|/).flatMap((line, row) =>
+    [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+      text: word,
+      confidence,
+      box: {
+        x: index / COLUMNS,
+        y: (row + 6) / ROWS,
+        width: word.length / COLUMNS,
+        height: 0.7 / ROWS,
+      },
+    })),
+  );
+  return { origin: confidence < 1 ? 'ocr' : 'text-layer', aspect: 0.7, words };
+}
+
+/** The suggestions after these passes over one sheet. */
+export function suggestFrom(...passes: (string | SheetText)[]) {
+  const texts = passes.map((pass) => (typeof pass === 'string' ? typedSheet(pass) : pass));
+  return suggest(
+    texts.map((text) => factsOf(text, { file: 0, sheet: 0 }, TODAY)),
+    TODAY,
+  );
+}
