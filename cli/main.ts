@@ -70,6 +70,13 @@ program
   .action(lazily(() => import('./commands/calendar')));
 
 program
+  .command('read')
+  .description('show the expiry date and other fields that it reads from each PDF or photo')
+  .argument('<file...>')
+  .option('--json', 'print one JSON array')
+  .action(lazily(() => import('./commands/read')));
+
+program
   .command('pack')
   .description('make a backup from files and folders, ready to merge in the app')
   .argument('<source...>')

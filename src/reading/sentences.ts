@@ -27,7 +27,8 @@ export function sentenceAround(passage: Passage, span: Span): Span {
     if (/(?:[^.]{4}|\d\d|[)"”])[.;!?]$/.test(before)) return true;
     return (
       passage.lines.some(({ start }) => start === token.start) &&
-      tokens.slice(at, at + 4).some(({ text }) => text.endsWith(':'))
+      (/\d{4}$/.test(before) ||
+        tokens.slice(at, at + 4).some(({ text }) => /(?:^|\D):$/.test(text)))
     );
   });
   return {
