@@ -5,6 +5,7 @@ import { capturePorts, captureViews } from './capture';
 import { enginePorts, engineViews } from './engine';
 import { lockPorts } from './lock';
 import { notificationPorts } from './notifications';
+import { sharingPorts, sharingViews } from './sharing';
 import { storagePorts } from './storage';
 import { systemPorts } from './system';
 
@@ -14,8 +15,9 @@ export const device = {
   ...enginePorts,
   ...lockPorts,
   ...notificationPorts,
+  ...sharingPorts,
   ...storagePorts,
   ...systemPorts,
 } as Device;
 
-export const views = { ...captureViews, ...engineViews };
+export const views = { ...captureViews, ...engineViews, ...sharingViews };

@@ -16,3 +16,9 @@ export type Corners = [topLeft: Point, topRight: Point, bottomRight: Point, bott
 
 /** Degrees, clockwise. */
 export type Rotation = 0 | 90 | 180 | 270;
+
+/** The largest size of that shape that fits the room. */
+export function fitted({ width, height }: Size, room: Size): Size {
+  const scale = Math.min(room.width / width, room.height / height);
+  return { width: width * scale, height: height * scale };
+}

@@ -6,7 +6,7 @@ import type { Files } from '@/model/ports/storage';
 
 import { reportingDiskFull } from './diskFull';
 
-function writeWhole(file: File, bytes: Bytes): void {
+export function writeWhole(file: File, bytes: Bytes): void {
   try {
     file.write(bytes);
   } catch (error) {

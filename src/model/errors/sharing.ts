@@ -1,1 +1,1 @@
-export type SharingErrorCode = 'share-failed';
+export type SharingErrorCode = 'share-failed' | 'copy-failed';

@@ -1,7 +1,7 @@
 import { PageSizes, PDFDocument } from '@cantoo/pdf-lib';
 import type { Bytes } from '@/model/bytes';
 import { VaultError } from '@/model/errors';
-import type { Box, Size } from '@/model/geometry';
+import { fitted, type Box } from '@/model/geometry';
 import type { SafeCopyOptions } from '@/model/ports/engine';
 import type { Canvas } from '../sheet';
 import { contextOf, longSideOf } from './canvas';
@@ -40,11 +40,6 @@ function cover(canvas: Canvas, box: Box): void {
   const context = contextOf(canvas);
   context.fillStyle = '#000';
   context.fillRect(left, top, Math.ceil(x + width) - left, Math.ceil(y + height) - top);
-}
-
-function fitted({ width, height }: Size, room: Size): Size {
-  const scale = Math.min(room.width / width, room.height / height);
-  return { width: width * scale, height: height * scale };
 }
 
 async function bind(jpegs: Bytes[], twoToAPage: boolean): Promise<Bytes> {

@@ -1,0 +1,2 @@
+/** A browser's sheets are drawn by the page engine. */
+export const PdfView = undefined;

@@ -1,0 +1,31 @@
+import { shareAsync } from 'expo-sharing';
+import Share from 'react-native-share';
+
+import { VaultError } from '@/model/errors';
+import type { OutgoingFile, ShareOutcome, SharingPorts } from '@/model/ports/sharing';
+
+import { encoding } from '../storage/encoding';
+import { copyFolder } from './copyFolder';
+
+async function share(files: OutgoingFile[]): Promise<ShareOutcome> {
+  const folder = copyFolder();
+  try {
+    const urls: string[] = [];
+    for (const file of files) urls.push(await folder.write(file.name, await file.read()));
+    if (urls.length > 1) await Share.open({ urls, failOnCancel: false });
+    else if (urls[0]) await shareAsync(urls[0], { mimeType: files[0]?.mime });
+    // The copies wait for a sweep: the other app may read them long after the sheet has closed.
+    return 'offered';
+  } catch (error) {
+    folder.remove();
+    throw error instanceof VaultError ? error : new VaultError('share-failed', {}, error);
+  }
+}
+
+export const outlets: Omit<SharingPorts, 'copyText'> = {
+  share,
+  pictureAddress: (bytes, mime) => ({
+    uri: `data:${mime};base64,${encoding.toBase64(bytes)}`,
+    release: () => undefined,
+  }),
+};
