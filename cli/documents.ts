@@ -1,22 +1,12 @@
-import { badgeText, formatFileSize, joinFacts, t } from '@/language';
+import { badgeText } from '@/language';
 import { localDate, type CalendarDate } from '@/model/calendar';
 import { categoryWithId } from '@/model/category';
-import { totalBytes, type Collection } from '@/model/collection';
-import { everyPage, type Document } from '@/model/document';
+import type { Collection } from '@/model/collection';
+import type { Document } from '@/model/document';
 import { currentTerm, expiryStatus } from '@/model/expiry';
 import { printJson, printTable } from './terminal';
 
 type Listed = Pick<Collection, 'documents' | 'categories'>;
-
-/** "5 documents · 7 pages · 12 MB" */
-export function describeContents({ documents }: Listed): string {
-  const pages = documents.flatMap(everyPage);
-  return joinFacts(
-    t('common.documents', { count: documents.length }),
-    t('common.pages', { count: pages.length }),
-    formatFileSize(totalBytes(pages)),
-  );
-}
 
 export function printDocuments({ documents, categories }: Listed, json = false): void {
   const today = localDate(new Date());

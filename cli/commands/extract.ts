@@ -2,10 +2,10 @@ import { lstatSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { INDEX_NAME, planExport } from '@/formats/clearExport/planExport';
+import { describeContents } from '@/language/contents';
 import type { Bytes } from '@/model/bytes';
 import { forEachPage, totalBytes } from '@/model/collection';
 import { checkRoomIn, withBackup } from '../backupFile';
-import { describeContents } from '../documents';
 import { withProgress } from '../progress';
 import { print } from '../terminal';
 

@@ -5,15 +5,16 @@ import type { Command } from 'commander';
 import { createNodeFile } from '@/device/transfer/largeFiles.node';
 import { makeBackupFile } from '@/formats/backup/makeBackupFile';
 import { estimateBackupBytes } from '@/formats/backup/writeBackup';
+import { describeContents } from '@/language/contents';
 import type { Collection } from '@/model/collection';
 import { checkRoomIn, tools } from '../backupFile';
-import { describeContents, printDocuments } from '../documents';
+import { printDocuments } from '../documents';
 import { askNewPassword } from '../password';
 import { withProgress } from '../progress';
-import { gather } from '../sources/gather';
+import { gather, type GatherOptions } from '../sources/gather';
 import { print, warn } from '../terminal';
 
-interface PackOptions {
+interface PackOptions extends GatherOptions {
   out?: string;
   dryRun?: boolean;
   json?: boolean;
@@ -21,13 +22,13 @@ interface PackOptions {
 
 export async function run(paths: string[], options: PackOptions, command: Command): Promise<void> {
   const { out, dryRun, json } = options;
-  if (dryRun) return printDocuments(await gather(paths), json);
+  if (dryRun) return printDocuments(await gather(paths, options), json);
   if (!out) return command.error("error: give '--out <backup>' or '--dry-run'");
 
   refuseTaken(out);
   await checkRoomIn(dirname(out), 0);
   const password = await askNewPassword();
-  const collection = await gather(paths);
+  const collection = await gather(paths, options);
   await checkRoomIn(dirname(out), estimateBackupBytes(collection.documents));
   await write(collection, password, out);
 

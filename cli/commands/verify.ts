@@ -1,6 +1,6 @@
+import { describeContents } from '@/language/contents';
 import { localDate } from '@/model/calendar';
 import { withBackup } from '../backupFile';
-import { describeContents } from '../documents';
 import { print } from '../terminal';
 
 export function run(path: string): Promise<void> {

@@ -8,10 +8,15 @@ import { findFiles } from './findFiles';
 import { looseFiles } from './looseFiles';
 import type { Source } from './source';
 
+export interface GatherOptions {
+  /** Whether dates are read from the pages. */
+  read: boolean;
+}
+
 /** Turns what `pack` was given into one collection, and names all that it could not take. */
-export async function gather(paths: string[]): Promise<Collection> {
+export async function gather(paths: string[], options: GatherOptions): Promise<Collection> {
   const files = (await Promise.all(paths.map(findFiles))).flat();
-  const sources: Source[] = [await looseFiles(files)];
+  const sources: Source[] = [await looseFiles(files, options.read)];
 
   for (const { place, reason } of sources.flatMap((source) => source.skipped)) {
     warn(`Skipped ${place}: ${reason}`);

@@ -8,14 +8,15 @@ import type { Document } from '@/model/document';
 import { STANDARD_LEAD_TIMES } from '@/model/leadTimes';
 import { LIMITS } from '@/model/limits';
 import { readIncoming, type PageFacts } from '@/model/pageFacts';
+import type { Suggestions } from '@/model/suggestions';
 import { tools } from '../backupFile';
 import { withProgress } from '../progress';
-import { describeFailure } from '../terminal';
+import { describeFailure, warn } from '../terminal';
 import type { FoundFile } from './findFiles';
 import type { Source } from './source';
 
 /** A document for each PDF or photo, titled after the file, in the category named by its folder. */
-export async function looseFiles(found: FoundFile[]): Promise<Source> {
+export async function looseFiles(found: FoundFile[], read: boolean): Promise<Source> {
   const files = new Map(found.map((file) => [file.path, file]));
   const categories = DEFAULT_CATEGORIES.map(newCategory);
   const documents = new Map<string, Document>();
@@ -35,7 +36,8 @@ export async function looseFiles(found: FoundFile[]): Promise<Source> {
     );
   }
 
-  function add(file: FoundFile, facts: PageFacts): void {
+  function add(file: FoundFile, facts: PageFacts, suggested: Partial<Suggestions>): void {
+    const { expiry, number, issuer, belongsTo } = suggested;
     // The id follows from the content and the times from the file, so that packing the same folder
     // again adds nothing in a merge, and undoes no edit.
     let id = idFrom(facts.sha256);
@@ -43,8 +45,17 @@ export async function looseFiles(found: FoundFile[]): Promise<Source> {
     const modified = new Date(Math.min(file.modified.getTime(), Date.now())).toISOString();
     documents.set(id, {
       id,
-      title: shortened(parse(file.path).name, LIMITS.title) || 'Untitled',
-      categoryId: categoryId(shortened(file.folder ?? '', LIMITS.categoryName) || 'Other'),
+      title: titleOf(file, suggested.title),
+      categoryId: categoryId(
+        shortened(file.folder ?? '', LIMITS.categoryName) || (suggested.category ?? 'Other'),
+      ),
+      ...{ number, issuer, belongsTo },
+      ...(expiry && {
+        expiryDate: expiry.date,
+        startDate: expiry.startDate,
+        term: expiry.term,
+        dateUnchecked: true,
+      }),
       ...STANDARD_LEAD_TIMES,
       createdAt: modified,
       updatedAt: modified,
@@ -52,10 +63,10 @@ export async function looseFiles(found: FoundFile[]): Promise<Source> {
     });
   }
 
-  await withProgress('Gathering', (watch) =>
+  await withProgress('Reading', (watch) =>
     forEachPage([...files.values()], watch, examine, async (result, file) => {
       if ('reason' in result) skipped.push({ place: file.path, ...result });
-      else add(file, result);
+      else add(file, result, read ? await suggestionsOf(file, result) : {});
     }),
   );
 
@@ -66,6 +77,23 @@ export async function looseFiles(found: FoundFile[]): Promise<Source> {
     skipped,
     readPage: (page) => readUnchanged(files.get(page.filePath) as FoundFile),
   };
+}
+
+async function suggestionsOf(file: FoundFile, { mime }: PageFacts): Promise<Partial<Suggestions>> {
+  const { suggestionsFor } = await import('../suggestions');
+  return suggestionsFor(await readUnchanged(file), mime).catch((error: unknown) => {
+    warn(`Packed ${file.path} without reading it: ${describeFailure(error)}`);
+    return {};
+  });
+}
+
+const NAMED_BY_A_DEVICE = /^(img|dscn?|pxl|scan|image|photo)?[\d\s_.()-]*$/i;
+
+function titleOf({ path }: FoundFile, suggested: string | undefined): string {
+  const { name } = parse(path);
+  return (
+    shortened(NAMED_BY_A_DEVICE.test(name) ? (suggested ?? name) : name, LIMITS.title) || 'Untitled'
+  );
 }
 
 /** A file is read twice, and its checksums come from the first time. */
