@@ -42,14 +42,19 @@ export function mergeDocuments(ours: Document, theirs: Document, keyOf: Category
         : newer.snoozedUntil,
     deletedAt: undefined,
   };
-  const passwords = new Map<string, string | undefined>();
-  for (const { sha256, password } of [...everyPage(newer), ...everyPage(older)]) {
-    passwords.set(sha256, greater(password, passwords.get(sha256)));
-  }
-  return mapPages(merged, (page) => ({ ...page, password: passwords.get(page.sha256) }));
+  const [known, offered] = [passwordsIn(newer), passwordsIn(older)];
+  return mapPages(merged, (page) =>
+    known.has(page.sha256) ? page : { ...page, password: offered.get(page.sha256) },
+  );
 }
 
-/** Positive where `one` wins. Earlier versions count last, since a merge adds to them. */
+/** By the file's hash. */
+function passwordsIn(document: Document): Map<string, string | undefined> {
+  const locked = everyPage(document).filter((page) => page.password);
+  return new Map(locked.map((page) => [page.sha256, page.password]));
+}
+
+/** Positive where `one` wins. Earlier versions and passwords count last: a merge adds to them. */
 function rank(one: Document, other: Document, keyOf: CategoryKeyOf): number {
   const edited = (document: Document): Document => ({
     ...mapPages(document, (page) => ({ ...page, password: undefined })),
@@ -66,7 +71,9 @@ function rank(one: Document, other: Document, keyOf: CategoryKeyOf): number {
     by((document) => contentOf(edited({ ...document, versions: undefined }))) ||
     by((document) => document.versions?.length ?? 0) ||
     by((document) => everyPage(document).length) ||
-    by((document) => contentOf({ versions: edited(document).versions }))
+    by((document) => contentOf({ versions: edited(document).versions })) ||
+    by((document) => passwordsIn(document).size) ||
+    by((document) => JSON.stringify(everyPage(document).map((page) => page.password)))
   );
 }
 

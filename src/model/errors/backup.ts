@@ -3,6 +3,7 @@ export type BackupErrorCode =
   | 'backup-too-new'
   | 'backup-too-large'
   | 'backup-unverified'
+  | 'backup-outdated'
   | 'backup-password-short'
   | 'not-enough-space'
   | 'folder-unavailable'

@@ -67,6 +67,8 @@ export interface TransferPorts {
   sweepTransfers(): Promise<void>;
   /** Removes every temporary file and forgets the chosen folder. For Delete all data. */
   eraseTransfers(): Promise<void>;
+  /** A phone whose screen goes off stops the app's work. Returns the function that lets it. */
+  keepAwake?(): () => void;
   /** Only where a chosen folder stays writable: Android and Chromium. */
   folders?: Folders;
 }

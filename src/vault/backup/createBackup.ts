@@ -3,6 +3,7 @@ import { estimateBackupBytes } from '@/formats/backup/writeBackup';
 import { localDate } from '@/model/calendar';
 import { otherCategory } from '@/model/category';
 import type { Collection } from '@/model/collection';
+import { VaultError } from '@/model/errors';
 import { checkFreeSpace } from '@/model/freeSpace';
 import type { NewFile, OutgoingLargeFile, TransferPorts } from '@/model/ports/transfer';
 import { defaultLeadTimes } from '../defaultLeadTimes';
@@ -47,16 +48,21 @@ export async function backUpTo(
   { password, ids, ...watch }: BackupRequest,
 ): Promise<BackupReceipt> {
   const collection = collectionOf(vault, ids);
-  const unreadable = ids ? 0 : vault.snapshot.getState().damagedIds.length;
+  const before = vault.snapshot.getState();
   const [made, proof, marks] = await Promise.all([
     makeBackupFile(vault.device, collection, password, file, watch),
     proofOf(vault, password),
     marksOf(collection.documents),
   ]);
+  // A page that an edit has just removed looks like a damaged one.
+  if (made.incompleteIds.length > 0 && vault.snapshot.getState().documents !== before.documents) {
+    await file.discard();
+    throw new VaultError('backup-outdated');
+  }
   return {
     madeAt: made.createdAt,
     documents: collection.documents.length,
-    damaged: unreadable + made.incompleteIds.length,
+    damaged: (ids ? 0 : before.damagedIds.length) + made.incompleteIds.length,
     sizeBytes: made.sizeBytes,
     marks,
     proof,

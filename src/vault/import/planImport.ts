@@ -50,21 +50,23 @@ export async function planImport(
   const summary = { added: 0, updated: 0, unchanged: 0, removed: removedIds.length };
   const documents: Document[] = [];
 
-  function plan(document: Document): void {
-    const theirs = { ...document, categoryId: idFor(document.categoryId) };
-    const ours = snapshot.byId.get(document.id);
-    const result = ours && !replacing ? mergeDocuments(ours, theirs, keyOf) : theirs;
-    const outcome = !ours || ours.deletedAt ? 'added' : compare(ours, result);
-    summary[outcome] += 1;
-    // Replace all writes even what looks the same, so that it mends a damaged file.
-    if (replacing || outcome !== 'unchanged') documents.push(result);
-  }
-
   const oldKeys = new Map(snapshot.categories.map(({ id, name }) => [id, categoryKey(name)]));
-  function compare(before: Document, after: Document): 'unchanged' | 'updated' {
-    const was = contentOf({ ...before, categoryId: oldKeys.get(before.categoryId) });
-    const is = contentOf({ ...after, categoryId: keys.get(after.categoryId) });
-    return was === is ? 'unchanged' : 'updated';
+  const isSame = (before: Document, after: Document): boolean =>
+    contentOf({ ...before, categoryId: oldKeys.get(before.categoryId) }) ===
+    contentOf({ ...after, categoryId: keys.get(after.categoryId) });
+
+  function plan(document: Document): void {
+    const ours = snapshot.byId.get(document.id);
+    let result = { ...document, categoryId: idFor(document.categoryId) };
+    let same = ours && isSame(ours, result);
+    if (ours && !same && !replacing) {
+      result = mergeDocuments(ours, result, keyOf);
+      same = isSame(ours, result);
+    }
+    if (same) summary.unchanged += 1;
+    else summary[ours && !ours.deletedAt ? 'updated' : 'added'] += 1;
+    // Replace all writes even what looks the same, so that it mends a damaged file.
+    if (replacing || !same) documents.push(result);
   }
 
   await mapInSlices(collection.documents, plan, DOCUMENTS_TO_A_SLICE);
