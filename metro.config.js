@@ -9,12 +9,14 @@ const config = getDefaultConfig(__dirname);
 // For the browser: expo-sqlite's engine, and the font.
 config.resolver.assetExts.push('wasm', 'woff2');
 
-// Metro's cache is shared by every checkout and blind to local Babel plugins. A phone bundle holds
-// the full path of each DOM component, so only the browser's build may reuse another checkout's work.
+// Metro's cache is shared by every checkout, and blind to local Babel plugins and inlined settings.
+// A phone bundle depends on the full path of each DOM component, so only the browser's build may
+// reuse another checkout's work.
 const babelPlugins = join(__dirname, 'plugins', 'babel');
 config.cacheVersion = [
   process.env.VAULT_BUILD === 'web' ? 'web' : __dirname,
   ...readdirSync(babelPlugins).map((name) => readFileSync(join(babelPlugins, name))),
+  ...Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_AD_')),
 ].join();
 
 // The provider is chosen here, and not by an inlined setting, since resolution is never cached.

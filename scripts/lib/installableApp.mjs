@@ -1,4 +1,4 @@
-import { cpSync, existsSync, writeFileSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import expoConfig from 'expo/config/index.js';
@@ -23,8 +23,8 @@ function writeManifest(folder) {
     theme_color: backgroundColor,
     icons: [icon('icon', 192), icon('icon', 512), icon('icon-maskable', 512, 'maskable')],
   };
-  if (existsSync(join(root, 'assets', 'web')))
-    cpSync(join(root, 'assets', 'web'), join(folder, 'icons'), { recursive: true });
+
+  cpSync(join(root, 'assets', 'web'), join(folder, 'icons'), { recursive: true });
   writeFileSync(join(folder, 'manifest.json'), JSON.stringify(manifest));
 }
 
