@@ -4,16 +4,27 @@ import { removePageFiles } from './pageFiles';
 import { storePage } from './storePage';
 import type { OpenVault } from './types';
 
-/** Changes the stored draft with `blank`'s id. Where there is none yet, it starts from `blank`. */
+/** Changes the stored draft with `blank`'s id, or starts from `blank`. `null` removes it. */
 export function amendDraft<Values>(
   vault: OpenVault,
   blank: Draft<Values>,
-  amend: (draft: Draft<Values>) => Partial<Draft<Values>>,
+  amend: (draft: Draft<Values>) => Draft<Values> | null,
 ): Promise<void> {
   return vault.commit(({ drafts }) => {
     const draft = (drafts[blank.id] as Draft<Values> | undefined) ?? blank;
-    return { drafts: { [draft.id]: { ...draft, ...amend(draft) } } };
+    return { drafts: { [draft.id]: amend(draft) } };
   });
+}
+
+/** Does nothing where the draft has been saved or discarded in the meantime. */
+export function amendStoredDraft(
+  vault: OpenVault,
+  id: string,
+  parts: Partial<Draft>,
+): Promise<void> {
+  return vault.commit(({ drafts: { [id]: draft } }) =>
+    draft ? { drafts: { [id]: { ...draft, ...parts } } } : {},
+  );
 }
 
 /** Seals the file as the draft's last page, or in place of another. A refusal changes nothing. */
@@ -31,7 +42,7 @@ export async function addToDraft(
       const pages = draft.pages.map((each) => (each.id === replacedPageId ? page : each));
       if (!pages.includes(page)) pages.push(page);
       checkPages(pages);
-      return { pages };
+      return { ...draft, pages, fileNames: { ...draft.fileNames, [page.id]: file.name } };
     });
   } catch (error) {
     await removePageFiles(vault, [page.filePath]);

@@ -1,4 +1,5 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { File } from 'expo-file-system';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { VaultError } from '@/model/errors';
 import type { IncomingFile } from '@/model/page';
 import type { ViewfinderProps } from '@/model/ports/capture';
 
-import { receiveCopies } from './pickedCopies';
+import { phoneFile } from './phoneFile';
 
 export function Viewfinder({ onReady, onFailure }: ViewfinderProps): ReactNode {
   const camera = useRef<CameraView>(null);
@@ -21,13 +22,10 @@ export function Viewfinder({ onReady, onFailure }: ViewfinderProps): ReactNode {
   }, [askPermission]);
 
   async function takePhoto(name: string): Promise<IncomingFile> {
-    const [photo] = await receiveCopies(async () => {
-      // At the default quality of 1, a large sensor's photo can pass the limit on a file's size.
-      const taken = await camera.current?.takePictureAsync({ quality: 0.85 }).catch(() => null);
-      return taken ? [{ uri: taken.uri, name }] : [];
-    });
-    if (!photo) throw new VaultError('camera-failed');
-    return photo;
+    // At the default quality of 1, a large sensor's photo can pass the limit on a file's size.
+    const taken = await camera.current?.takePictureAsync({ quality: 0.85 }).catch(() => undefined);
+    if (!taken) throw new VaultError('camera-failed');
+    return phoneFile(new File(taken.uri), name);
   }
 
   if (!permission?.granted) return null;

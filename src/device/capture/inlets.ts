@@ -1,72 +1,86 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
 } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { VaultError } from '@/model/errors';
 import type { IncomingFile } from '@/model/page';
 import type { CapturePorts } from '@/model/ports/capture';
 
-import { deviceCrypto } from '../storage/crypto';
-import { receiveCopies, sharedInFolder, sweepPickedCopies } from './pickedCopies';
+import { leftInIosTmp, newPlainFolder } from '../lock/plainCopies';
+import { phoneFile } from './phoneFile';
 
-function pickPhotos(limit: number): Promise<IncomingFile[]> {
-  return receiveCopies(async () => {
-    const { errorCode, assets = [] } = await launchImageLibrary({
-      mediaType: 'photo',
-      // To the library, 0 means any number.
-      selectionLimit: Math.max(1, limit),
-      assetRepresentationMode: 'compatible',
-    });
-    if (errorCode) {
-      throw new VaultError(errorCode === 'permission' ? 'photos-denied' : 'picker-failed');
-    }
-    return assets.flatMap(({ uri, fileName = '' }) => (uri ? [{ uri, name: fileName }] : []));
-  });
+function androidPhotoCopies(): (Directory | File)[] {
+  return Paths.cache.list().filter(({ name }) => name.startsWith('rn_image_picker_lib_temp_'));
 }
 
-function pickFiles(mimes: string[]): Promise<IncomingFile[]> {
-  return receiveCopies(async () => {
-    try {
-      // Without the copy, a file that another app streams can be read as empty.
-      const options = { type: mimes, multiple: true, copyToCacheDirectory: true };
-      return (await getDocumentAsync(options)).assets ?? [];
-    } catch (error) {
-      throw new VaultError('picker-failed', {}, error);
-    }
+async function pickPhotos(limit: number): Promise<IncomingFile[]> {
+  const wanted = new Set(androidPhotoCopies().map(({ name }) => name));
+  const { errorCode, assets = [] } = await launchImageLibrary({
+    mediaType: 'photo',
+    // To the library, 0 means any number.
+    selectionLimit: Math.max(1, limit),
+    assetRepresentationMode: 'compatible',
   });
+  if (errorCode) {
+    throw new VaultError(errorCode === 'permission' ? 'photos-denied' : 'picker-failed');
+  }
+
+  const photos = assets.flatMap(({ uri, fileName }) => {
+    if (!uri) return [];
+    const copy = new File(uri);
+    wanted.add(copy.name);
+    return phoneFile(copy, fileName ?? copy.name);
+  });
+  // On Android the library copies each photo twice, and reports one of the two.
+  for (const copy of androidPhotoCopies()) if (!wanted.has(copy.name)) copy.delete();
+  return photos;
 }
 
-function takeSharedFiles(): Promise<IncomingFile[]> {
-  return receiveCopies(async () => {
-    try {
-      // The library resolves a link by fetching it, and the vault makes no request.
-      if (getSharedPayloads().some(({ shareType }) => shareType === 'url')) return [];
-      const copies = [];
-      for (const { contentUri, originalName } of await getResolvedSharedPayloadsAsync()) {
-        if (!contentUri) continue;
-        // Moved, since clearing the payloads deletes the library's own copies.
-        const copy = new File(sharedInFolder(), deviceCrypto.randomId());
-        const shared = new File(contentUri);
-        if (shared.exists) await shared.move(copy);
-        copies.push({ uri: copy.uri, name: originalName ?? '' });
-      }
-      return copies;
-    } catch (error) {
-      throw new VaultError('picker-failed', {}, error);
-    } finally {
-      clearSharedPayloads();
+async function pickFiles(mimes: string[]): Promise<IncomingFile[]> {
+  try {
+    // Without the copy, a file that another app streams can be read as empty.
+    const options = { type: mimes, multiple: true, copyToCacheDirectory: true };
+    const { assets } = await getDocumentAsync(options);
+    // The library copied from an inbox, which iOS had filled with copies of its own.
+    const inboxes = Platform.OS === 'ios' ? leftInIosTmp() : [];
+    for (const inbox of inboxes) {
+      if (inbox instanceof Directory) inbox.list().forEach((copy) => copy.delete());
     }
-  });
+    return (assets ?? []).map(({ uri, name }) => phoneFile(new File(uri), name));
+  } catch (error) {
+    throw new VaultError('picker-failed', {}, error);
+  }
 }
 
-export const capturePorts: CapturePorts = {
-  pickPhotos,
-  pickFiles,
-  takeSharedFiles,
-  sweepPickedCopies,
-};
+async function takeSharedFiles(): Promise<IncomingFile[]> {
+  try {
+    // The library resolves a link by fetching it, and the vault makes no request.
+    if (getSharedPayloads().some(({ shareType }) => shareType === 'url')) return [];
+    const files: IncomingFile[] = [];
+    for (const { contentUri, originalName } of await getResolvedSharedPayloadsAsync()) {
+      if (!contentUri) continue;
+      // Moved, since clearing the payloads deletes the library's own copies.
+      const copy = new File(newPlainFolder(), 'shared');
+      // One that failed to arrive is then refused by name, as unreadable, and the rest go on.
+      await moveFile(contentUri, copy).catch(() => undefined);
+      files.push(phoneFile(copy, originalName ?? ''));
+    }
+    return files;
+  } catch (error) {
+    throw new VaultError('picker-failed', {}, error);
+  } finally {
+    clearSharedPayloads();
+  }
+}
+
+async function moveFile(uri: string, to: File): Promise<void> {
+  await new File(uri).move(to);
+}
+
+export const capturePorts: CapturePorts = { pickPhotos, pickFiles, takeSharedFiles };

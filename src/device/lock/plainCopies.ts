@@ -19,7 +19,7 @@ export function newPlainFolder(): Directory {
 }
 
 /** The photo picker writes loose files there, and the system's document picker an inbox. */
-function leftInIosTmp(): (Directory | File)[] {
+export function leftInIosTmp(): (Directory | File)[] {
   const tmp = new Directory(Paths.document.parentDirectory, 'tmp');
   if (!tmp.exists) return [];
   return tmp.list().filter((entry) => entry instanceof File || entry.name.endsWith('-Inbox'));

@@ -6,6 +6,7 @@ export type IntakeErrorCode =
   | 'file-unknown'
   | 'file-unreadable'
   | 'too-many-pages'
+  | 'too-many-files'
   | 'mixed-pages'
   | 'photos-denied'
   | 'picker-failed'

@@ -13,8 +13,6 @@ export interface CapturePorts {
   onDroppedFiles?(listener: DropListener): () => void;
   /** What another app has just shared into this one. Each file is handed over once. */
   takeSharedFiles?(): Promise<IncomingFile[]>;
-  /** Removes the plain copies that pickers and the camera left, but none that is on its way in. */
-  sweepPickedCopies?(): Promise<void>;
 }
 
 export interface DropListener {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/ui';
 import { BrowserNotices } from '../browser/BrowserNotices';
+import { DraftNotice } from '../editor/DraftNotice';
 import { ReminderNotices } from '../reminders/ReminderNotices';
 import { DamagedNotice } from './DamagedNotice';
 import { SamplesNotice } from './SamplesNotice';
@@ -12,6 +13,7 @@ export function HomeNotices(): ReactNode {
     <View style={styles.lines}>
       <DamagedNotice />
       <ReminderNotices />
+      <DraftNotice />
       <SamplesNotice />
       <BrowserNotices />
       {/* Makes the gap follow the last line too, and leaves none where there is no line. */}

@@ -1,0 +1,1 @@
+export { AddManyScreen as default } from '@/screens/editor/many/AddManyScreen';

@@ -1,0 +1,1 @@
+export { RenewScreen as default } from '@/screens/editor/EditScreen';

@@ -1,0 +1,1 @@
+export { SharedInScreen as default } from '@/screens/editor/SharedInScreen';

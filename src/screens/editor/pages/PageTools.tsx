@@ -1,0 +1,109 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Crop from 'lucide-react-native/icons/crop';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/language';
+import type { Rotation } from '@/model/geometry';
+import type { Page } from '@/model/page';
+import { Button, IconButton, space, Text } from '@/ui';
+import type { OpenDraft } from '../useDraft';
+import { CropOverlay } from './CropOverlay';
+
+interface PageToolsProps extends Pick<OpenDraft, 'changePages'> {
+  pages: Page[];
+  page: Page;
+  onRetake(): void;
+}
+
+export function PageTools({ pages, page, changePages, onRetake }: PageToolsProps): ReactNode {
+  const [cropping, setCropping] = useState(false);
+  const index = pages.indexOf(page);
+  const isPhoto = page.kind === 'image';
+  const others = (all: Page[]): Page[] => all.filter(({ id }) => id !== page.id);
+
+  function amend(change: (latest: Page) => Partial<Page>): void {
+    changePages((all) =>
+      all.map((each) => (each.id === page.id ? { ...each, ...change(each) } : each)),
+    );
+  }
+
+  function move(steps: number): void {
+    changePages((all) => {
+      const from = all.findIndex(({ id }) => id === page.id);
+      const moved = others(all);
+      moved.splice(Math.max(0, from + steps), 0, ...all.slice(from, from + 1));
+      return moved;
+    });
+  }
+
+  const rotate = (): void =>
+    amend(({ rotation = 0 }) => ({ rotation: ((rotation + 90) % 360) as Rotation }));
+
+  return (
+    <View style={styles.line}>
+      <Text aria-live="polite" variant="label" color="muted" style={styles.place}>
+        {t('editor.pages.place', { number: index + 1, total: pages.length })}
+      </Text>
+      <View style={styles.tools}>
+        {pages.length > 1 ? (
+          <>
+            <IconButton
+              icon={ArrowLeft}
+              color="accent"
+              label={t('editor.pages.earlier')}
+              disabled={index === 0}
+              onPress={() => move(-1)}
+            />
+            <IconButton
+              icon={ArrowRight}
+              color="accent"
+              label={t('editor.pages.later')}
+              disabled={index === pages.length - 1}
+              onPress={() => move(1)}
+            />
+          </>
+        ) : (
+          isPhoto && <Button kind="text" label={t('editor.pages.retake')} onPress={onRetake} />
+        )}
+        {isPhoto && (
+          <>
+            <IconButton
+              icon={RotateCw}
+              color="accent"
+              label={t('editor.pages.rotate')}
+              onPress={rotate}
+            />
+            <IconButton
+              icon={Crop}
+              color="accent"
+              label={t('editor.pages.crop')}
+              onPress={() => setCropping(true)}
+            />
+          </>
+        )}
+        <IconButton
+          icon={Trash}
+          color="muted"
+          label={t('editor.pages.remove')}
+          onPress={() => changePages(others)}
+        />
+      </View>
+      {cropping && (
+        <CropOverlay
+          page={page}
+          onCrop={(crop) => amend(() => ({ crop }))}
+          onClose={() => setCropping(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -10 },
+  place: { flexGrow: 1, paddingLeft: space.xs },
+  tools: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

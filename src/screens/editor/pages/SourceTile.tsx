@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Icon, makeStyles, radius, space, Text, Touchable, type Glyph } from '@/ui';
+
+export const TILE_HEIGHT = 88;
+
+interface SourceTileProps {
+  label: string;
+  icon: Glyph;
+  /** No page has been added yet, so this is the obvious next step. */
+  prominent: boolean;
+  disabled?: boolean;
+  onPress(): unknown;
+}
+
+export function SourceTile({ label, icon, prominent, ...touchable }: SourceTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...touchable} style={[styles.tile, prominent ? styles.filled : styles.dashed]}>
+      <Icon icon={icon} size={prominent ? 24 : 20} color="accent" />
+      <Text variant={prominent ? 'body' : 'label'} weight="semibold" color="accent">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: TILE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: space.xs,
+  },
+  filled: { minWidth: 88, borderRadius: radius.card, backgroundColor: colors.tint },
+  dashed: {
+    minWidth: 62,
+    borderRadius: radius.search,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: `${colors.accent}80`,
+  },
+}));

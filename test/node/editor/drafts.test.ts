@@ -1,0 +1,123 @@
+import { expect, test, vi } from 'vitest';
+import { nodeEngine } from '@/device/engine/node';
+import { caughtUp } from '@/model/draft';
+import { VaultError } from '@/model/errors';
+import { startAdding, startEditing } from '@/model/form/start';
+import { addToDraft, discardDrafts } from '@/vault/drafts';
+import { inboxOf, receive, sealArrivals } from '@/vault/inbox';
+import { readPageFile, sweepPageFiles } from '@/vault/pageFiles';
+import { readDraft } from '@/vault/readDraft';
+import { makePdf, makePhoto } from '../../support/files';
+import {
+  addDocument,
+  editDocument,
+  openTestVault,
+  startApp,
+  storeBytes,
+  testDevice,
+} from '../../support/testVault';
+
+const { blank } = startAdding();
+const PDF = await makePdf();
+const PHOTO = await makePhoto({ width: 60, height: 40 });
+
+const incoming = (bytes, name = 'file') => ({
+  name,
+  size: bytes.length,
+  read: async () => bytes,
+  discard: vi.fn(async () => undefined),
+});
+const draftIn = (vault, id = blank.id) => vault.snapshot.getState().drafts[id];
+const refusals = (vault) =>
+  inboxOf(vault)
+    .getState()
+    .refused.map(({ name, error }) => [name, error.code]);
+
+async function take(vault, ...files) {
+  void receive(
+    vault,
+    files.map((file) => ({ screen: 'add', blank, file })),
+  );
+  await sealArrivals(vault);
+}
+
+test('a draft keeps its pages byte for byte through a restart and a sweep', async () => {
+  const device = testDevice();
+  await take(await openTestVault(device), incoming(PDF));
+  const vault = await openTestVault(device);
+  await sweepPageFiles(vault);
+  expect(await readPageFile(vault, draftIn(vault).pages[0])).toEqual(PDF);
+  await discardDrafts(vault, [blank.id]);
+  expect(await device.files.list()).toEqual([]);
+});
+
+test('a refused file leaves nothing behind, and the files around it are taken', async () => {
+  const vault = await openTestVault();
+  const photos = Array.from({ length: 21 }, (_, index) => incoming(PHOTO, `${index + 1}.jpg`));
+  const files = [
+    photos[0],
+    incoming(PDF, 'a.pdf'),
+    incoming(PHOTO.slice(0, -9), 'cut.jpg'),
+    ...photos.slice(1),
+  ];
+  await take(vault, ...files);
+  expect(refusals(vault)).toEqual([
+    ['a.pdf', 'mixed-pages'],
+    ['cut.jpg', 'file-cut-off'],
+    ['21.jpg', 'too-many-pages'],
+  ]);
+  expect(draftIn(vault).pages).toHaveLength(20);
+  expect(await vault.device.files.list()).toHaveLength(20);
+  for (const file of files) expect(file.discard).toHaveBeenCalledOnce();
+});
+
+test('a file that a lock interrupts is sealed, once, after Unlock', async () => {
+  const app = await startApp(testDevice());
+  await app.lock.set('pin', '4821');
+  const file = incoming(PDF);
+  file.read = vi.fn(file.read).mockImplementationOnce(async () => {
+    app.lockNow();
+    return PDF;
+  });
+  await take(app.state.getState().open, file);
+  expect(file.discard).not.toHaveBeenCalled();
+
+  await app.unlock('4821');
+  const vault = app.state.getState().open;
+  await sealArrivals(vault);
+  expect(await vault.device.files.list()).toEqual(
+    draftIn(vault).pages.map((page) => page.filePath),
+  );
+  expect(draftIn(vault).pages).toHaveLength(1);
+  expect(file.discard).toHaveBeenCalledOnce();
+});
+
+test('an Edit that waited through a renewal keeps the renewed pages and its own new one', async () => {
+  const vault = await openTestVault();
+  const before = await addDocument(vault, { pages: [await storeBytes(vault, 'old')] });
+  await addToDraft(vault, startEditing(before).blank, incoming(PDF));
+  const renewed = await editDocument(vault, before.id, {
+    versionId: 'v',
+    pages: [await storeBytes(vault, 'new')],
+  });
+  const waited = draftIn(vault, `edit/${before.id}`);
+  expect(caughtUp(waited, startEditing(renewed).blank).pages).toEqual([
+    renewed.pages[0],
+    waited.pages[1],
+  ]);
+});
+
+test('an engine that dies on a second page does not take away what the first page gave', async () => {
+  const engine = { ...nodeEngine() };
+  const vault = await openTestVault(testDevice({ engine }));
+  const read = () => readDraft(vault, blank.id, 'en', new AbortController().signal);
+  await take(vault, incoming(PDF));
+  await read();
+  engine.readText = () => Promise.reject(new VaultError('engine-failed'));
+  await take(vault, incoming(PDF));
+  await read();
+  expect(draftIn(vault).reading).toMatchObject({
+    failure: 'unreadable',
+    suggestions: { expiry: { date: '2031-03-14' } },
+  });
+});
