@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+
+import { nodeCrypto } from '../../../src/device/storage/crypto.node';
+import { nodeEncoding } from '../../../src/device/storage/encoding.node';
+import { writeBackup } from '../../../src/formats/backup/writeBackup';
+import { DEFAULT_CATEGORIES } from '../../../src/model/category';
+import { pageFacts } from '../../../src/model/pageFacts';
+
+const PASSWORD = 'tulip-42x';
+const MADE = '2020-01-01T00:00:00.000Z';
+const tools = { crypto: nodeCrypto, encoding: nodeEncoding, clock: { now: () => new Date() } };
+
+async function backupOf(entries) {
+  const files = new Map();
+  const pagesOf = (pages = []) =>
+    Promise.all(
+      pages.map(async (page) => {
+        const { bytes, ...more } = page instanceof Uint8Array ? { bytes: page } : page;
+        const id = randomUUID();
+        files.set(id, bytes);
+        return { id, filePath: id, ...(await pageFacts(tools, id, bytes)), ...more };
+      }),
+    );
+  const documents = await Promise.all(
+    entries.map(async ({ pages, versions = [], category = 'Other', ...fields }) => ({
+      id: randomUUID(),
+      categoryId: category,
+      reminderOffsets: [30, 7, 1],
+      createdAt: MADE,
+      updatedAt: MADE,
+      pages: await pagesOf(pages),
+      versions: await Promise.all(
+        versions.map(async (version) => ({
+          id: randomUUID(),
+          replacedAt: MADE,
+          ...version,
+          pages: await pagesOf(version.pages),
+        })),
+      ),
+      ...fields,
+    })),
+  );
+  const categories = DEFAULT_CATEGORIES.map((name) => ({
+    id: name,
+    name,
+    isSystem: name === 'Other',
+  }));
+  const chunks = [];
+  await writeBackup(
+    tools,
+    { documents, categories, readPage: async ({ id }) => files.get(id) },
+    PASSWORD,
+    { write: async (bytes) => void chunks.push(Buffer.from(bytes)) },
+  );
+  return Buffer.concat(chunks);
+}
+
+/**
+ * Fills an empty vault through a backup, which is quicker than the form and reaches every state.
+ * An entry has a document's fields, a `category` name, and `pages` as bytes or `{ bytes, crop }`.
+ */
+export async function stockVault(page: Page, ...entries) {
+  const buffer = await backupOf(entries);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Restore a backup' }).click(),
+  ]);
+  await chooser.setFiles({
+    name: 'stock.vaultbackup',
+    mimeType: 'application/octet-stream',
+    buffer,
+  });
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  for (const name of ['Continue', 'Merge', 'Done']) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+}
+
+export async function openRow(page: Page, title: string) {
+  await page.getByRole('link', { name: title }).first().click();
+  await page.getByRole('heading', { name: title, level: 1 }).waitFor();
+}
