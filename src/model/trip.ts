@@ -20,6 +20,7 @@ export interface Trip {
 }
 
 export interface TripCheck {
+  trip: Trip;
   validUntil: CalendarDate;
   /** Travel documents that end before `validUntil`, or have ended. */
   short: Expiring[];
@@ -48,6 +49,7 @@ export function checkTrip(
   const short = ending.filter(({ document }) => forTravel(document));
   const undated = travel.filter((document) => !document.expiryDate).length;
   return {
+    trip,
     validUntil,
     short,
     undated,
