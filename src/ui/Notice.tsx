@@ -5,6 +5,7 @@ import { t } from '@/language';
 import { Button, IconButton } from './Button';
 import { useAnnouncement } from './focus';
 import { Icon, type Glyph } from './Icon';
+import { useMustWait } from './NoticeQueue';
 import type { Action } from './overlay/overlays';
 import { Text } from './Text';
 import { radius, space, TONES, TOUCH_TARGET, useColors, type Tone } from './theme';
@@ -26,11 +27,13 @@ export function Notice({
   action,
   onDismiss,
 }: NoticeProps): ReactNode {
+  const colors = useColors();
   const { ink, ground } = TONES[tone];
   const failed = tone === 'expired';
   useAnnouncement(failed ? message : undefined);
+  if (useMustWait(!failed && tone !== 'soon')) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: useColors()[ground] }]}>
+    <View style={[styles.notice, { backgroundColor: colors[ground] }]}>
       {icon && <Icon icon={icon} color={ink} />}
       <View style={styles.body}>
         <Text

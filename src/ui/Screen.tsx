@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from './focus';
 import { Header, type HeaderProps } from './Header';
 import { READING_WIDTH } from './layout';
 import { makeStyles, space } from './theme';
@@ -26,11 +27,14 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const root = useRef<View>(null);
+  useScreenFocus(root);
   const column = !wide && styles.column;
   return (
     // Padding on Android too: drawn edge to edge, its window no longer shrinks for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View
+        ref={root}
         style={[
           styles.fills,
           { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },

@@ -10,8 +10,8 @@
   box-shadow: inset 0 0 0 4px light-dark(#ffffff, #101216);
 }
 
-/* A field's card shows its focus, and a dialog takes focus only to be announced. */
-:is(input:not([type='checkbox']), textarea, [role='dialog']):focus-visible {
+/* A field's card shows its focus, and a title or dialog takes focus only to be announced. */
+:is(input:not([type='checkbox']), textarea, h1, [role='dialog']):focus-visible {
   outline: none;
   box-shadow: none;
 }

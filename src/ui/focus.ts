@@ -39,3 +39,6 @@ export function useAnnouncement(message: string | undefined): void {
 
 /** Tells a screen reader which voice to use. On a phone it follows the system. */
 export function declareLanguage(_language: string): void {}
+
+/** Gives focus to a screen as it comes into view. A phone's navigation does that by itself. */
+export function useScreenFocus(_screen: RefObject<View | null>): void {}

@@ -78,3 +78,36 @@ export function useAnnouncement(_message: string | undefined): void {}
 export function declareLanguage(language: string): void {
   document.documentElement.lang = language;
 }
+
+/** A new screen starts at its title, and Back returns to the control that led away. */
+export function useScreenFocus(screen: RefObject<HTMLElement | null>): void {
+  useEffect(() => {
+    const root = screen.current;
+    if (!root) return undefined;
+    let shown = false;
+    let last: HTMLElement | undefined;
+    const remember = (event: FocusEvent): void => {
+      last = event.target as HTMLElement;
+    };
+    // A screen that the stack has covered has no size.
+    const sizes = new ResizeObserver(() => {
+      const arrived = !shown && root.offsetWidth > 0;
+      shown = root.offsetWidth > 0;
+      if (!arrived || root.contains(document.activeElement) || focusIsInUse()) return;
+      const title = root.querySelector('h1');
+      if (title) title.tabIndex = -1;
+      (last?.isConnected ? last : title)?.focus({ preventScroll: true });
+    });
+    sizes.observe(root);
+    root.addEventListener('focusin', remember);
+    return () => {
+      sizes.disconnect();
+      root.removeEventListener('focusin', remember);
+    };
+  }, [screen]);
+}
+
+function focusIsInUse(): boolean {
+  const holder = document.activeElement;
+  return !!holder && holder.clientWidth > 0 && holder.matches('input, textarea, [role=tab]');
+}

@@ -11,6 +11,7 @@ export { Emblem, Icon, type Glyph } from './Icon';
 export { useLayout } from './layout';
 export { ListRow, SwitchRow } from './ListRow';
 export { Notice } from './Notice';
+export { NoticeQueue } from './NoticeQueue';
 export { Dialog } from './overlay/Dialog';
 export { Overlay, OverlayHost } from './overlay/Overlay';
 export { useToast } from './overlay/overlays';

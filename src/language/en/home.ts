@@ -21,7 +21,7 @@ export const home = {
     restore: 'Restore a backup',
     private: 'Kept on this device. No account needed.',
   },
-  nothingOpen: { title: 'Choose a document', message: 'Its pages, dates and reminders open here.' },
+  nothingOpen: { title: 'Choose a document', message: 'Its pages and dates open here.' },
   search: {
     label: 'Search',
     placeholder: 'Search documents',
@@ -46,6 +46,7 @@ export const home = {
     hint: 'To act on them together',
     count_one: '{{count, number}} selected',
     count_other: '{{count, number}} selected',
+    all: 'Select all',
     move: 'Move',
     moveTo: 'Move to a category',
     moved_one: '{{count, number}} document moved to {{category}}',
@@ -81,7 +82,7 @@ export const home = {
   },
   samples: {
     add: 'Try with samples',
-    notice: 'The samples are made up.',
+    notice: 'Seen enough?',
     remove: 'Remove samples',
     titles: {
       passport: 'Sample passport',

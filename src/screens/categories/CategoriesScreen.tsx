@@ -15,18 +15,7 @@ export function CategoriesScreen(): ReactNode {
   const open = tallies.find(({ category }) => category.id === openId);
 
   return (
-    <Screen
-      large
-      title={t('categories.title')}
-      footer={
-        <Button
-          kind="accent"
-          icon={Plus}
-          label={t('categories.add')}
-          onPress={() => setAdding(true)}
-        />
-      }
-    >
+    <Screen large title={t('categories.title')}>
       <Card rows>
         {tallies.map(({ category, count }) => (
           <ListRow
@@ -38,6 +27,12 @@ export function CategoriesScreen(): ReactNode {
           />
         ))}
       </Card>
+      <Button
+        kind="accent"
+        icon={Plus}
+        label={t('categories.add')}
+        onPress={() => setAdding(true)}
+      />
       <Shelves />
       {adding && <NameDialog onClose={() => setAdding(false)} />}
       {open && <CategorySheet {...open} onClose={() => setOpenId(undefined)} />}

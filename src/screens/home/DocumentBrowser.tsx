@@ -60,7 +60,7 @@ export function DocumentBrowser({ openId }: { openId?: string }): ReactNode {
         {layout !== 'panes' && <CategoryChips />}
         <ActiveFilters />
       </View>
-      <DocumentList openId={openId} />
+      {/* Before the list, so that keys and screen readers reach it without passing every row. */}
       {layout === 'tabs' && !selecting && (
         <Touchable
           aria-label={t('home.add')}
@@ -70,6 +70,7 @@ export function DocumentBrowser({ openId }: { openId?: string }): ReactNode {
           <Icon icon={Plus} size={28} color="onAccent" />
         </Touchable>
       )}
+      <DocumentList openId={openId} />
     </Screen>
   );
 }
@@ -78,6 +79,7 @@ const useStyles = makeStyles((colors) => ({
   controls: { paddingHorizontal: space.l },
   add: {
     position: 'absolute',
+    zIndex: 1,
     right: space.xl,
     bottom: space.l,
     width: 56,

@@ -1,12 +1,15 @@
+import { usePathname } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { categoryName, t } from '@/language';
 import type { Category } from '@/model/category';
 import {
+  Button,
   Card,
   Icon,
   ListRow,
@@ -21,9 +24,11 @@ import {
   type Glyph,
 } from '@/ui';
 import { bringBack, deleteDocuments, moveDocuments, setArchived } from '@/vault/documents';
+import { openShare } from '../share/openShare';
 import { categoryIcon } from '../shared/categoryIcon';
 import { useSnapshot, useVault } from '../shared/vaultContext';
 import { useChangeHome, useHome } from './homeState';
+import { useHomeSections } from './useHomeSections';
 
 /** What can be done with the ticked documents. */
 export function SelectionBar(): ReactNode {
@@ -35,13 +40,23 @@ export function SelectionBar(): ReactNode {
   const documents = useSnapshot((snapshot) => snapshot.documents).filter(({ id }) =>
     selection?.has(id),
   );
-  const [sheet, setSheet] = useState<'move'>();
+  const { listed } = useHomeSections();
+  const [moving, setMoving] = useState(false);
   const finish = useCallback(() => changeHome({ selection: undefined }), [changeHome]);
-  useDismissKey(finish);
+  useDismissKey(usePathname() === '/' ? finish : undefined);
 
   const ids = documents.map(({ id }) => id);
   const count = ids.length;
   const archiving = count === 0 || documents.some((document) => !document.archivedAt);
+
+  function selectAll(): void {
+    changeHome({ selection: new Set([...ids, ...listed.map(({ id }) => id)]) });
+  }
+
+  function handTo(openScreen: (ids: string[]) => void): void {
+    finish();
+    openScreen(ids);
+  }
 
   async function move(category: Category): Promise<void> {
     await moveDocuments(vault, ids, category.id);
@@ -80,17 +95,21 @@ export function SelectionBar(): ReactNode {
 
   return (
     <Card style={styles.bar}>
-      <Text aria-live="polite" weight="semibold" align="center">
-        {t('home.select.count', { count })}
-      </Text>
+      <View style={styles.summary}>
+        <Text aria-live="polite" weight="semibold">
+          {t('home.select.count', { count })}
+        </Text>
+        <Button kind="text" label={t('home.select.all')} onPress={selectAll} />
+      </View>
       <View style={styles.tools}>
-        {tool(FolderInput, t('home.select.move'), () => setSheet('move'))}
+        {tool(FolderInput, t('home.select.move'), () => setMoving(true))}
         {archiving
           ? tool(Archive, t('home.select.archive'), archive)
           : tool(ArchiveRestore, t('home.select.unarchive'), archive)}
+        {tool(Share, t('common.share'), () => handTo(openShare))}
         {tool(Trash, t('common.delete'), remove)}
       </View>
-      {sheet === 'move' && <MoveSheet onChoose={move} onClose={() => setSheet(undefined)} />}
+      {moving && <MoveSheet onChoose={move} onClose={() => setMoving(false)} />}
     </Card>
   );
 }
@@ -120,7 +139,14 @@ function MoveSheet({ onChoose, onClose }: MoveSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.xs, padding: space.xs, paddingTop: space.m },
+  bar: { gap: 0, padding: space.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.m,
+  },
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
   tool: {
     flexGrow: 1,

@@ -11,6 +11,7 @@ import { useHome } from './homeState';
 
 interface HomeSections {
   sections: CardSection<Document>[];
+  listed: readonly Document[];
   /** A search or a subset is listed, in place of Home's usual sections. */
   narrowed: boolean;
   nothingFound: boolean;
@@ -54,6 +55,7 @@ export function useHomeSections(): HomeSections {
         data: listed,
       },
     ],
+    listed,
     narrowed,
     nothingFound: listed.length === 0 && !found.searching,
     reasonAt: (sectionKey, index) => {

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
 export interface Action {
@@ -33,6 +34,8 @@ export const OverlaysContext = createContext(createOverlays());
 
 export function setLayer(overlays: Overlays, id: string, content: LayerContent | undefined): void {
   const layers = new Map(overlays.getState().layers);
+  // A keyboard that is already open would stand over the new layer's buttons.
+  if (content && !layers.has(id)) Keyboard.dismiss();
   if (content) layers.set(id, content);
   else if (!layers.delete(id)) return;
   overlays.setState({ layers });

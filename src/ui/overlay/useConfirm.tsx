@@ -1,5 +1,4 @@
 import { useCallback, useContext, useEffect, useId } from 'react';
-import { Keyboard } from 'react-native';
 import { t } from '@/language';
 import { Button } from '../Button';
 import { DialogPanel } from './Dialog';
@@ -39,7 +38,6 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
           </>
         );
         withdraw();
-        Keyboard.dismiss();
         setLayer(overlays, id, {
           label: title,
           onClose,

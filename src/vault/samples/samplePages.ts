@@ -38,9 +38,9 @@ const DESIGNS = {
     marks: () => [
       ground(NAVY),
       words(GOLD, [91, 100], 44, 'PASSPORT'),
-      ...rings([GOLD, NAVY], [210, 255], [96, 88, 52, 44]),
+      ...rings([GOLD, NAVY], [210, 255], [96, 88]),
+      narrowed(210, 0.5, rings([GOLD, NAVY], [210, 255], [94, 80])),
       box(GOLD, [118, 251], 184, 8),
-      box(GOLD, [206, 163], 8, 184),
     ],
   },
   tenancy: {

@@ -22,6 +22,11 @@ export function disc(color: string, centre: Place, radius: number): string {
   return bar(color, centre, 0.01, 2 * radius);
 }
 
+/** Squeezes marks towards the upright line at `x`. */
+export function narrowed(x: number, share: number, marks: string[]): string {
+  return `q ${share} 0 0 1 ${x * (1 - share)} 0 cm ${marks.join(' ')} Q`;
+}
+
 export function words(
   color: string,
   [x, y]: Place,

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import {
   badgeText,
   categoryName,
@@ -11,11 +11,11 @@ import {
 } from '@/language';
 import { VaultError } from '@/model/errors';
 import { expiryStatus } from '@/model/expiry';
+import { traveller } from '../../support/zones';
 
 const TODAY = '2027-01-07';
 
 beforeEach(() => startLanguage(['en-GB']));
-afterEach(() => vi.unstubAllEnvs());
 
 test.each([
   ['2025-01-07', 'Expired · 2 years ago'],
@@ -31,8 +31,9 @@ test.each([
 });
 
 test('after a flight a date reads the same, and a time follows the wall clock', () => {
+  const flyTo = traveller();
   const readings = ['Pacific/Pago_Pago', 'Pacific/Kiritimati'].map((zone) => {
-    vi.stubEnv('TZ', zone);
+    flyTo(zone);
     return [formatDate('2028-02-29'), formatTime('2028-02-29T12:00:00.000Z')];
   });
   expect(readings).toEqual([
