@@ -15,7 +15,7 @@ const MAX_PIXELS = 26_000_000;
 async function shrink(bytes: Bytes, { mime, rotation }: PageSource): Promise<Picture> {
   // As an address, so that the whole photo never lies on the disk in the clear.
   const context = ImageManipulator.manipulate(`data:${mime};base64,${encoding.toBase64(bytes)}`);
-  // Each holds a bitmap, of whose size the garbage collector knows little.
+  // Each holds a bitmap of up to 100 MB, which should not wait for the garbage collector.
   const held: { release(): void }[] = [context];
   try {
     const upright = await context.renderAsync();

@@ -33,7 +33,10 @@ function startWorker(folder: string): JobRunner {
     // A worker made from a blob starts under file://, and keeps the page's security policy.
     const url = URL.createObjectURL(new Blob(scripts, { type: 'text/javascript' }));
     const worker = new Worker(url);
-    worker.onerror = (event) => current?.reject(new Error(event.message));
+    worker.onerror = (event) => {
+      event.preventDefault();
+      current?.reject(new Error(event.message));
+    };
     const engine = wrap<EngineWorker>(worker);
     void engine.connect(proxy(services));
     return { worker, url, engine };
