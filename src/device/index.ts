@@ -8,6 +8,7 @@ import { notificationPorts } from './notifications';
 import { sharingPorts, sharingViews } from './sharing';
 import { storagePorts } from './storage';
 import { systemPorts } from './system';
+import { transferPorts } from './transfer';
 
 export const device = {
   ...adPorts,
@@ -18,6 +19,7 @@ export const device = {
   ...sharingPorts,
   ...storagePorts,
   ...systemPorts,
+  ...transferPorts,
 } as Device;
 
 export const views = { ...captureViews, ...engineViews, ...sharingViews };

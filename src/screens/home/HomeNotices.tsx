@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/ui';
+import { BackupNotices } from '../backup/BackupNotices';
 import { BrowserNotices } from '../browser/BrowserNotices';
 import { DraftNotice } from '../editor/DraftNotice';
 import { ReminderNotices } from '../reminders/ReminderNotices';
@@ -13,6 +14,7 @@ export function HomeNotices(): ReactNode {
     <View style={styles.lines}>
       <DamagedNotice />
       <ReminderNotices />
+      <BackupNotices />
       <DraftNotice />
       <SamplesNotice />
       <BrowserNotices />

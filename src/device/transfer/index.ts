@@ -1,0 +1,1 @@
+export { transferPorts } from './transfer';

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { Backup } from '@/formats/backup/openBackup';
+import { formatNumber, t } from '@/language';
+import { Button, Card, Emblem, EmptyState, goBack, ListRow, Notice, Screen } from '@/ui';
+import { importCollection } from '@/vault/import/importCollection';
+import type { ImportMode, ImportSummary } from '@/vault/import/planImport';
+import { useVault } from '../shared/vaultContext';
+import { BackupContents } from './BackupContents';
+import { ImportChoice } from './ImportChoice';
+import { OpenBackup } from './OpenBackup';
+import { ProgressCard } from './ProgressCard';
+import { StageHeading } from './StageHeading';
+import { dropPicked, useKept } from './useKept';
+import { usePickBackup } from './useStartImport';
+import { useWatchedWork } from './useWatchedWork';
+
+/** Imports a backup, or only checks one. */
+export function RestoreScreen(): ReactNode {
+  const { closed } = useVault();
+  const { picked } = useKept();
+  const { file, purpose } = useStore(picked);
+  const pick = usePickBackup();
+  const [backup, setBackup] = useState<Backup>();
+
+  // After a lock the file is still there, and only its password is asked again.
+  useEffect(() => () => (closed.aborted ? undefined : dropPicked(picked)), [closed, picked]);
+
+  function stage(): ReactNode {
+    if (!file) {
+      return (
+        <EmptyState
+          picture={<Emblem icon={ArchiveRestore} />}
+          title={t('backup.restore.choose')}
+          message={t('backup.restore.chooseText')}
+        >
+          <Button kind="accent" label={t('backup.import')} onPress={() => pick(purpose)} />
+        </EmptyState>
+      );
+    }
+    if (!backup)
+      return <OpenBackup file={file} onOpened={setBackup} onOtherFile={() => pick(purpose)} />;
+    if (purpose === 'import') return <Import backup={backup} />;
+    return (
+      <>
+        <BackupContents backup={backup} />
+        <Button kind="accent" label={t('common.done')} onPress={goBack} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t(purpose === 'import' ? 'backup.restore.title' : 'backup.check')} leave="back">
+      {stage()}
+    </Screen>
+  );
+}
+
+function Import({ backup }: { backup: Backup }): ReactNode {
+  const vault = useVault();
+  const { progress, failure, run, cancel } = useWatchedWork();
+  const [summary, setSummary] = useState<ImportSummary>();
+
+  function start(mode: ImportMode): void {
+    void run(async (watch) => setSummary(await importCollection(vault, backup, mode, watch)));
+  }
+
+  if (summary) {
+    return (
+      <>
+        <StageHeading title={t('backup.restore.imported')} />
+        <Card rows>
+          {(['added', 'updated', 'unchanged', 'removed'] as const).map((kind) => (
+            <ListRow
+              key={kind}
+              title={t(`backup.restore.${kind}`)}
+              value={formatNumber(summary[kind])}
+            />
+          ))}
+        </Card>
+        <Button kind="accent" label={t('common.done')} onPress={() => router.dismissTo('/')} />
+      </>
+    );
+  }
+  if (progress) {
+    return (
+      <ProgressCard title={t('backup.progress.importing')} progress={progress} onCancel={cancel} />
+    );
+  }
+  return (
+    <>
+      {failure !== undefined && <Notice tone="expired" message={failure} />}
+      <BackupContents backup={backup} />
+      <ImportChoice backup={backup} onChosen={start} />
+    </>
+  );
+}
