@@ -1,10 +1,11 @@
 import { forEachPage, stopIfAborted, type Collection, type Watch } from '@/model/collection';
-import { everyPage } from '@/model/document';
+import { everyPage, type Document } from '@/model/document';
 import { hasCode } from '@/model/errors';
 import { mapPages } from '@/model/merge';
 import { pause } from '@/model/slices';
 import { importCollection } from './import/importCollection';
 import { readPageFile, writePageFile } from './pageFiles';
+import type { Snapshot } from './snapshot';
 import { everyBundle, readRows } from './storage/documentRows';
 import type { OpenVault } from './types';
 
@@ -26,6 +27,13 @@ export async function checkVault(vault: OpenVault, watch: Watch = {}): Promise<V
     }),
   );
   return { pagesRead: pages.length, damagedFiles };
+}
+
+export function documentsHolding({ byId }: Snapshot, filePaths: ReadonlySet<string>): Document[] {
+  if (filePaths.size === 0) return [];
+  return [...byId.values()].filter((document) =>
+    everyPage(document).some((page) => filePaths.has(page.filePath)),
+  );
 }
 
 /** A row may be damaged while its copy in a bundle is whole. That copy mends it. */
@@ -54,15 +62,13 @@ export async function mendVault(
     const copy = damagedFiles.has(filePath) && !mended.has(filePath) && copies.get(sha256);
     if (copy) mended.set(filePath, await writePageFile(vault, await backup.readPage(copy)));
   }
-  await vault.commit(() => ({
-    documents: [...byId.values()]
-      .filter((document) => everyPage(document).some((page) => mended.has(page.filePath)))
-      .map((document) =>
-        mapPages(document, (page) => ({
-          ...page,
-          filePath: mended.get(page.filePath) ?? page.filePath,
-        })),
-      ),
+  await vault.commit((snapshot) => ({
+    documents: documentsHolding(snapshot, new Set(mended.keys())).map((document) =>
+      mapPages(document, (page) => ({
+        ...page,
+        filePath: mended.get(page.filePath) ?? page.filePath,
+      })),
+    ),
   }));
 
   const documents = backup.documents.filter(({ id }) => damagedIds.includes(id));

@@ -1,15 +1,15 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatHour, formatTime, t } from '@/language';
 import type { Reminder } from '@/model/reminders';
-import { Button, Card, Emblem, Screen, SectionHeading, space, Text, useToast } from '@/ui';
+import { Button, Card, Screen, SectionHeading, Text, useToast } from '@/ui';
 import { healthOf, type ReminderHealth } from '@/vault/reminders/health';
 import { markSeen, nextReminders, unseenReminders } from '@/vault/reminders/queries';
 import type { VaultBase } from '@/vault/types';
 import { useReminderQuery, useReminderStatus } from '../shared/useReminders';
 import { useDevice, useSettings, useVault } from '../shared/vaultContext';
+import { Verdict } from '../shared/Verdict';
 import { HealthChecks } from './HealthChecks';
 import { healthLook } from './healthLook';
 import { ReminderList } from './ReminderList';
@@ -40,20 +40,12 @@ export function RemindersScreen(): ReactNode {
         </>
       }
     >
-      <View aria-live="polite" style={styles.verdict}>
-        <Emblem {...healthLook(health)} size={56} />
-        <Text variant="heading" level={2} align="center" style={styles.heading}>
-          {t(`reminders.health.${health}.title`)}
-        </Text>
-        <Text color="muted" align="center">
-          {t(`reminders.health.${health}.advice`)}
-        </Text>
-        {status.checkedAt && (
-          <Text variant="label" color="muted" align="center">
-            {t('reminders.checkedAt', { time: formatTime(status.checkedAt) })}
-          </Text>
-        )}
-      </View>
+      <Verdict
+        {...healthLook(health)}
+        title={t(`reminders.health.${health}.title`)}
+        message={t(`reminders.health.${health}.advice`)}
+        note={status.checkedAt && t('reminders.checkedAt', { time: formatTime(status.checkedAt) })}
+      />
       <Unseen />
       <HealthChecks />
       <ToCome />
@@ -128,8 +120,3 @@ function ToCome(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  verdict: { alignItems: 'center', gap: space.xs, padding: space.s },
-  heading: { marginTop: space.s },
-});

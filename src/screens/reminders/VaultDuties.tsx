@@ -6,6 +6,7 @@ import { useToast } from '@/ui';
 import { snoozeDocument } from '@/vault/documents';
 import { markSeen } from '@/vault/reminders/queries';
 import { startUpkeep } from '@/vault/upkeep';
+import { useBackupDuties } from '../backup/useBackupDuties';
 import { openDocument } from '../shared/openDocument';
 import { useLockableVault, useVault } from '../shared/vaultContext';
 
@@ -17,6 +18,7 @@ export function VaultDuties(): null {
   const vault = useVault();
   const { openAd } = useLockableVault();
   const toast = useToast();
+  useBackupDuties();
 
   useEffect(() => {
     const timer = setTimeout(() => void startUpkeep(vault), MILLISECONDS_BEFORE_UPKEEP);

@@ -2,7 +2,9 @@ import { t } from '@/language';
 import { calendarSummary } from '@/language/vaultWords';
 import { isInUse, type Document } from '@/model/document';
 import { safeFileName } from '@/model/fileName';
+import type { OutgoingFile } from '@/model/ports/sharing';
 import { useToast } from '@/ui';
+import { useGrace } from '../gate/useGrace';
 import { useDevice, useSettings } from '../shared/vaultContext';
 
 /** Hands the dates of one document or many to the owner's calendar, as a file. */
@@ -10,6 +12,7 @@ export function useCalendarExport(): (documents: readonly Document[]) => Promise
   const device = useDevice();
   const { reminderHour: hour } = useSettings();
   const toast = useToast();
+  const withGrace = useGrace();
 
   return async (documents) => {
     const dated = documents.filter((document) => document.expiryDate && isInUse(document));
@@ -18,12 +21,11 @@ export function useCalendarExport(): (documents: readonly Document[]) => Promise
     const { writeCalendar } = await import('@/formats/calendar');
     const text = writeCalendar(dated, { now: device.clock.now(), hour, summary: calendarSummary });
     const title = documents.length === 1 ? first.title : t('reminders.calendar.fileName');
-    await device.share([
-      {
-        name: safeFileName(title, 'ics'),
-        mime: 'text/calendar',
-        read: async () => device.encoding.encodeUtf8(text),
-      },
-    ]);
+    const file: OutgoingFile = {
+      name: safeFileName(title, 'ics'),
+      mime: 'text/calendar',
+      read: async () => device.encoding.encodeUtf8(text),
+    };
+    await withGrace(() => device.share([file]));
   };
 }

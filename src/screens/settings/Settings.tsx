@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
 import History from 'lucide-react-native/icons/rotate-ccw';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -27,6 +28,7 @@ export function Settings(): ReactNode {
       <SectionHeading title={t('settings.data')} />
       <Card rows>
         <RouteRow icon={History} title={t('settings.deleted')} route="/deleted" />
+        <RouteRow icon={ScanSearch} title={t('maintenance.title')} route="/check-vault" />
         <RouteRow icon={Stethoscope} title={t('platform.selfCheck.title')} route="/self-check" />
       </Card>
       <Card rows>

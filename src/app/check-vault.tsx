@@ -1,0 +1,1 @@
+export { CheckVaultScreen as default } from '@/screens/checkVault/CheckVaultScreen';
