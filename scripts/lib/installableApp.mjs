@@ -22,6 +22,12 @@ function writeManifest(folder) {
     background_color: backgroundColor,
     theme_color: backgroundColor,
     icons: [icon('icon', 192), icon('icon', 512), icon('icon-maskable', 512, 'maskable')],
+    share_target: {
+      action: 'shared-in',
+      method: 'POST',
+      enctype: 'multipart/form-data',
+      params: { files: [{ name: 'files', accept: ['application/pdf', 'image/*'] }] },
+    },
   };
 
   cpSync(join(root, 'assets', 'web'), join(folder, 'icons'), { recursive: true });

@@ -37,8 +37,6 @@ export async function addToDraft(
   const page = await storePage(vault, file);
   try {
     await amendDraft(vault, blank, (draft) => {
-      // After a lock, the next unlock has a snapshot of its own, which would never see this page.
-      if (vault.closed.aborted) throw new Error('The vault was locked');
       const pages = draft.pages.map((each) => (each.id === replacedPageId ? page : each));
       if (!pages.includes(page)) pages.push(page);
       checkPages(pages);

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Draft } from '@/model/draft';
 import type { IncomingFile } from '@/model/page';
 import { addToDraft } from './drafts';
-import type { OpenVault, VaultBase } from './types';
+import type { OpenVault } from './types';
 
 export interface Arrival {
   /** The screen that shows its progress and its refusal. */
@@ -27,13 +27,13 @@ interface InboxState {
 
 type Inbox = StoreApi<InboxState> & { inTurn: LimitFunction };
 
-const inboxes = new WeakMap<VaultBase['store'], Inbox>();
+const inboxes = new WeakMap<OpenVault['store'], Inbox>();
 
 /**
- * Files between their picker and their draft. It needs no key and outlasts a lock, because the
- * vault can lock itself while a picker is open.
+ * Files between their picker and their draft. The vault can lock itself while a picker is open, so
+ * this outlasts a lock: such a file is still sealed at once, and a refusal shows after Unlock.
  */
-export function inboxOf({ store }: VaultBase): Inbox {
+export function inboxOf({ store }: OpenVault): Inbox {
   const inbox = inboxes.get(store) ?? {
     ...createStore<InboxState>(() => ({ waiting: [], refused: [] })),
     inTurn: pLimit(1),
@@ -42,57 +42,43 @@ export function inboxOf({ store }: VaultBase): Inbox {
   return inbox;
 }
 
-/** Resolves once each has been sealed, refused or dropped, which may be after the next Unlock. */
-export function receive(vault: VaultBase, arrivals: Arrival[]): Promise<void> {
+/** Seals or refuses each, with one file in memory at a time, and removes its plain copy. */
+export async function receive(vault: OpenVault, arrivals: Arrival[]): Promise<void> {
   const inbox = inboxOf(vault);
-  return new Promise((resolve) => {
-    const stopWatching = inbox.subscribe(({ waiting }) => {
-      if (waiting.some((arrival) => arrivals.includes(arrival))) return;
-      stopWatching();
-      resolve();
-    });
-    inbox.setState(({ waiting }) => ({ waiting: [...waiting, ...arrivals] }));
-  });
-}
+  inbox.setState(({ waiting }) => ({ waiting: [...waiting, ...arrivals] }));
 
-export function forgetRefusals(vault: VaultBase, screen: string): void {
-  inboxOf(vault).setState(({ refused }) => ({
-    refused: refused.filter((refusal) => refusal.screen !== screen),
-  }));
-}
-
-/** Seals what waits, one file in memory at a time. What a lock interrupts goes on waiting. */
-export function sealArrivals(vault: OpenVault): Promise<void> {
-  const inbox = inboxOf(vault);
-  const next = (): Arrival | undefined =>
-    vault.closed.aborted ? undefined : inbox.getState().waiting[0];
-
-  return inbox.inTurn(async () => {
-    for (let arrival = next(); arrival; arrival = next()) {
-      const { screen, file, blank, replacedPageId } = arrival;
-      try {
-        await addToDraft(vault, blank, file, replacedPageId);
-      } catch (error) {
-        if (vault.closed.aborted) return;
-        inbox.setState(({ refused }) => ({
-          refused: [...refused, { screen, name: file.name, error }],
-        }));
-      }
-      await letGo(inbox, [arrival]);
+  await inbox.inTurn.map(arrivals, async (arrival) => {
+    const { screen, file, blank, replacedPageId } = arrival;
+    try {
+      const wanted = inbox.getState().waiting.includes(arrival);
+      if (wanted) await addToDraft(vault, blank, file, replacedPageId);
+    } catch (error) {
+      const refusal = { screen, name: file.name, error };
+      inbox.setState(({ refused }) => ({ refused: [...refused, refusal] }));
     }
+    inbox.setState(({ waiting }) => ({ waiting: waiting.filter((other) => other !== arrival) }));
+    // A copy that can't be removed now goes in the next sweep.
+    await file.discard?.().catch(() => undefined);
   });
 }
 
-/** Gives up one screen's files, or all. Resolves once none of them can reach a draft any more. */
-export async function dropArrivals(vault: VaultBase, screen?: string): Promise<void> {
+/** Waits for the files on their way in, and tells whether every one of them was taken. */
+export async function settleArrivals(vault: OpenVault): Promise<boolean> {
   const inbox = inboxOf(vault);
-  const { waiting } = inbox.getState();
-  await letGo(inbox, screen ? waiting.filter((arrival) => arrival.screen === screen) : waiting);
-  await inbox.inTurn(() => undefined);
+  const before = inbox.getState().refused;
+  return inbox.inTurn(() => inbox.getState().refused.every((refusal) => before.includes(refusal)));
 }
 
-async function letGo(inbox: Inbox, arrivals: Arrival[]): Promise<void> {
-  inbox.setState(({ waiting }) => ({ waiting: waiting.filter((one) => !arrivals.includes(one)) }));
-  // A copy that can't be removed now goes in the next sweep.
-  for (const { file } of arrivals) await file.discard?.().catch(() => undefined);
+/** Gives up a screen's files. Resolves once none of them can reach a draft any more. */
+export async function dropArrivals(vault: OpenVault, screen: string): Promise<void> {
+  inboxOf(vault).setState(({ waiting }) => ({ waiting: waiting.filter(notOf(screen)) }));
+  await settleArrivals(vault);
+}
+
+export function forgetRefusals(vault: OpenVault, screen: string): void {
+  inboxOf(vault).setState(({ refused }) => ({ refused: refused.filter(notOf(screen)) }));
+}
+
+function notOf(screen: string): (entry: Arrival | Refusal) => boolean {
+  return (entry) => entry.screen !== screen;
 }

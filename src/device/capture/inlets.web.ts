@@ -50,8 +50,16 @@ function onDroppedFiles({ onHover, onFiles }: DropListener): () => void {
   return () => listening.abort();
 }
 
+/** `shareTarget.ts` answers this. Without a service worker, nothing can have been shared. */
+async function takeSharedFiles(): Promise<IncomingFile[]> {
+  if (!navigator.serviceWorker?.controller) return [];
+  const shared = await (await fetch('shared-in/files')).formData();
+  return shared.getAll('files').flatMap((file) => (file instanceof File ? browserFile(file) : []));
+}
+
 export const capturePorts: CapturePorts = {
   pickPhotos: () => pickFiles(PAGE_MIMES.filter((mime) => mime !== PDF_MIME)),
   pickFiles,
   onDroppedFiles,
+  takeSharedFiles,
 };

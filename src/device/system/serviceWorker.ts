@@ -2,6 +2,7 @@
 import { matchPrecache, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
+import { receiveShares } from '../capture/shareTarget';
 import { tapOf } from '../notifications/tap';
 import { sendTap } from '../notifications/tapChannel';
 
@@ -33,6 +34,7 @@ async function pageWithBase(): Promise<Response> {
 
 precacheAndRoute(APP_FILES);
 registerRoute(new NavigationRoute(pageWithBase));
+receiveShares(self.registration.scope);
 
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('message', (event) => event.waitUntil(self.skipWaiting()));

@@ -80,12 +80,12 @@ export const editor = {
     ownerExamples: 'A person, the car, the flat',
     usedNames: 'Names already used',
     renewsHint: 'Reminders go on for each next term.',
-    noticeHint: 'If you must act before it expires, such as to give notice.',
+    noticeHint: 'Gives a date to act by, with its own reminders.',
     actBy: 'Act by {{date}}',
     addDetail: 'Add a detail',
     detailLabel: 'Name of detail {{number}}',
     detailValue: 'Value of detail {{number}}',
-    detailExample: 'Claims phone',
+    detailExample: 'Such as “Claims phone”',
     removeDetail: 'Remove detail {{number}}',
   },
   date: {
@@ -170,6 +170,7 @@ export const editor = {
     incomplete: 'One of its fields needs mending. Open it to finish.',
   },
   period: {
+    count: 'Enter a number',
     unit: 'Unit',
     day: 'Days',
     week: 'Weeks',

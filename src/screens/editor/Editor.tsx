@@ -5,10 +5,9 @@ import { errorMessage, formatDate, t } from '@/language';
 import { standingReading } from '@/model/draft';
 import { hasChanges, type FormStart } from '@/model/form/start';
 import type { IncomingFile } from '@/model/page';
-import { Button, Notice, Screen, space, TextField, useConfirm, useLayout } from '@/ui';
+import { Button, Notice, Screen, space, TextField, useLayout } from '@/ui';
 import { discardDrafts } from '@/vault/drafts';
-import { dropArrivals } from '@/vault/inbox';
-import { saveDocument } from '@/vault/saveDocument';
+import { dropArrivals, settleArrivals } from '@/vault/inbox';
 import { useToday, useVault } from '../shared/vaultContext';
 import { CategoryField } from './fields/CategoryField';
 import { ExpiryField } from './fields/ExpiryField';
@@ -25,6 +24,7 @@ import { TwinNotices } from './pages/TwinNotices';
 import { useDraft } from './useDraft';
 import { useLeaving } from './useLeaving';
 import { useReading } from './useReading';
+import { useSave } from './useSave';
 
 interface EditorProps {
   start: FormStart;
@@ -50,9 +50,9 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
   const { blank, purpose } = start;
   const vault = useVault();
   const today = useToday();
-  const confirm = useConfirm();
-  const wide = useLayout() === 'panes';
+  const layout = useLayout();
   const scroll = useRef<ScrollView>(null);
+  const categoryRef = useRef<View>(null);
   const intake = useIntake(blank.id);
   const openDraft = useDraft(start);
   const { draft, changePages } = openDraft;
@@ -69,55 +69,36 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
   const [resumed] = useState(() => !listed && hasChanges(start, draft));
   const [unfolded, setUnfolded] = useState({ details: false, term: false });
   const [selectedId, setSelectedId] = useState<string>();
-  const [saveFailure, setSaveFailure] = useState<unknown>();
   const selected = draft.pages.find(({ id }) => id === selectedId) ?? draft.pages[0];
-  const failure = saveFailure ?? openDraft.failure;
 
   const { askAndDiscard, leaveBy } = useLeaving(changed && !listed, async () => {
     await dropArrivals(vault, blank.id);
     await openDraft.end(() => discardDrafts(vault, [blank.id]));
   });
+  const [save, saveFailure] = useSave(start, openDraft, (id) => leaveBy(() => onSaved(id)));
+  const failure = saveFailure ?? openDraft.failure;
 
   function take(source: () => Promise<IncomingFile[]>, replacedPageId?: string): Promise<unknown> {
     return intake.take(source, () => ({ blank, replacedPageId }));
   }
 
-  async function mayBeSaved(): Promise<boolean> {
-    const paths = Object.keys(form.problems);
-    if (paths.length > 0) {
-      if (paths.some((path) => !ALWAYS_SHOWN.includes(path))) {
-        setUnfolded({ ...unfolded, details: true });
-      }
-      if (paths[0] === 'categoryId') scroll.current?.scrollTo({ y: 0 });
-      form.pointOutProblems();
-      return false;
-    }
-    if (purpose !== 'renew' || form.fields.expiryDate) return true;
-    return confirm({
-      title: t('editor.undated.title'),
-      message: t('editor.undated.message'),
-      confirmLabel: t('editor.undated.confirm'),
-    });
+  function scrollTo(view: View | null): void {
+    view?.measure((_left, top) => scroll.current?.scrollTo({ y: top - space.xl }));
   }
 
   // It saves the fields of the moment of the tap. Whatever is read while it runs is left out.
-  async function save(): Promise<void> {
-    setSaveFailure(undefined);
-    if (!(await mayBeSaved())) return;
-    if (!(await intake.settle())) return scroll.current?.scrollTo({ y: 0 });
-    const { randomId } = vault.device.crypto;
-    const id = blank.documentId ?? randomId();
-    await openDraft.end(async (pages) => {
-      await saveDocument(vault, {
-        id,
-        pages,
-        fields: form.fields,
-        draftId: blank.id,
-        versionId: purpose === 'renew' ? randomId() : undefined,
-        dateUnchecked: justCame || undefined,
-      });
-      leaveBy(() => onSaved(id));
-    });
+  async function submit(): Promise<void> {
+    const paths = Object.keys(form.problems);
+    if (paths.length > 0) {
+      const folded = paths.some((path) => !ALWAYS_SHOWN.includes(path));
+      if (folded) setUnfolded({ ...unfolded, details: true });
+      if (paths[0] === 'categoryId') scrollTo(categoryRef.current);
+      form.pointOutProblems();
+    } else if (await settleArrivals(vault)) {
+      await save({ fields: form.fields, dateUnchecked: justCame || undefined });
+    } else {
+      scroll.current?.scrollTo({ y: 0 });
+    }
   }
 
   function unfoldTerm(): void {
@@ -136,7 +117,7 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
         />
       )}
       {failure !== undefined && <Notice tone="expired" message={errorMessage(failure)} />}
-      <Button kind="accent" label={t('common.save')} onPress={() => save().catch(setSaveFailure)} />
+      <Button kind="accent" label={t('common.save')} onPress={submit} />
     </View>
   );
 
@@ -165,7 +146,9 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
         />
         <TwinNotices draft={draft} />
         <TextField {...form.text('title')} />
-        <CategoryField form={form} />
+        <View ref={categoryRef} collapsable={false}>
+          <CategoryField form={form} scrolls={layout === 'tabs' && !!selected} />
+        </View>
         <View ref={fieldRef} collapsable={false}>
           <ExpiryField
             {...{ form, reading, stillReading }}
@@ -184,7 +167,7 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
         />
         {!changed && aside}
       </Screen>
-      {wide && selected && (
+      {layout === 'panes' && selected && (
         <PageBeside
           key={selected.id}
           page={selected}

@@ -17,6 +17,7 @@ export function PeriodField({ value, units, onChange, ...field }: PeriodFieldPro
   const offered = [...new Set([...units, value.unit])];
   return (
     <TextField
+      placeholder={t('editor.period.count')}
       {...field}
       inputMode="numeric"
       value={value.count}

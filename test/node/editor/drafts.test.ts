@@ -4,7 +4,7 @@ import { caughtUp } from '@/model/draft';
 import { VaultError } from '@/model/errors';
 import { startAdding, startEditing } from '@/model/form/start';
 import { addToDraft, discardDrafts } from '@/vault/drafts';
-import { inboxOf, receive, sealArrivals } from '@/vault/inbox';
+import { inboxOf, receive } from '@/vault/inbox';
 import { readPageFile, sweepPageFiles } from '@/vault/pageFiles';
 import { readDraft } from '@/vault/readDraft';
 import { makePdf, makePhoto } from '../../support/files';
@@ -34,11 +34,10 @@ const refusals = (vault) =>
     .refused.map(({ name, error }) => [name, error.code]);
 
 async function take(vault, ...files) {
-  void receive(
+  await receive(
     vault,
     files.map((file) => ({ screen: 'add', blank, file })),
   );
-  await sealArrivals(vault);
 }
 
 test('a draft keeps its pages byte for byte through a restart and a sweep', async () => {
@@ -71,7 +70,7 @@ test('a refused file leaves nothing behind, and the files around it are taken', 
   for (const file of files) expect(file.discard).toHaveBeenCalledOnce();
 });
 
-test('a file that a lock interrupts is sealed, once, after Unlock', async () => {
+test('a file that arrives as the vault locks is sealed at once, and is there after Unlock', async () => {
   const app = await startApp(testDevice());
   await app.lock.set('pin', '4821');
   const file = incoming(PDF);
@@ -80,16 +79,14 @@ test('a file that a lock interrupts is sealed, once, after Unlock', async () => 
     return PDF;
   });
   await take(app.state.getState().open, file);
-  expect(file.discard).not.toHaveBeenCalled();
+  expect(file.discard).toHaveBeenCalledOnce();
 
   await app.unlock('4821');
   const vault = app.state.getState().open;
-  await sealArrivals(vault);
   expect(await vault.device.files.list()).toEqual(
     draftIn(vault).pages.map((page) => page.filePath),
   );
   expect(draftIn(vault).pages).toHaveLength(1);
-  expect(file.discard).toHaveBeenCalledOnce();
 });
 
 test('an Edit that waited through a renewal keeps the renewed pages and its own new one', async () => {

@@ -1,23 +1,39 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { categoryName, t } from '@/language';
 import { Chip, ChipRow } from '@/ui';
 import { useSnapshot } from '../../shared/vaultContext';
 import { Labelled } from './Labelled';
 import type { Fields } from './useFields';
 
-export function CategoryField({ form }: { form: Fields }): ReactNode {
+interface CategoryFieldProps {
+  form: Fields;
+  /** On one line, where room is short. */
+  scrolls: boolean;
+}
+
+export function CategoryField({ form, scrolls }: CategoryFieldProps): ReactNode {
   const categories = useSnapshot((snapshot) => snapshot.categories);
+  const chosenId = form.values.categoryId;
+  // A choice that was not tapped on the line moves to its front, so that it is never out of sight.
+  const [line, setLine] = useState({ frontId: chosenId, chosenId });
+  if (chosenId !== line.chosenId) setLine({ frontId: chosenId, chosenId });
+  const front = categories.filter(({ id }) => scrolls && id === line.frontId);
+
+  function choose(categoryId: string): void {
+    if (scrolls) setLine({ ...line, chosenId: categoryId });
+    form.change({ categoryId });
+  }
+
   return (
     <Labelled label={t('editor.field.category')} error={form.input('categoryId').error}>
-      {/* They wrap, so that a suggested category is never chosen out of sight. */}
-      <ChipRow role="radiogroup" label={t('editor.field.category')}>
-        {categories.map((category) => (
+      <ChipRow role="radiogroup" label={t('editor.field.category')} scrolls={scrolls}>
+        {[...new Set([...front, ...categories])].map((category) => (
           <Chip
             key={category.id}
             role="radio"
             label={categoryName(category)}
-            selected={category.id === form.values.categoryId}
-            onPress={() => form.change({ categoryId: category.id })}
+            selected={category.id === chosenId}
+            onPress={() => choose(category.id)}
           />
         ))}
       </ChipRow>

@@ -66,7 +66,7 @@ function sumOf({ startDate, term }: SuggestedDate): string | undefined {
   return t('editor.read.workedOut', { period: formatPeriod(term), date: formatDate(startDate) });
 }
 
-const LINE_HEIGHT = 40;
+const LOWEST_LINE = 18;
 const TALLEST_LINE = 88;
 
 function Line({ suggested, page }: { suggested: SuggestedDate; page: Page }): ReactNode {
@@ -74,7 +74,7 @@ function Line({ suggested, page }: { suggested: SuggestedDate; page: Page }): Re
   const { sheet, box } = suggested.place;
   const { uri, aspectRatio = 5 } = useDrawing(page, { sheet, region: box, longSide: 1000 });
   // A long line takes the whole width and sends its button below, so that it stays legible.
-  const size = { flexBasis: aspectRatio * LINE_HEIGHT * 0.6, maxWidth: aspectRatio * TALLEST_LINE };
+  const size = { flexBasis: aspectRatio * LOWEST_LINE, maxWidth: aspectRatio * TALLEST_LINE };
   return (
     <View
       accessible
@@ -103,13 +103,14 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: space.s,
   },
   line: {
     flexGrow: 1,
     flexShrink: 1,
     marginVertical: space.xs,
+    marginRight: 'auto',
     overflow: 'hidden',
     borderRadius: radius.thumbnail,
     backgroundColor: colors.surface,

@@ -1,14 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { IncomingFile } from '@/model/page';
-import {
-  forgetRefusals,
-  inboxOf,
-  receive,
-  sealArrivals,
-  type Arrival,
-  type Refusal,
-} from '@/vault/inbox';
+import { forgetRefusals, inboxOf, receive, type Arrival, type Refusal } from '@/vault/inbox';
 import { useGrace } from '../../gate/useGrace';
 import { useVault } from '../../shared/vaultContext';
 
@@ -24,8 +17,6 @@ export interface Intake {
   /** Resolves once `source` has, and seals its files afterwards. It never rejects. */
   take(source: () => Promise<IncomingFile[]>, destination: () => Destination): Promise<unknown>;
   forgetRefused(): void;
-  /** Waits for the files on their way in, and tells whether every one of them was taken. */
-  settle(): Promise<boolean>;
 }
 
 /** Brings files into the drafts of one screen. */
@@ -37,7 +28,6 @@ export function useIntake(screen: string): Intake {
   const [failure, setFailure] = useState<unknown>();
   const own = (entry: { screen: string }): boolean => entry.screen === screen;
 
-  useEffect(() => void sealArrivals(vault), [vault, waiting]);
   useEffect(() => () => forgetRefusals(vault, screen), [vault, screen]);
 
   return {
@@ -54,11 +44,6 @@ export function useIntake(screen: string): Intake {
         await receive(vault, arrivals);
       }).catch(setFailure);
       return Promise.allSettled([picking]);
-    },
-    async settle() {
-      const before = inbox.getState().refused;
-      await sealArrivals(vault);
-      return !vault.closed.aborted && inbox.getState().refused === before;
     },
   };
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { errorMessage, t } from '@/language';
 import { moveCorner, WHOLE_PICTURE } from '@/model/crop';
-import type { Corners, Size } from '@/model/geometry';
+import { fitted, type Corners, type Size } from '@/model/geometry';
 import type { Page } from '@/model/page';
 import { Button, Notice, Overlay, Screen, Spinner, Text, TOUCH_TARGET, useColors } from '@/ui';
 import { pageSource } from '@/vault/pageFiles';
@@ -70,7 +70,7 @@ export function CropOverlay({ page, onCrop, onClose }: CropOverlayProps): ReactN
               {uri && aspectRatio && corners ? (
                 <Outline
                   {...{ uri, corners }}
-                  size={fitted(aspectRatio, room)}
+                  size={photoSize(aspectRatio, room)}
                   onChange={setCorners}
                 />
               ) : (
@@ -85,9 +85,9 @@ export function CropOverlay({ page, onCrop, onClose }: CropOverlayProps): ReactN
 }
 
 /** Leaves a margin for the handles, which can't be touched outside their parent. */
-function fitted(aspectRatio: number, room: Size): Size {
-  const width = Math.min(room.width - TOUCH_TARGET, (room.height - TOUCH_TARGET) * aspectRatio);
-  return { width, height: width / aspectRatio };
+function photoSize(aspectRatio: number, { width, height }: Size): Size {
+  const inner = { width: width - TOUCH_TARGET, height: height - TOUCH_TARGET };
+  return fitted({ width: aspectRatio, height: 1 }, inner);
 }
 
 const CORNERS = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;

@@ -17,7 +17,13 @@ export function SourceTile({ label, icon, prominent, ...touchable }: SourceTileP
   return (
     <Touchable {...touchable} style={[styles.tile, prominent ? styles.filled : styles.dashed]}>
       <Icon icon={icon} size={prominent ? 24 : 20} color="accent" />
-      <Text variant={prominent ? 'body' : 'label'} weight="semibold" color="accent">
+      <Text
+        variant={prominent ? 'body' : 'label'}
+        weight="semibold"
+        color="accent"
+        align="center"
+        style={{ minWidth: prominent ? 72 : 54 }}
+      >
         {label}
       </Text>
     </Touchable>
@@ -27,15 +33,14 @@ export function SourceTile({ label, icon, prominent, ...touchable }: SourceTileP
 const useStyles = makeStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minHeight: TILE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     padding: space.xs,
   },
-  filled: { minWidth: 88, borderRadius: radius.card, backgroundColor: colors.tint },
+  filled: { minHeight: TILE_HEIGHT, borderRadius: radius.card, backgroundColor: colors.tint },
   dashed: {
-    minWidth: 62,
+    minHeight: 60,
     borderRadius: radius.search,
     borderWidth: 1,
     borderStyle: 'dashed',
