@@ -3,7 +3,7 @@ import type { Bytes } from '@/model/bytes';
 
 /** Undoes what scripts/build-engine.mjs did to an asset. */
 export async function unpackAsset(packed: string): Promise<Bytes> {
-  const stream = new Blob([toByteArray(packed) as Bytes]).stream();
+  const stream = new Response(toByteArray(packed) as Bytes).body!;
   const response = new Response(stream.pipeThrough(new DecompressionStream('gzip')));
   return new Uint8Array(await response.arrayBuffer());
 }

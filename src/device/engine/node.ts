@@ -4,11 +4,11 @@ import { basename, join, resolve } from 'node:path';
 import { compileFunction } from 'node:vm';
 import { createCanvas, loadImage, type Canvas as NodeCanvas } from '@napi-rs/canvas';
 import type { Bytes } from '@/model/bytes';
-import { VaultError } from '@/model/errors';
 import type { PageEngine } from '@/model/ports/engine';
 import { unpackAsset } from './assets';
 import { createEngine } from './core/engine';
 import type { Bitmap } from './core/host';
+import { failEngine } from './failure';
 import './polyfills';
 import type { Canvas } from './sheet';
 
@@ -22,7 +22,7 @@ export function nodeEngine(assetFolder = join('public', 'engine')): PageEngine {
       const script = await readFile(join(folder, `${basename(name)}.js`), 'latin1');
       return await unpackAsset(script.slice(script.indexOf('"') + 1, script.lastIndexOf('"')));
     } catch (error) {
-      throw new VaultError('engine-failed', {}, error);
+      return failEngine(error);
     }
   }
 

@@ -17,13 +17,8 @@ async function connectTo(page: Page) {
   return { engine: engineOver(connection), names: JSON.stringify(Object.keys(connection.calls)) };
 }
 
-/** The engine's workers in the browser app that `page` shows, under its security policy. */
-export async function browserEngine(page: Page) {
-  const { engine, names } = await connectTo(page);
-  const contents = `
-    import { serveApp } from './src/device/engine/phone/serveApp';
-    const calls = ${names}.map((name) => [name, (...args) => callApp(name, args)]);
-    serveApp(Object.fromEntries(calls), 'engine/');`;
+/** Runs a module in the page, with the browser's versions of what it imports from the project. */
+export async function runInPage(page: Page, contents: string) {
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: '.' },
     resolveExtensions: ['.web.ts', '.ts', '.js'],
@@ -31,12 +26,32 @@ export async function browserEngine(page: Page) {
     write: false,
   });
   await page.evaluate(outputFiles[0]!.text);
+}
+
+/** The engine's workers in the browser app that `page` shows, under its security policy. */
+export async function browserEngine(page: Page) {
+  const { engine, names } = await connectTo(page);
+  const contents = `
+    import { serveApp } from './src/device/engine/phone/serveApp';
+    const calls = ${names}.map((name) => [name, (...args) => callApp(name, args)]);
+    serveApp(Object.fromEntries(calls), 'engine/');`;
+  await runInPage(page, contents);
   return engine;
 }
+
+// Chromium lacks this limit of WebKit's under file://, so each worker's script is given it.
+const WORKERS_READ_NO_BLOBS = `
+  Blob = new Proxy(Blob, {
+    construct(Original, [parts, options]) {
+      const limit = 'createImageBitmap = Blob.prototype.arrayBuffer = Blob.prototype.stream = null;';
+      return new Original(options?.type === 'text/javascript' ? [limit, ...parts] : parts, options);
+    },
+  });`;
 
 /** The page that a phone build embeds, opened from the disk with Expo's bridge as its only help. */
 export async function embeddedEngine(page: Page, folder: string) {
   const { engine, names } = await connectTo(page);
+  await page.addInitScript(WORKERS_READ_NO_BLOBS);
   await page.addInitScript(`
     window.ReactNativeWebView = {
       injectedObjectJson: () =>

@@ -17,6 +17,7 @@ test('a crop undoes the perspective', async () => {
     const { bytes, corners } = await makeScene(seed, paper);
     const picture = await inspect(await engine.thumbnail(sourceOf(bytes, { crop: corners })));
     expect(picture.corners).toEqual(UPRIGHT);
+    expect(picture.width / picture.height).toBeCloseTo(1.5, 1);
     expect(picture.darkShare({ x: 0.483, y: 0.483, width: 0.036, height: 0.036 }, 70)).toBe(1);
   }
 });

@@ -3,17 +3,33 @@ import { blankCanvas, contextOf, longSideOf, pixelsOf, regionSize } from './canv
 import type { EngineHost, FileSheet } from './host';
 import { cornersOf, cross, isConvex, movedBox, WHOLE } from './shapes';
 
-/** The perspective map that takes the unit square to four corners. */
-function perspective([p0, p1, p2, p3]: Corners): (point: Point) => Point {
+/** A phone's main camera, in lengths of the photo's longer side. */
+const FOCAL_LENGTH = 0.8;
+
+/** One side of the paper in homogeneous coordinates: `depth` is how far it leans away. */
+type Axis = Point & { depth: number };
+
+function axesOf([p0, p1, p2, p3]: Corners): [across: Axis, down: Axis] {
   const skew = { x: p0.x - p1.x + p2.x - p3.x, y: p0.y - p1.y + p2.y - p3.y };
   const right = { x: p1.x - p2.x, y: p1.y - p2.y };
   const bottom = { x: p3.x - p2.x, y: p3.y - p2.y };
-  const g = cross(skew, bottom) / cross(right, bottom);
-  const h = cross(right, skew) / cross(right, bottom);
-  const across = { x: p1.x * (1 + g) - p0.x, y: p1.y * (1 + g) - p0.y };
-  const down = { x: p3.x * (1 + h) - p0.x, y: p3.y * (1 + h) - p0.y };
+  const axis = (end: Point, depth: number): Axis => ({
+    x: end.x * (1 + depth) - p0.x,
+    y: end.y * (1 + depth) - p0.y,
+    depth,
+  });
+  return [
+    axis(p1, cross(skew, bottom) / cross(right, bottom)),
+    axis(p3, cross(right, skew) / cross(right, bottom)),
+  ];
+}
+
+/** The perspective map that takes the unit square to four corners. */
+function perspective(corners: Corners): (point: Point) => Point {
+  const [p0] = corners;
+  const [across, down] = axesOf(corners);
   return ({ x, y }) => {
-    const depth = g * x + h * y + 1;
+    const depth = across.depth * x + down.depth * y + 1;
     return {
       x: (across.x * x + down.x * y + p0.x) / depth,
       y: (across.y * x + down.y * y + p0.y) / depth,
@@ -21,13 +37,19 @@ function perspective([p0, p1, p2, p3]: Corners): (point: Point) => Point {
   };
 }
 
-function straightenedSize({ width, height }: Size, [p0, p1, p2, p3]: Corners): Size {
-  const edge = (a: Point, b: Point): number =>
-    Math.round(Math.hypot((a.x - b.x) * width, (a.y - b.y) * height));
-  return {
-    width: Math.max(1, edge(p0, p1), edge(p3, p2)),
-    height: Math.max(1, edge(p0, p3), edge(p1, p2)),
+/** The paper's true proportions, without foreshortening, at the scale of its nearest corner. */
+function straightenedSize(photo: Size, corners: Corners): Size {
+  const [across, down] = axesOf(corners);
+  const nearest = 1 + Math.min(0, across.depth) + Math.min(0, down.depth);
+  const pixels = ({ x, y, depth }: Axis): number => {
+    const length = Math.hypot(
+      (x - depth / 2) * photo.width,
+      (y - depth / 2) * photo.height,
+      depth * FOCAL_LENGTH * longSideOf(photo),
+    );
+    return Math.max(1, Math.round(length / nearest));
   };
+  return { width: pixels(across), height: pixels(down) };
 }
 
 /** Fills `target` with the part of `source` that lies between `corners`, sampled bilinearly. */

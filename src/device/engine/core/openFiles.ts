@@ -1,4 +1,5 @@
 import type { PageSource } from '@/model/ports/engine';
+import { failEngine } from '../failure';
 import { cropped } from './crop';
 import type { EngineHost, FileSheet, OpenFile } from './host';
 import { openPhoto } from './photo';
@@ -17,7 +18,7 @@ export interface OpenFiles {
 async function open(host: EngineHost, source: PageSource): Promise<OpenFile> {
   const bytes = await source.read();
   if (source.mime !== 'application/pdf') return openPhoto(host, bytes, source.mime);
-  const { openPdf } = await import('./pdf');
+  const { openPdf } = await import('./pdf').catch(failEngine);
   return openPdf(host, bytes, source.password);
 }
 

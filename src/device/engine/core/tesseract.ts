@@ -1,5 +1,5 @@
 import startCore from 'tesseract.js-core/tesseract-core-simd-lstm.js';
-import { VaultError } from '@/model/errors';
+import { failEngine } from '../failure';
 import type { OcrTools } from '../sheet';
 import type { EngineHost } from './host';
 
@@ -51,7 +51,7 @@ export function createOcrTools(host: EngineHost): OcrTools {
         return await running(image, parameters);
       } catch (error) {
         running = undefined;
-        throw new VaultError('engine-failed', {}, error);
+        return failEngine(error);
       }
     },
   };

@@ -1,20 +1,21 @@
 // The engine's thread in a browser and in the phone's web view. scripts/build-engine.mjs bundles it.
 import '../polyfills';
 import { expose } from 'comlink';
-import { VaultError } from '@/model/errors';
 import { unpackAsset } from '../assets';
 import { createEngine } from '../core/engine';
 import type { StartLibheif } from '../core/heic';
+import { failEngine } from '../failure';
 import { perform, type Job, type Outcome, type ReadFile } from '../jobs';
+import { readBlobsThrough, type pageBlobReading } from './blobReading';
 
 /** What a worker asks of the page that started it. */
-export interface PageServices {
+export type PageServices = typeof pageBlobReading & {
   readFile: ReadFile;
   loadPackedAsset(name: string): Promise<string>;
-}
+};
 
 export interface EngineWorker {
-  connect(services: PageServices): void;
+  connect(services: PageServices, isFromFile: boolean): void;
   run(job: Job): Promise<Outcome>;
 }
 
@@ -26,11 +27,7 @@ let page: PageServices;
 const engine = createEngine({
   startLibheif: libheif,
   decodeImage: (bytes) => createImageBitmap(new Blob([bytes])),
-
-  loadAsset: (name) =>
-    page.loadPackedAsset(name).then(unpackAsset, (error: unknown) => {
-      throw new VaultError('engine-failed', {}, error);
-    }),
+  loadAsset: (name) => page.loadPackedAsset(name).then(unpackAsset).catch(failEngine),
 
   createCanvas(width, height) {
     const canvas = new OffscreenCanvas(width, height);
@@ -46,8 +43,9 @@ const engine = createEngine({
 });
 
 expose({
-  connect(services) {
+  connect(services, isFromFile) {
     page = services;
+    if (isFromFile) readBlobsThrough(page);
   },
   run: (job) => perform(engine, job, (key) => page.readFile(key)),
 } satisfies EngineWorker);

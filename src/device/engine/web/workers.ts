@@ -2,6 +2,7 @@ import { proxy, wrap, type Remote } from 'comlink';
 import { unpackAsset } from '../assets';
 import type { JobRunner, Outcome, ReadFile } from '../jobs';
 import { inLanes } from '../lanes';
+import { pageBlobReading } from './blobReading';
 import type { EngineWorker, PageServices } from './worker';
 
 /** An iOS web view cannot fetch a file, so each asset is a script that hands over its content. */
@@ -22,6 +23,7 @@ function loadPackedAsset(folder: string, name: string): Promise<string> {
 function startWorker(folder: string): JobRunner {
   let current: { readFile: ReadFile; reject(error: Error): void } | undefined;
   const services: PageServices = {
+    ...pageBlobReading,
     readFile: (key) => current!.readFile(key),
     loadPackedAsset: (name) => loadPackedAsset(folder, name),
   };
@@ -38,7 +40,7 @@ function startWorker(folder: string): JobRunner {
       current?.reject(new Error(event.message));
     };
     const engine = wrap<EngineWorker>(worker);
-    void engine.connect(proxy(services));
+    void engine.connect(proxy(services), location.protocol === 'file:');
     return { worker, url, engine };
   }
   const started = start();
