@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { button } from './editor';
+
 export const PIN = '4821';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const unlockHeading = (page: Page) =>
   page.getByRole('heading', { name: 'Unlock', exact: true });
 
