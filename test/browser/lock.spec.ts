@@ -152,8 +152,6 @@ test('biometrics unlock, and the PIN takes over when they fail or change', async
       hasPrf: true,
     },
   });
-  const recognise = (isUserVerified) =>
-    devTools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
   const biometrics = button(page, 'Use biometrics');
   async function expectRefusal() {
     await biometrics.click();
@@ -169,12 +167,6 @@ test('biometrics unlock, and the PIN takes over when they fail or change', async
   await page.reload();
   await button(page, 'Lock now').click();
 
-  await recognise(false);
-  await expectRefusal();
-  await recognise(true);
-  await biometrics.click();
-  await button(page, 'Lock now').click();
-
   const { credentials } = await devTools.send('WebAuthn.getCredentials', { authenticatorId });
   await devTools.send('WebAuthn.clearCredentials', { authenticatorId });
   await expectRefusal();
@@ -185,6 +177,16 @@ test('biometrics unlock, and the PIN takes over when they fail or change', async
   await biometrics.click();
   await expect(page.getByRole('alert')).toHaveText(/biometrics on this device have changed/);
   await expect(biometrics).toBeHidden();
+  await enterPin(page);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Use biometrics', checked: false }).click();
+  await enterPin(page);
+  await page.getByRole('switch', { name: 'Use biometrics', checked: true }).waitFor();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'Lock now').click();
+  await devTools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: false });
+  await expectRefusal();
   await enterPin(page);
   await expect(button(page, 'Add document')).toBeVisible();
 });

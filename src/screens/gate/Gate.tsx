@@ -24,7 +24,7 @@ export function Gate({ children }: { children: ReactNode }): ReactNode {
   const { inFront, arrived } = usePresence();
   const admitted = state.status === 'open' && adConsent !== 'unset' && lockOffered;
   const restoreNext = useRef(false);
-  useRoutesKept(admitted, state.status === 'locked');
+  useRoutesKept(admitted, state.status);
 
   useEffect(() => {
     // If the system refuses, our own cover is still drawn.
