@@ -36,8 +36,9 @@ export const STRENGTH = {
   possible: 2,
 };
 
-const SHORTEST_UNNAMED_PERIOD_IN_DAYS = 80;
+const SHORTEST_UNNAMED_PERIOD_IN_DAYS = 150;
 const MOST_STARTS = 6;
+const PASSES_OVER_A_ZONE = 3;
 
 function passesOf({ file, sheet, isOcr }: SheetFacts, { sheets }: Context): SheetFacts[] {
   return sheets.filter(
@@ -143,7 +144,11 @@ function labelledStrength(
       return STRENGTH.named;
     case 'end':
       // A course or a job that a certificate speaks of has an end too.
-      return usuallyExpires(context) || speaksOfTerm || !context.kind
+      return usuallyExpires(context) ||
+        speaksOfTerm ||
+        (!context.kind &&
+          wordCount(lead) <= 3 &&
+          !findDateCues(lead).some(({ tag }) => tag === 'start'))
         ? STRENGTH.likely
         : STRENGTH.possible;
     case 'renewal':
@@ -186,9 +191,8 @@ function strengthOf(
   passes: SheetFacts[],
   context: Context,
 ): number {
-  const reads = readsOf(date, passes).filter(
-    (other) => other === date || other.passage !== date.passage,
-  );
+  const reads = readsOf(date, passes);
+  if (date.monthOnly && reads.some(({ monthOnly }) => !monthOnly)) return 0;
   if (
     passes.some(({ dates }) => dates.some(({ period }) => period && reads.includes(period.opening)))
   )
@@ -197,6 +201,13 @@ function strengthOf(
   if (date.period) return periodStrength(date, date.period, context);
   if (!label) return unlabelledStrength(date, passes, context);
   const strength = labelledStrength(date, label, passes, context);
+  const isDisputed = reads.some(
+    (other) =>
+      other.label &&
+      !other.label.isDistant &&
+      [...STARTING_CUES, 'birth'].includes(other.label.cue),
+  );
+  if (isDisputed) return Math.min(strength, STRENGTH.possible);
   if (!label.isDistant) return date.needsLabel ? strength - 1 : strength;
   return Math.max(date.needsLabel ? 0 : strength - 2, unlabelledStrength(date, passes, context));
 }
@@ -224,10 +235,15 @@ function zoneClaims(source: SheetFacts, { sheets }: Context): Claim[] {
     const isPrinted = sheets.some(({ dates }) =>
       dates.some(({ readings }) => readings.some((reading) => reading.date === date)),
     );
-    const isReadAgain = sheets.some(
-      (other) => other !== source && other.zones.some((zone) => zone.expiry === date),
-    );
-    const isLegible = checked === 'both' || isPrinted || (checked === 'expiry' && isReadAgain);
+    const others = sheets.flatMap((other) => (other === source ? [] : other.zones));
+    const isReadAgain = others.some((zone) => zone.expiry === date);
+    // With a character lost or added, one misreading in ten agrees with its check digit.
+    const isUndisputed =
+      tokens[0]!.confidence >= 0.9 ||
+      (sheets.length >= PASSES_OVER_A_ZONE &&
+        others.every((zone) => zone.checked === 'neither' || zone.expiry === date));
+    const isLegible =
+      isPrinted || (checked === 'both' && isUndisputed) || (checked !== 'neither' && isReadAgain);
     return {
       date,
       place: placeOn(source, tokens),

@@ -32,7 +32,14 @@ export function valuesOf(passage: Passage, label: Span, lines: Line[]): Token[][
     ({ start, text }) => start >= label.end && !/^[:#.°|–-]+$/.test(text),
   );
   const [right] = linesBeside(lines, line, 'right');
-  const column = { ...line, left: label.start - line.start < 40 ? line.left : bounds.left };
+  // A form's cell reaches as far as the next label.
+  const cellEnd =
+    Math.min(right?.left ?? Infinity, line.right + line.letterHeight * 8) - line.letterHeight * 2;
+  const column = {
+    ...line,
+    left: bounds.left - line.letterHeight,
+    right: rest.length > 0 ? bounds.right : Math.max(line.right, cellEnd),
+  };
   const below = linesInColumn(lines, column, 'below')
     .slice(0, 2)
     .filter(({ top }) => top - line.bottom < line.letterHeight * 2.5);

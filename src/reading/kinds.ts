@@ -1,7 +1,7 @@
 import type { DefaultCategory } from '@/model/category';
 import type { DocumentKind } from '@/model/languages';
 import { median } from '@/model/median';
-import { lineAt, type Passage, plainOf } from './layout';
+import { type Line, lineAt, linesBeside, type Passage, plainOf } from './layout';
 import { languageFinder } from './phrases';
 import { wordCount } from './sentences';
 
@@ -29,7 +29,7 @@ export const KINDS: Record<DocumentKind, Traits> = {
   warranty: { category: 'Warranty', expires: 'usually' },
   lease: { category: 'Contracts', expires: 'usually' },
   contract: { category: 'Contracts', expires: 'usually', isBroad: true },
-  statement: { category: 'Finance', expires: 'never', isBroad: true },
+  statement: { category: 'Finance', expires: 'never' },
   invoice: { category: 'Finance', expires: 'never' },
   receipt: { category: 'Finance', expires: 'never' },
   taxForm: { category: 'Finance', expires: 'never' },
@@ -59,26 +59,34 @@ const ALL_KINDS = Object.keys(KINDS) as DocumentKind[];
 export const findKindNames = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][0]);
 const findTypicalWords = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][1]);
 
+/** Rows that start with a date and go on to an amount. */
+function isLedger(lines: Line[]): boolean {
+  const amounts = lines.filter((line) => /\d[.,]\d\d\D{0,4}$/.test(plainOf(line))).slice(0, 60);
+  const dated = lines
+    .filter((line) =>
+      /^(?:\d{1,4}[./-]\d\d|\d\d? [a-zа-я]{3}|[a-z]{3} \d\d?\b)/.test(plainOf(line)),
+    )
+    .slice(0, 60);
+  return dated.filter((line) => linesBeside(amounts, line, 'right').length > 0).length >= 6;
+}
+
 export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindSign[] {
   const lines = passages.flatMap((passage) => passage.lines);
   const usualHeight = median(lines.map(({ letterHeight }) => letterHeight));
   const topLines = lines.filter((line) => /[a-zа-я]{4}/.test(plainOf(line))).slice(0, 8);
 
-  return passages.flatMap((passage): KindSign[] => {
+  const signs = passages.flatMap((passage): KindSign[] => {
     const { plain } = passage;
     const names = findKindNames(plain).map(({ tag: kind, start, end }) => {
       const phrase = plain.slice(start, end);
       const line = lineAt(passage, start);
       const isHeading =
         wordCount(plainOf(line)) <= wordCount(phrase) + 4 &&
-        !/:|\d[.,]\d\d(?![.\d])|\*\*|xxxx/.test(plainOf(line));
-      const isLarge = line.letterHeight > usualHeight * 1.2;
+        !/:|\d[.,]\d\d(?![.\d])|\*\*|xxxx|\d\/\d\d\/\d/.test(plainOf(line));
+      const size = Math.min(Math.max(line.letterHeight / usualHeight - 1.1, 0) * 6, 3.5);
+      const place = topLines.includes(line) ? 3.2 - topLines.indexOf(line) * 0.3 : 0;
       const prominence =
-        isHeading && isFirstSheet
-          ? 1 +
-            Number(isLarge) * 2 +
-            (topLines.includes(line) ? 2.5 - topLines.indexOf(line) * 0.3 : 0)
-          : 0;
+        isHeading && isFirstSheet ? (lines.length < 40 ? 1 : 0.3) + size + place : 0;
       const precision = phrase.length > 11 ? 1.5 : KINDS[kind].isBroad ? 0.7 : 1;
       return { kind, phrase, weight: (1.2 + prominence) * precision };
     });
@@ -89,6 +97,15 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
     }));
     return [
       ...names,
+      ...(/[a-z]<<[a-z]|[a-z\d]<{8}/.test(plain)
+        ? [
+            {
+              kind: /(?:^| )[pf]</.test(plain) ? ('passport' as const) : ('identityCard' as const),
+              phrase: '<<',
+              weight: 4,
+            },
+          ]
+        : []),
       ...typical,
       ...(CARD_NUMBER.test(plain) && lines.length < 30
         ? [{ kind: 'paymentCard' as const, phrase: '0000', weight: 7 }]
@@ -100,6 +117,7 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
       })),
     ];
   });
+  return isLedger(lines) ? [...signs, { kind: 'statement', phrase: '0.00', weight: 4 }] : signs;
 }
 
 function ranking(signs: KindSign[]): { kind: DocumentKind; score: number }[] {

@@ -1,4 +1,4 @@
-import type { Span } from '@/model/dateSpelling/patterns';
+import { anyOf, type Span } from '@/model/dateSpelling/patterns';
 import {
   type Bounds,
   boundsAround,
@@ -10,7 +10,7 @@ import {
   widthOf,
 } from '@/model/bounds';
 import type { Box } from '@/model/geometry';
-import { plainText } from '@/model/languages';
+import { inEveryLanguage, plainText } from '@/model/languages';
 import { median } from '@/model/median';
 import type { SheetText, Word } from '@/model/sheetText';
 import { mended } from './misreadings';
@@ -37,6 +37,11 @@ export interface Passage {
 const MOST_WORDS = 4000;
 const LONGEST_WORD = 400;
 const FEWEST_WORDS_IN_PROSE = 5;
+/** In letter heights. */
+const WIDEST_GAP_IN_DATE = 4.5;
+const DATE_PART = new RegExp(
+  `^/?(?:\\d\\d?(?:[a-z]{2})?|,|${anyOf(inEveryLanguage(({ months, dateFillers }) => `${months},${dateFillers}`))})\\W?$`,
+);
 /** A narrow cell breaks a period after its "to" or its dash. */
 const BROKEN_PERIOD = /\d\d (?:-|[a-zа-я]{1,7})\n(?:\d|[a-z]{3,9}$)/;
 
@@ -92,10 +97,12 @@ interface Row {
 function continues({ last, right }: Row, token: Token, widestGap: number): boolean {
   const height = Math.max(heightOf(last), heightOf(token));
   // Passports and forms set a date's parts well apart.
-  const isDatePart = /^\d\d$/.test(last.text) || /^\d\d(\d\d)?$/.test(token.text);
+  const isWithinDate =
+    DATE_PART.test(last.plain) &&
+    (DATE_PART.test(token.plain) || /^(?:19|20)\d\d\W?$/.test(token.plain));
   return (
     (isBlank(last) || isBlank(token) || token.left > last.right - height) &&
-    token.left - right < height * widestGap * (isDatePart ? 1.8 : 1) &&
+    token.left - right < height * (isWithinDate ? WIDEST_GAP_IN_DATE : widestGap) &&
     levelness(last, token) > 0.5
   );
 }
@@ -140,8 +147,25 @@ function wrapsInto(line: Line, next: Bounds, firstWord: Token): boolean {
     line.right + widthOf(firstWord) + slack >
       Math.max(next.right, (line.passage.lines.at(-2)?.right ?? -Infinity) - slack) &&
     heightOf(next) > heightOf(line) * 0.6 &&
-    (plain.split(' ').length >= FEWEST_WORDS_IN_PROSE ||
+    (plain.split(' ').filter((word) => !/^\d[a-d]?$/.test(word)).length >= FEWEST_WORDS_IN_PROSE ||
       BROKEN_PERIOD.test(`${plain}\n${firstWord.plain}`))
+  );
+}
+
+/** Whether a token only goes on with the one before it. */
+function isPartOfWord(row: Token[], token: Token, plain: string, { origin }: SheetText): boolean {
+  const before = row[row.indexOf(token) - 1];
+  if (!before) return false;
+  const both = `${plain.slice(-12)}\n${token.plain}`;
+  return (
+    // A form prints "20__" for the year, or has a box for each digit.
+    /, 20\n\d\d\W?$/.test(both) ||
+    (origin === 'text-layer' && /^\d\d$/.test(before.plain + token.plain)) ||
+    /^\d\d([./])\d\d\1\d{4}$/.test(before.plain + token.plain) ||
+    // A PDF starts a new run of text wherever the font changes.
+    (origin === 'text-layer' &&
+      before.box !== token.box &&
+      Math.abs(token.left - before.right) < heightOf(token) * 0.06)
   );
 }
 
@@ -162,9 +186,7 @@ export function layOut(sheet: SheetText): Passage[] {
       .findLast(({ lines }) => wrapsInto(lines.at(-1)!, bounds, row[0]!));
     if (!passage) passages.push((passage = { plain: '', tokens: [], lines: [] }));
     for (const token of row) {
-      // A form prints "20__" for the year.
-      const endsYear = /^\d\d\W?$/.test(token.plain) && /, 20$/.test(passage.plain.slice(-4));
-      if (passage.plain && !endsYear) passage.plain += ' ';
+      if (passage.plain && !isPartOfWord(row, token, passage.plain, sheet)) passage.plain += ' ';
       token.start = passage.plain.length;
       passage.plain += token.plain;
       token.end = passage.plain.length;
@@ -195,7 +217,9 @@ export function plainOf(line: Line): string {
 }
 
 export function textOf(tokens: Token[]): string {
-  return tokens.map(({ text }) => text).join(' ');
+  return tokens
+    .map(({ text, start }, at) => (at === 0 || tokens[at - 1]!.end === start ? text : ` ${text}`))
+    .join('');
 }
 
 export function lineText(line: Line): string {

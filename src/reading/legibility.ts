@@ -5,13 +5,16 @@ import { leastConfidence } from './fieldValues';
 import type { PrintedDate } from './printedDates';
 import type { SheetFacts } from './sheetFacts';
 
-const ENOUGH_VOTES = 2;
+const ENOUGH_VOTES = 1.95;
 const LONGEST_VALIDITY_IN_YEARS = 20;
 
 /** What each pass over a sheet read at a date's place. */
-export function readsOf({ bounds }: PrintedDate, passes: SheetFacts[]): PrintedDate[] {
+export function readsOf(date: PrintedDate, passes: SheetFacts[]): PrintedDate[] {
+  const { bounds } = date;
   const middle = { ...bounds, top: centreY(bounds), bottom: centreY(bounds) };
-  return passes.flatMap(({ dates }) => dates).filter((other) => overlap(other.bounds, middle));
+  return passes.flatMap(({ dates }) =>
+    dates.includes(date) ? date : dates.filter((other) => overlap(other.bounds, middle)),
+  );
 }
 
 /** Whether another date is a whole number of years before it, as an issue date usually is. */
@@ -33,11 +36,20 @@ export function isAnniversary(
   );
 }
 
-function votesOf({ tokens, passage, start, end }: PrintedDate): number {
-  // Nobody pads one part and not the other, so a digit was lost.
-  if (/^(?:0\d\W+\d|\d\W+0\d)\W/.test(passage.plain.slice(start, end))) return 0.4;
-  const confidence = leastConfidence(tokens.filter(({ plain }) => /\d/.test(plain)));
-  return confidence >= 0.93 ? 2 : confidence >= 0.7 ? 1 : 0.6;
+const spellingOf = ({ passage, start, end }: PrintedDate): string =>
+  passage.plain.slice(start, end);
+const hasFullYear = (date: PrintedDate): boolean => /\d{4}/.test(spellingOf(date));
+
+function votesOf(date: PrintedDate, passes: SheetFacts[]): number {
+  // Nobody pads one part and not the other, or shortens one year alone, so digits were lost.
+  const others = passes
+    .flatMap(({ dates }) => dates)
+    .filter((other) => other !== date && !other.needsLabel);
+  const isCutShort =
+    !date.monthOnly && !hasFullYear(date) && others.length > 0 && others.every(hasFullYear);
+  if (isCutShort || /^(?:0\d\W+\d|\d\W+0\d)\W/.test(spellingOf(date))) return 0.2;
+  const confidence = leastConfidence(date.tokens.filter(({ plain }) => /\d/.test(plain)));
+  return confidence >= 0.93 ? 2 : confidence >= 0.85 ? 1.2 : confidence >= 0.6 ? 0.9 : 0.6;
 }
 
 /** OCR is believed where it is very confident or its passes agree. Those that differ count against. */
@@ -51,10 +63,12 @@ export function isLegible(
     .filter((other) => date.monthOnly || !other.monthOnly)
     .reduce(
       (sum, other) =>
-        sum + votesOf(other) * (other.readings[0]!.date === date.readings[0]!.date ? 1 : -1),
+        sum +
+        votesOf(other, passes) * (other.readings[0]!.date === date.readings[0]!.date ? 1 : -1),
       0,
     );
   // A month and year may be what is left of a full date, so one read of it is never enough.
   const doubt = date.monthOnly ? 0.5 : 0;
-  return votes + (isAnniversary(date, passes, order) ? 0.5 : 0) >= ENOUGH_VOTES + doubt;
+  // An anniversary vouches for the day and the month, but not for the year.
+  return votes + (isAnniversary(date, passes, order) ? 0.7 : 0) >= ENOUGH_VOTES + doubt;
 }

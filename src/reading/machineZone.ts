@@ -10,7 +10,8 @@ export interface MachineZone {
   checked: 'both' | 'expiry' | 'neither';
   /** The line that holds the dates. */
   tokens: Token[];
-  number?: { text: string; isChecked: boolean };
+  /** A `repaired` number agrees with its check digit only after a guess, so it may do so by chance. */
+  number?: { text: string; trust: 'checked' | 'repaired' | 'unchecked' };
   kind?: DocumentKind;
   /** The issuing state's code and then the holder's. */
   states: string[];
@@ -18,6 +19,8 @@ export interface MachineZone {
 }
 
 const YEARS_AHEAD = 40;
+/** The first repairs only choose between 0 and its lookalikes. */
+const PLAIN_REPAIRS = 3;
 /** Where the expiry starts: on the second of a card's three lines, and on the second of two. */
 const EXPIRY_COLUMNS = { threeLines: 8, twoLines: 21 };
 
@@ -100,10 +103,12 @@ function findExpiry(
     .flatMap((at) => {
       const expiry = dateAt(text, at, today);
       if (!expiry) return [];
-      const births = [8, 9, 7].flatMap((before) => dateAt(text, at - before, today) ?? []);
+      const birth =
+        dateAt(text, at - (/\d\D\D$/.test(text.slice(0, at)) ? 9 : 8), today) ??
+        dateAt(text, at - 8, today);
       const followsSex = /\d.?[MF<]$/.test(text.slice(0, at));
       const reading = { at, expiry: expiry.date };
-      if (expiry.isChecked && births.some(({ isChecked }) => isChecked))
+      if (expiry.isChecked && birth?.isChecked)
         return { ...reading, checked: 'both' as const, rank: 0 };
       if (expiry.isChecked && followsSex)
         return { ...reading, checked: 'expiry' as const, rank: 1 };
@@ -123,11 +128,11 @@ function repairsOf(read: string): string[] {
       (letter) => zeros.slice(0, at) + letter + zeros.slice(at + 1),
     );
   return [
-    zeros,
     moreZeros,
+    zeros,
+    read,
     digitsFrom(2),
     digitsFrom(0),
-    read,
     ...letterAt(0),
     ...(/^[A-Z]/.test(zeros) ? letterAt(1) : []),
   ];
@@ -139,12 +144,16 @@ function numberFrom(field: string): MachineZone['number'] {
     /^(\w{9})<(\w+)(\d)</.exec(field) ?? /^(\w[\w<]{8})()(.)/.exec(field) ?? [];
   if (!head || !check) return undefined;
   const repairs = repairsOf(head + tail);
-  const checked = repairs.find((repair) => agrees(repair, check));
-  const text = (checked ?? repairs[0]!).replace(/</g, '');
-  return /\d/.test(text) ? { text, isChecked: checked !== undefined } : undefined;
+  const at = repairs.findIndex((repair) => agrees(repair, check));
+  const text = (repairs[at] ?? repairs[0]!).replace(/</g, '');
+  return /\d/.test(text)
+    ? { text, trust: at < 0 ? 'unchecked' : at < PLAIN_REPAIRS ? 'checked' : 'repaired' }
+    : undefined;
 }
 
 function holderFrom(field: string): string | undefined {
+  // A second double filler means that a letter was taken for one, and so that the name is wrong.
+  if (/<<[A-Z]{3}.*<<[A-Z]*[AEIOU][A-Z]{2}/.test(field)) return undefined;
   const [, surname, given] =
     /^([A-Z]+(?:<[A-Z]+)*)<<([A-Z]+(?:<[A-Z]{2,})*)/.exec(asLetters(field)) ?? [];
   return surname && `${given} ${surname}`.replace(/</g, ' ');
@@ -158,7 +167,7 @@ function kindFrom(code: string, lineLength: number): DocumentKind {
 
 export function findMachineZones(lines: Line[], today: CalendarDate): MachineZone[] {
   const zoneLines = lines.filter(isZoneLine).slice(0, 30);
-  return zoneLines.flatMap((line) => {
+  return zoneLines.flatMap((line): MachineZone | [] => {
     const text = zoneText(line);
     const found = findExpiry(text, today);
     if (!found) return [];

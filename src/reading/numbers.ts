@@ -50,7 +50,9 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
     const last = groups.at(-1);
     const isCheckLetter =
       token === tokens.at(-1) && token.text.length === 1 && token.confidence > 0.9;
-    if (!isGroup || isDate || (last && last.text.length > 6 && !isCheckLetter)) break;
+    const isMisread = token.confidence < 0.9 && /[a-z].*[a-z]|\d\/\d\d\/\d{4}$/.test(token.text);
+    if (isMisread && groups.length === 0) continue;
+    if (!isGroup || isMisread || isDate || (last && last.text.length > 6 && !isCheckLetter)) break;
     groups.push(token);
     if (/[,;.)]$/.test(token.text)) break;
   }
@@ -65,31 +67,33 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
 function labelsIn(passage: Passage): { start: number; end: number; weight: number }[] {
   const { plain } = passage;
   const subjects = findSubjects(plain);
-  const named = findNumberWords(plain).map((word) => {
-    const line = lineAt(passage, word.start);
-    const before = subjects.find(
-      ({ end }) => end <= word.start && word.start - end <= 3 && end > line.start,
-    );
-    const after = subjects.find(
-      ({ start }) =>
-        start >= word.end && /^\W{0,3}(?:[a-z]{1,5}\W){0,2}$/.test(plain.slice(word.end, start)),
-    );
-    const subject = before ?? after;
-    const lead = plain.slice(line.start, word.start);
-    const bare =
-      findKindNames(lead).length > 0
-        ? WEIGHTS.licenceField
-        : wordCount(lead) === 0
-          ? WEIGHTS.number
-          : wordCount(lead) <= 3
-            ? WEIGHTS.unlabelled
-            : 0;
-    return {
-      start: before?.start ?? word.start,
-      end: before || !after ? word.end : after.end,
-      weight: subject ? WEIGHTS[subject.tag] : bare,
-    };
-  });
+  const named = findNumberWords(plain)
+    .filter(({ start }) => !/^n\d/.test(plain.slice(start, start + 2)))
+    .map((word) => {
+      const line = lineAt(passage, word.start);
+      const before = subjects.find(
+        ({ end }) => end <= word.start && word.start - end <= 3 && end > line.start,
+      );
+      const after = subjects.find(
+        ({ start }) =>
+          start >= word.end && /^\W{0,3}(?:[a-z]{1,5}\W){0,2}$/.test(plain.slice(word.end, start)),
+      );
+      const subject = before ?? after;
+      const lead = plain.slice(line.start, word.start);
+      const bare =
+        findKindNames(lead).length > 0
+          ? WEIGHTS.licenceField
+          : wordCount(lead) === 0
+            ? WEIGHTS.number
+            : wordCount(lead) <= 3
+              ? WEIGHTS.unlabelled
+              : 0;
+      return {
+        start: before?.start ?? word.start,
+        end: before || !after ? word.end : after.end,
+        weight: subject ? WEIGHTS[subject.tag] : bare,
+      };
+    });
   return [
     ...named,
     ...findCompounds(plain).map((compound) => ({ ...compound, weight: WEIGHTS[compound.tag] })),
@@ -126,9 +130,13 @@ export function findNumbers(passages: Passage[], around: Surroundings): Guess[] 
       // Only a label, perhaps repeated in other languages, has its value on another line.
       const isLabel =
         rest.length === 0 || /^[/(]/.test(passage.plain.slice(label.end).replace(/^[ .]+/, ''));
-      const guess = [rest, ...(isLabel ? elsewhere : [])].flatMap(
-        (tokens) => identifierIn(tokens, around) ?? [],
-      )[0];
+      const guess = [
+        rest,
+        ...(isLabel ||
+        (rest.length < 5 && wordCount(passage.plain) < 8 && !/\d\d/.test(passage.plain))
+          ? elsewhere
+          : []),
+      ].flatMap((tokens) => identifierIn(tokens, around) ?? [])[0];
       return guess ? { ...guess, weight: guess.weight * weight } : [];
     });
   return [

@@ -79,6 +79,7 @@ const tidy = (tokens: Token[]): string => textOf(tokens).replace(/,$|(?<=[a-z]{4
 function personIn(value: Token[]): string | undefined {
   const text = tidy(properName(value));
   const plain = plainText(text);
+  if (findLabels(value.map((token) => token.plain).join(' '))[0]?.start === 0) return undefined;
   const isSomethingElse = [findLabels, findOrganisationWords, findKindNames, findDateLabels].some(
     (find) => find(plain).some(({ start, end }) => end - start > 2),
   );
@@ -94,10 +95,11 @@ function issuerIn(value: Token[]): string | undefined {
 }
 
 /** Tells "Tenant: …" and "… certifies that …" from "the Tenant shall …". */
-function isLabel(passage: Passage, { start, end }: Found<string>): boolean {
+function isLabel(passage: Passage, { tag, start, end }: Found<string>): boolean {
   const line = lineAt(passage, start);
   const [lead, rest] = [passage.plain.slice(line.start, start), passage.plain.slice(end, line.end)];
-  const standsAlone = (wordCount(lead) === 0 || lead.includes('/')) && wordCount(rest) <= 5;
+  const standsAlone =
+    (wordCount(lead) === 0 || lead.includes('/')) && wordCount(rest) <= (tag === 'issuer' ? 0 : 5);
   return (
     standsAlone || /^(?:\(s\))? ?:/.test(rest) || passage.plain.slice(start, end).includes(' ')
   );
@@ -128,8 +130,7 @@ function organisationsIn(line: Line, rank: number): Guess[] {
   const isHeading = findKindNames(plainOf(line)).some(
     ({ start, end }) => end - start > word.end - word.start || start !== word.start,
   );
-  if (!name.includes(tokens[at]!) || wordCount(plain) < 2 || (isHeading && tokens.length < 8))
-    return [];
+  if (!name.includes(tokens[at]!) || name.length < 2 || (isHeading && tokens.length < 8)) return [];
   return [
     {
       text: tidy(name),

@@ -82,6 +82,10 @@ function cuesIn({ plain }: Passage, { start, end }: Span): Found<DateCue>[] {
   const timeless = withoutTimes(text);
   return findDateCues(text)
     .filter((cue, at, all) => cue.start !== all[at - 1]?.start && timeless[cue.start] !== ' ')
+    .filter(
+      (cue) =>
+        cue.end - cue.start > 1 || !/\d/.test(text.slice(Math.max(0, cue.start - 1), cue.end + 1)),
+    )
     .map((cue) => ({ ...cue, start: start + cue.start, end: start + cue.end }));
 }
 
@@ -140,16 +144,26 @@ function leadOf(date: PrintedDate, previous: PrintedDate | undefined): Span {
 }
 
 /** Of a heading's cues, the one that stands nearest to the date's column. */
-function headingOver(line: Line, bounds: Bounds): Label | undefined {
+function headingOver(line: Line, bounds: Bounds, { dates }: Surroundings): Label | undefined {
   const words = wordCount(plainOf(line));
   if (words > MOST_WORDS_IN_LABEL) return undefined;
   const offset = ({ tokens }: Label): number => {
     const { left, right } = boundsAround(tokens);
     return Math.max(left, bounds.left) - Math.min(right, bounds.right);
   };
+  const taken = dates
+    .filter(
+      (other) =>
+        other.bounds.right < bounds.left && overlap({ ...other.bounds, right: Infinity }, bounds),
+    )
+    .flatMap(({ label }) => (label && label.cue !== 'validity' ? label : []));
   return cuesIn(line.passage, line)
     .filter(({ tag, start, end }) => !isLink(tag) || (words <= 3 && end - start > 1))
     .map((cue) => labelFrom(line.passage, cue, line))
+    .filter(
+      ({ tokens, cue }) =>
+        !taken.some((label) => label.cue === cue && label.tokens[0] === tokens[0]),
+    )
     .sort((a, b) => offset(a) - offset(b))[0];
 }
 
@@ -209,15 +223,17 @@ function labelAbove(bounds: Bounds, around: Surroundings): Label | undefined {
           other.bounds !== bounds && overlap(other.bounds, { ...line, bottom: bounds.bottom }),
       );
       if (
+        strangers === 0 ||
         isOutranked ||
         headsAnother ||
         reached - line.bottom > height * 2 ||
-        !headingOver(line, bounds)
+        !headingOver(line, bounds, around)
       )
         continue;
     }
     if (reached - line.bottom > height * 14 || strangers > 2) return undefined;
     isDistant ||= reached - line.bottom > height * 3;
+    const isNewRow = centreY(line) < reached;
     reached = line.top;
     const [other] = datesOn(line, around);
     if (other) {
@@ -225,14 +241,14 @@ function labelAbove(bounds: Bounds, around: Surroundings): Label | undefined {
       isDistant = true;
       continue;
     }
-    const label = headingOver(line, bounds);
+    const label = headingOver(line, bounds, around);
     // A label with a date to its right is that date's.
     const [beside] = label ? linesBeside(around.lines, line, 'right') : [];
     if (beside && datesOn(beside, around).some(({ start }) => start === beside.start))
       return undefined;
-    if (label && strangers > 0 && isLink(label.cue)) return undefined;
+    if (label && (strangers > 1 || isDistant) && isLink(label.cue)) return undefined;
     if (label) return { ...label, isDistant: isDistant || strangers > 1 };
-    if (wordCount(plainOf(line)) > 0) strangers++;
+    if (wordCount(plainOf(line)) > 0 && isNewRow) strangers++;
   }
   return undefined;
 }
@@ -249,7 +265,7 @@ function captionBelow(bounds: Bounds, around: Surroundings): Label | undefined {
   const values = [line, ...near, ...linesBeside(around.lines, line, 'right').slice(0, 1)];
   return values.some((value) => /\d|:$/.test(plainOf(value)))
     ? undefined
-    : headingOver(line, bounds);
+    : headingOver(line, bounds, around);
 }
 
 /** The label of a date that has none in its own sentence. */
@@ -290,8 +306,12 @@ function openingOf(
     const isNear = sentenceAround(passage, date).start <= previous.start;
     if (
       /^[\s,()]*[-/~>→]+[\s(]*$/.test(link) ||
-      (link === ' ' && previous.label?.cue === 'validity') ||
-      (label?.cue === 'until' && isNear)
+      (link === ' ' && previous.label?.cue === 'validity' && isLabelledInRow(previous)) ||
+      (label?.cue === 'until' && isNear) ||
+      (!label &&
+        isNear &&
+        previous.label?.cue === 'from' &&
+        wordsBetween(passage, previous.end, date.start) <= 1)
     )
       return previous;
   }
@@ -340,17 +360,23 @@ function periodLabel(
   );
 }
 
-/** A form's own approval and a notary's stamp expire too, and say so under their names. */
-function isUnderSideMatter({ passage, start }: PrintedDate, { lines }: Surroundings): boolean {
-  const line = lineAt(passage, start);
-  const [above] = linesInColumn(lines, line, 'above');
-  if (!above || line.top - above.bottom > line.letterHeight || wordCount(plainOf(line)) > 3)
-    return false;
-  return (
-    wordCount(plainOf(above)) <= 4 &&
-    findSideMatters(plainOf(above))[0]?.start === 0 &&
-    !/:./.test(plainOf(above).replace(/: [\d-]{9}$/, ''))
-  );
+function inLightOfLineAbove(label: Label, line: Line, { lines }: Surroundings): Label {
+  const [above] =
+    wordCount(plainOf(line)) > 3
+      ? []
+      : linesInColumn(lines, { ...line, top: label.tokens[0]!.top }, 'above');
+  if (!above || line.top - above.bottom > line.letterHeight) return label;
+  const plain = plainOf(above);
+  if (
+    label.cue === 'until' &&
+    !/\d/.test(plain) &&
+    nameBefore(above.passage, above, 0)?.cue === 'validity'
+  )
+    return { ...label, cue: 'expiry' };
+  // A form's own approval and a notary's stamp expire too, and say so under their names.
+  return label.cue === 'expiry' && wordCount(plain) <= 4 && findSideMatters(plain)[0]?.start === 0
+    ? { ...label, cue: 'other' }
+    : label;
 }
 
 /** More than this on a sheet is a table of transactions, whose further rows say nothing new. */
@@ -363,15 +389,18 @@ export function findPrintedDates(passages: Passage[], today: CalendarDate): Prin
     .slice(0, MOST_DATES)
     .map((date): PrintedDate => {
       const tokens = tokensIn(date.passage, date);
-      return { ...date, tokens, bounds: boundsAround(tokens) };
+      return {
+        ...date,
+        tokens,
+        bounds: boundsAround(
+          tokens.filter(({ start }) => start < lineAt(date.passage, date.start).end),
+        ),
+      };
     });
   const around = { lines: passages.flatMap(({ lines }) => lines), dates };
   dates.forEach((date, at) => {
     const label = labelBefore(date.passage, leadOf(date, dates[at - 1]));
-    date.label =
-      label?.cue === 'expiry' && isUnderSideMatter(date, around)
-        ? { ...label, cue: 'other' }
-        : label;
+    date.label = label && inLightOfLineAbove(label, lineAt(date.passage, date.start), around);
   });
   dates.forEach((date, at) => {
     let opening = openingOf(date, dates[at - 1], around);

@@ -87,7 +87,7 @@ export async function readDocument(
       if (text.part === 'zone')
         return (
           isOver() &&
-          sheets.some(({ zones }) => zones.some(({ number }) => number?.isChecked)) &&
+          sheets.some(({ zones }) => zones.some(({ number }) => number?.trust === 'checked')) &&
           !!suggestions.belongsTo
         );
       return (

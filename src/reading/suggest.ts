@@ -8,7 +8,7 @@ import { KINDS, likeliestKind } from './kinds';
 import { asName, countryOf } from './parties';
 import type { SheetFacts } from './sheetFacts';
 
-const ZONE_WEIGHT = { checked: 10, name: 3.9, unchecked: 2.4 };
+const ZONE_WEIGHT = { checked: 10, repaired: 5, name: 3.9, unchecked: 2.4 };
 const LONGEST_NAME = 60;
 
 function kindOf(sheets: SheetFacts[]): DocumentKind | undefined {
@@ -39,9 +39,7 @@ export function suggest(sheets: SheetFacts[], today: CalendarDate, language = 'e
 
   const number = bestGuess([
     ...zones.flatMap(({ number }) =>
-      number
-        ? { text: number.text, weight: ZONE_WEIGHT[number.isChecked ? 'checked' : 'unchecked'] }
-        : [],
+      number ? { text: number.text, weight: ZONE_WEIGHT[number.trust] } : [],
     ),
     ...guessesOf(sheets, 'numbers'),
   ]);

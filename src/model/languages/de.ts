@@ -70,7 +70,7 @@ export const de: Language = {
   },
   termCues: `laufzeit, vertragslaufzeit, mindestlaufzeit, mindestvertragslaufzeit, dauer, gültig*,
     vertragsdauer, mietzeit, mietdauer, garantie*, herstellergarantie, gewährleistung*, befristet, gilt`,
-  sideMatters: `probezeit, widerruf*, angebot, punkte, vorversicherung, bisherige*, wartezeit, zu zahlen, zu überweisen`,
+  sideMatters: `probezeit, widerruf*, angebot, punkte, vorversicherung, bisherige*, wartezeit, zu zahlen, zu überweisen, frühestens, erstmals, kündigen, kündbar`,
   sideTerms: `kündigungsfrist, frist, verlängert, jeweils, weitere*, umtausch, rückgabe, innerhalb, spätestens, kaution, vor ablauf, bis zu, höchstens`,
   neverExpires: 'unbefristet*, unbestimmte zeit, unbegrenzt gültig',
   kinds: {

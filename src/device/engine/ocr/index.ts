@@ -1,11 +1,11 @@
-import { boundsAround, boundsOf, centreY, overlap } from '@/model/bounds';
+import { type Bounds, boundsAround, boundsOf, centreY, overlap, widthOf } from '@/model/bounds';
 import { median } from '@/model/median';
 import type { SheetText, Word } from '@/model/sheetText';
 import type { OcrTools, Sheet } from '../sheet';
 import { type InkedLine, rightWayUp, type Survey, surveySheet } from './survey';
 import { looksPrinted } from './textLines';
 import { lineView, type Look, readView, SURVEY_SIDE, viewOf } from './view';
-import { findZone, readZone } from './zone';
+import { findZone, readZone, type ZoneLook } from './zone';
 
 type Pass = () => Promise<Pick<SheetText, 'words' | 'part'>>;
 
@@ -15,17 +15,35 @@ const SMALL_LETTERS = 18;
 const MOST_LINES_ALONE = 120;
 const DATE_LIKE = /\d[./-]\d+[./-]|\d\/\d|(?:19|20)\d\d|^\d\d$/;
 
-function usualLetterHeight({ lines }: Survey): number {
+/** The value that the sheet's print mostly has. Faint lines, which may be a pattern, count little. */
+function usual(measure: 'letterHeight' | 'contrast', lines: InkedLine[]): number {
   const printed = lines.filter(looksPrinted);
   return median(
     (printed.length > 0 ? printed : lines).flatMap((line) =>
-      line.marks.slice(0, 20).map(() => line.letterHeight),
+      Array<number>(Math.ceil(Math.min(line.marks.length, 20) * line.contrast ** 2 * 5)).fill(
+        line[measure],
+      ),
     ),
   );
 }
 
+/** Without the scraps of patterns, portraits and tables, on which Tesseract spends most of its time. */
+function likelyText({ lines }: Survey): InkedLine[] {
+  const [contrast, height] = [usual('contrast', lines), usual('letterHeight', lines)];
+  const hasLightText = lines.some((line) => line.ink === 'light' && looksPrinted(line));
+  return lines.filter((line) =>
+    looksPrinted(line)
+      ? line.contrast > contrast * 0.3
+      : line.contrast > contrast * 0.5 &&
+        line.letterHeight > height * 0.3 &&
+        line.letterHeight < height * 4 &&
+        (line.ink === 'dark' || hasLightText),
+  );
+}
+
 async function sharpened(survey: Survey, sheet: Sheet): Promise<Survey> {
-  if (survey.lines.length === 0 || usualLetterHeight(survey) >= SMALL_LETTERS) return survey;
+  if (survey.lines.length === 0 || usual('letterHeight', survey.lines) >= SMALL_LETTERS)
+    return survey;
   return { ...survey, picture: await sheet.draw(LARGEST_PICTURE) };
 }
 
@@ -36,7 +54,7 @@ async function readLineByLine(
   look: Omit<Look, 'ink'>,
 ): Promise<Word[]> {
   const likeliest = lines
-    .filter((line) => line.marks.length >= 3 && line.letterHeight >= 8)
+    .filter((line) => widthOf(line) > line.letterHeight * 1.8 && line.letterHeight >= 7)
     .sort(
       (a, b) =>
         Number(looksPrinted(b)) - Number(looksPrinted(a)) || b.letterHeight - a.letterHeight,
@@ -49,22 +67,39 @@ async function readLineByLine(
   return words;
 }
 
-async function readWhole(survey: Survey, look: Look): Promise<Word[]> {
-  if (survey.lines.length === 0) return [];
-  const letterHeight = usualLetterHeight(survey);
-  const { left, top, right, bottom } = boundsAround(survey.lines);
-  const margin = letterHeight * 2;
-  const bounds = {
-    left: left - margin,
-    top: top - margin,
-    right: right + margin,
-    bottom: bottom + margin,
+function withMargin({ left, top, right, bottom, letterHeight }: InkedLine): Bounds {
+  const [across, down] = [letterHeight * 3, letterHeight * 0.5];
+  return { left: left - across, top: top - down, right: right + across, bottom: bottom + down };
+}
+
+async function readWhole(
+  survey: Survey,
+  look: Look,
+  extent: 'lines' | 'everything',
+): Promise<Word[]> {
+  const lines = extent === 'lines' ? likelyText(survey) : survey.lines;
+  const dark = lines.filter(({ ink }) => ink === 'dark');
+  const light = await readLineByLine(
+    survey,
+    lines.filter((line) => line.ink === 'light' && looksPrinted(line)),
+    look,
+  );
+  if (dark.length === 0) return light;
+
+  const areas = dark.map(withMargin);
+  const framing = {
+    bounds: boundsAround(areas),
+    letterHeight: usual('letterHeight', dark),
+    only: extent === 'lines' ? areas : undefined,
   };
-  const lightLines = survey.lines.filter((line) => line.ink === 'light' && looksPrinted(line));
-  return [
-    ...(await readView(viewOf(survey, { bounds, letterHeight }, look), 'scattered')),
-    ...(await readLineByLine(survey, lightLines, look)),
-  ];
+  const words = await readView(viewOf(survey, framing, look), 'scattered');
+  const isGapOfLightText = (word: Word): boolean =>
+    light.some(
+      (other) =>
+        other.confidence > word.confidence &&
+        overlap(boundsOf(other.uprightBox!), boundsOf(word.uprightBox!)),
+    );
+  return [...words.filter((word) => !isGapOfLightText(word)), ...light];
 }
 
 function linesWithNumbers({ lines, picture }: Survey, words: Word[]): InkedLine[] {
@@ -83,30 +118,30 @@ function linesWithNumbers({ lines, picture }: Survey, words: Word[]): InkedLine[
 
 /** The cheapest ways of reading come first, and each later one differs from those before it. */
 async function planPasses(sheet: Sheet, tools: OcrTools): Promise<Pass[]> {
-  const survey = await surveySheet(sheet, tools);
+  const [survey, crosswise] = await surveySheet(sheet, tools);
   const zone = findZone(survey);
   let upright: Survey | undefined;
   const seen: Word[] = [];
   const ofText =
     (read: (survey: Survey) => Promise<Word[]>, part?: SheetText['part']): Pass =>
     async () => {
-      upright ??= await sharpened(zone?.survey ?? (await rightWayUp(survey)), sheet);
+      upright ??= await sharpened(zone?.survey ?? (await rightWayUp(survey, crosswise)), sheet);
       const words = await read(upright);
       seen.push(...words);
       return { words, part };
     };
   const ofNumbers = (look: Omit<Look, 'ink'>): Pass =>
     ofText((text) => readLineByLine(text, linesWithNumbers(text, seen), look), 'numbers');
-  const ofZone = (look: Partial<Look>): Pass[] =>
+  const ofZone = (look: ZoneLook): Pass[] =>
     zone ? [async () => ({ words: await readZone(zone, look), part: 'zone' })] : [];
   return [
     ...ofZone({ stretch: 0.85 }),
     ...ofZone({ ink: 'black' }),
-    ...ofZone({ stretch: 0.7 }),
-    ofText((text) => readWhole(text, { ink: 'dark', letterPixels: 22 })),
+    ...ofZone({ stretch: 0.75, datesApart: true }),
+    ofText((text) => readWhole(text, { ink: 'dark', letterPixels: 22 }, 'lines')),
     ofNumbers({ letterPixels: 26, stretch: 1.15 }),
-    ofText((text) => readLineByLine(text, text.lines, { letterPixels: 32 })),
-    ofText((text) => readWhole(text, { ink: 'black', letterPixels: 30 })),
+    ofText((text) => readLineByLine(text, likelyText(text), { letterPixels: 32 })),
+    ofText((text) => readWhole(text, { ink: 'black', letterPixels: 30 }, 'everything')),
     ofNumbers({ letterPixels: 18, stretch: 1.3 }),
   ];
 }

@@ -4,7 +4,12 @@ import { enlarged, extremes, type GreyImage, spread } from './greyImage';
 /** A connected patch of ink: a letter, a few that run together, or a speck of something else. */
 export interface Mark extends Bounds {
   runs: Run[];
+  /** How much darker than the paper it is, from 0 to 1. */
+  contrast: number;
 }
+
+/** A mark without its shape. */
+export type Blot = Omit<Mark, 'runs'>;
 
 interface Run {
   y: number;
@@ -18,14 +23,14 @@ const SQUARE = 10;
 const FAINTEST_INK = 28;
 const SMALLEST_MARK = 5;
 
-/** For each pixel, the shade below which it is ink: halfway between the extremes around it. */
-function inkLimits(image: GreyImage): Uint8Array {
-  const lightest = spread(spread(extremes(image, SQUARE, 'lightest'), Math.max), Math.min);
+/** The shades of the paper, square by square, and for each pixel the shade below which it is ink. */
+function shadesOf(image: GreyImage): { paper: GreyImage; limits: Uint8Array } {
+  const paper = spread(spread(extremes(image, SQUARE, 'lightest'), Math.max), Math.min);
   const darkest = spread(extremes(image, SQUARE, 'darkest'), Math.min);
-  const data = lightest.data.map(
-    (paper, at) => paper - Math.max(FAINTEST_INK, (paper - darkest.data[at]!) / 2),
+  const data = paper.data.map(
+    (shade, at) => shade - Math.max(FAINTEST_INK, (shade - darkest.data[at]!) / 2),
   );
-  return enlarged({ ...lightest, data }, SQUARE, image);
+  return { paper, limits: enlarged({ ...paper, data }, SQUARE, image) };
 }
 
 function rootOf(run: Run): Run {
@@ -39,7 +44,7 @@ function rootOf(run: Run): Run {
 
 export function findMarks(image: GreyImage): Mark[] {
   const { width, height, data } = image;
-  const limits = inkLimits(image);
+  const { paper, limits } = shadesOf(image);
   const runs: Run[] = [];
   let above = 0;
   for (let y = 0; y < height; y++) {
@@ -66,11 +71,17 @@ export function findMarks(image: GreyImage): Mark[] {
     const root = rootOf(run);
     let mark = marks.get(root);
     if (!mark)
-      marks.set(root, (mark = { left: run.left, top: run.y, right: 0, bottom: 0, runs: [] }));
+      marks.set(
+        root,
+        (mark = { left: run.left, top: run.y, right: 0, bottom: 0, runs: [], contrast: 0 }),
+      );
     mark.left = Math.min(mark.left, run.left);
     mark.right = Math.max(mark.right, run.right);
     mark.bottom = run.y + 1;
     mark.runs.push(run);
+    const x = (run.left + run.right) >> 1;
+    const around = paper.data[Math.floor(run.y / SQUARE) * paper.width + Math.floor(x / SQUARE)]!;
+    mark.contrast = Math.max(mark.contrast, (around - data[run.y * width + x]!) / 255);
   }
   return [...marks.values()].filter((mark) => {
     const size = Math.max(widthOf(mark), heightOf(mark));
@@ -79,10 +90,10 @@ export function findMarks(image: GreyImage): Mark[] {
 }
 
 /** A mark's bounds on axes that are turned by that angle. */
-export function turnedBounds({ runs }: Mark, angle: number): Bounds {
+export function turnedBounds({ runs, contrast }: Mark, angle: number): Blot {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity, contrast };
   const include = (x: number, y: number): void => {
     const along = x * cos + y * sin;
     const down = y * cos - x * sin;

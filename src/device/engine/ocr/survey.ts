@@ -4,7 +4,7 @@ import type { OcrTools, Sheet } from '../sheet';
 import { type GreyImage, greyImageOf, inverted } from './greyImage';
 import { findMarks, type Mark, turnedBounds } from './marks';
 import { findTextLines, lineThrough, looksPrinted, type TextLine, upsideDown } from './textLines';
-import { findTilt } from './tilt';
+import { findTilts } from './tilt';
 import { lineView, readView, SURVEY_SIDE, type TurnedSheet } from './view';
 
 export interface InkedLine extends TextLine {
@@ -22,6 +22,7 @@ interface Layer {
   marks: Mark[];
 }
 
+const LEGIBLE = 0.65;
 const SURE_CONFIDENCE = 0.8;
 
 /**
@@ -49,13 +50,18 @@ function linesOf({ ink, image, marks }: Layer, angle: number): InkedLine[] {
 function amountOfPrint(lines: TextLine[]): number {
   return lines
     .filter(looksPrinted)
-    .reduce((sum, line) => sum + line.marks.length * Math.min(line.letterHeight, 24), 0);
+    .reduce(
+      (sum, line) =>
+        sum + (line.marks.length - 4) * Math.min(line.letterHeight, 24) * line.contrast ** 2,
+      0,
+    );
 }
 
 function liesWithin(inner: TextLine, outer: TextLine): boolean {
   const x = centreX(inner);
   const offset = inner.intercept - outer.intercept + (inner.slope - outer.slope) * x;
   return (
+    outer.letterHeight < inner.letterHeight * 2.5 &&
     x > outer.left &&
     x < outer.right &&
     Math.abs(offset) < outer.letterHeight / 2 &&
@@ -63,23 +69,37 @@ function liesWithin(inner: TextLine, outer: TextLine): boolean {
   );
 }
 
-export async function surveySheet(sheet: Sheet, tools: OcrTools): Promise<Survey> {
+/** The likeliest survey and then, for when that proves illegible, the one at right angles to it. */
+export async function surveySheet(sheet: Sheet, tools: OcrTools): Promise<[Survey, () => Survey]> {
   const picture = await sheet.draw(SURVEY_SIDE);
   const image = greyImageOf(picture, 'dark');
   const negative = inverted(image);
-  const dark: Layer = { ink: 'dark', image, marks: findMarks(image) };
-  const light: Layer = { ink: 'light', image: negative, marks: findMarks(negative) };
+  const layers: Layer[] = [
+    { ink: 'dark', image, marks: findMarks(image) },
+    { ink: 'light', image: negative, marks: findMarks(negative) },
+  ];
 
-  const [byDark, byLight] = [findTilt(dark.marks), findTilt(light.marks)];
-  const [darkLines, lightLines] = [linesOf(dark, byDark), linesOf(light, byLight)];
-  const mostlyDark = amountOfPrint(darkLines) >= amountOfPrint(lightLines);
-  const all = mostlyDark
-    ? [...darkLines, ...linesOf(light, byDark)]
-    : [...lightLines, ...linesOf(dark, byLight)];
-  const lines = all.filter(
-    (line) => !all.some((other) => other.ink !== line.ink && liesWithin(line, other)),
-  );
-  return { picture, angle: mostlyDark ? byDark : byLight, tools, lines };
+  function surveyAt(angle: number): Survey {
+    const [dark = [], light = []] = layers.map((layer) => linesOf(layer, angle));
+    const outside = (others: InkedLine[]) => (line: InkedLine) =>
+      !others.some((other) => liesWithin(line, other));
+    return {
+      picture,
+      angle,
+      tools,
+      lines: [...dark.filter(outside(light)), ...light.filter(outside(dark))],
+    };
+  }
+
+  // Grass or wood grain may outvote a small card, but forms no long, even lines.
+  const [likeliest = surveyAt(0)] = findTilts(layers.map(({ marks }) => marks))
+    .map(surveyAt)
+    .map((survey) => ({
+      ...survey,
+      print: amountOfPrint(survey.lines.filter(({ slope }) => Math.abs(slope) < 0.08)),
+    }))
+    .sort((a, b) => b.print - a.print);
+  return [likeliest, () => surveyAt(likeliest.angle + Math.PI / 2)];
 }
 
 export function turnedOver(survey: Survey): Survey {
@@ -93,11 +113,14 @@ async function legibility(survey: Survey, index: number): Promise<number> {
   const stretch = lineThrough(marks.slice(from, from + 20));
   const words = await readView(lineView(survey, stretch, { ink, letterPixels: 26 }), 'line');
   const letters = words.reduce((sum, { text }) => sum + text.length, 0);
-  return words.reduce((sum, { text, confidence }) => sum + (text.length * confidence) / letters, 0);
+  return words.reduce(
+    (sum, { text, confidence }) => sum + (text.length * confidence) / Math.max(letters, 5),
+    0,
+  );
 }
 
 /** Reads the clearest lines both ways up, until one way leads. */
-export async function rightWayUp(survey: Survey): Promise<Survey> {
+async function betterWayUp(survey: Survey): Promise<{ survey: Survey; best: number }> {
   const other = turnedOver(survey);
   const clearest = survey.lines
     .map((line, index) => ({
@@ -108,10 +131,20 @@ export async function rightWayUp(survey: Survey): Promise<Survey> {
     .slice(0, 6);
   // Most pictures that aren't sideways are upright.
   let lead = Math.cos(survey.angle) * 0.2;
+  let best = 0;
   for (const { index } of clearest) {
     const asItIs = await legibility(survey, index);
-    lead += asItIs > SURE_CONFIDENCE ? 0.4 : asItIs - (await legibility(other, index));
-    if (Math.abs(lead) > 0.55) break;
+    const turned = asItIs > SURE_CONFIDENCE ? asItIs - 0.4 : await legibility(other, index);
+    lead += asItIs - turned;
+    best = Math.max(best, asItIs, turned);
+    if (Math.abs(lead) > 0.55 && best > LEGIBLE) break;
   }
-  return lead >= 0 ? survey : other;
+  return { survey: lead >= 0 ? survey : other, best };
+}
+
+export async function rightWayUp(survey: Survey, crosswise: () => Survey): Promise<Survey> {
+  const first = await betterWayUp(survey);
+  if (first.best > LEGIBLE) return first.survey;
+  const second = await betterWayUp(crosswise());
+  return (second.best > LEGIBLE ? second : first).survey;
 }

@@ -1,10 +1,12 @@
 import { type Bounds, boundsAround, centreX, centreY, heightOf, widthOf } from '@/model/bounds';
 import { median } from '@/model/median';
+import type { Blot } from './marks';
 
 /** A row of marks, on the axes of the straightened sheet. */
 export interface TextLine extends Bounds {
-  marks: Bounds[];
+  marks: Blot[];
   letterHeight: number;
+  contrast: number;
   /** Perspective leaves each line a slope of its own. */
   slope: number;
   /** Where its middle crosses x = 0. */
@@ -12,7 +14,7 @@ export interface TextLine extends Bounds {
 }
 
 interface Chain {
-  marks: Bounds[];
+  marks: Blot[];
   right: number;
   middle: number;
   height: number;
@@ -21,7 +23,7 @@ interface Chain {
 /** In letter heights. */
 const WIDEST_GAP = 1.7;
 
-export function lineThrough(marks: Bounds[]): TextLine {
+export function lineThrough(marks: Blot[]): TextLine {
   const heights = marks.map(heightOf).sort((a, b) => a - b);
   const letterHeight = heights[Math.floor(heights.length * 0.75)]!;
   const bounds = boundsAround(marks);
@@ -34,11 +36,12 @@ export function lineThrough(marks: Bounds[]): TextLine {
     );
   const slope = slopes.length >= 4 ? median(slopes) : 0;
   const intercept = median(marks.map((mark) => centreY(mark) - slope * centreX(mark)));
-  return { ...bounds, marks, letterHeight, slope, intercept };
+  const contrast = median(marks.map((mark) => mark.contrast));
+  return { ...bounds, marks, letterHeight, contrast, slope, intercept };
 }
 
 /** Chains marks of like height from left to right. */
-export function findTextLines(marks: Bounds[]): TextLine[] {
+export function findTextLines(marks: Blot[]): TextLine[] {
   const letters = marks
     .filter(
       (mark) => heightOf(mark) >= 5 && heightOf(mark) < 160 && widthOf(mark) < heightOf(mark) * 12,
@@ -90,7 +93,8 @@ export function looksPrinted({ marks, letterHeight, slope, intercept }: TextLine
 export function upsideDown({ marks }: TextLine): TextLine {
   return lineThrough(
     marks
-      .map(({ left, top, right, bottom }) => ({
+      .map(({ left, top, right, bottom, contrast }) => ({
+        contrast,
         left: -right,
         top: -bottom,
         right: -left,

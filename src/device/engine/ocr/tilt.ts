@@ -5,10 +5,13 @@ interface Letter {
   x: number;
   y: number;
   size: number;
+  /** Strong print counts for more than a faint pattern. */
+  weight: number;
 }
 
 const DEGREE = Math.PI / 180;
-const MOST_LETTERS = 6000;
+const MOST_TILTS = 4;
+const MOST_LETTERS = 3000;
 
 function nearestOfItsSize(leftToRight: Letter[], index: number): Letter | undefined {
   const letter = leftToRight[index]!;
@@ -32,11 +35,11 @@ function sharpness(letters: Letter[], degrees: number): number {
   const cos = Math.cos(degrees * DEGREE);
   const sin = Math.sin(degrees * DEGREE);
   const rows = new Map<number, number>();
-  for (const { x, y } of letters) {
+  for (const { x, y, weight } of letters) {
     const place = (y * cos - x * sin) / 4;
     const row = Math.floor(place);
-    rows.set(row, (rows.get(row) ?? 0) + 1 - (place - row));
-    rows.set(row + 1, (rows.get(row + 1) ?? 0) + place - row);
+    rows.set(row, (rows.get(row) ?? 0) + weight * (1 - place + row));
+    rows.set(row + 1, (rows.get(row + 1) ?? 0) + weight * (place - row));
   }
   return [...rows.values()].reduce((sum, count) => sum + count * count, 0);
 }
@@ -55,37 +58,54 @@ function bestBetween(
   return best.at;
 }
 
-/**
- * The angle in radians, clockwise, at which the text runs. A letter's nearest neighbour is mostly
- * in its own word, which tells sideways from upright, but not upright from upside down.
- */
-export function findTilt(marks: Mark[]): number {
+/** Each letter that has a neighbour, with the direction in which that lies. */
+function pairUp(marks: Mark[]): (Letter & { degrees: number })[] {
   const letters = marks
     .filter((mark) => widthOf(mark) < heightOf(mark) * 3 && heightOf(mark) < widthOf(mark) * 3)
     .map((mark) => ({
       x: centreX(mark),
       y: centreY(mark),
       size: Math.max(widthOf(mark), heightOf(mark)),
+      weight: mark.contrast ** 2 * Math.min(widthOf(mark), heightOf(mark), 20),
     }))
-    .sort((a, b) => b.size - a.size)
+    .sort((a, b) => b.weight - a.weight)
     .slice(0, MOST_LETTERS)
     .sort((a, b) => a.x - b.x);
-  const paired = letters.flatMap((letter, index) => {
+  return letters.flatMap((letter, index) => {
     const other = nearestOfItsSize(letters, index);
     return other
       ? { ...letter, degrees: Math.atan2(other.y - letter.y, other.x - letter.x) / DEGREE }
       : [];
   });
-  if (paired.length < 6) return 0;
+}
 
+/**
+ * The angles in radians, clockwise, at which the text may run. A letter's nearest neighbour is
+ * mostly in its own word, which tells sideways from upright, but not upright from upside down.
+ */
+export function findTilts(marksOfEachInk: Mark[][]): number[] {
+  const paired = marksOfEachInk.flatMap(pairUp);
   const apart = (a: number, b: number): number => Math.abs(((a - b + 450) % 180) - 90);
-  const rough = bestBetween(-45, 134, 2, (degrees) =>
-    paired.reduce(
-      (votes, pair) =>
-        votes + Math.max(0, 12 - apart(pair.degrees, degrees)) * Math.min(pair.size, 24),
-      0,
-    ),
-  );
-  const inRows = paired.filter((pair) => apart(pair.degrees, rough) < 20);
-  return bestBetween(rough - 6, rough + 6, 0.25, (degrees) => sharpness(inRows, degrees)) * DEGREE;
+  const directions = Array.from({ length: 90 }, (_, step) => {
+    const degrees = step * 2 - 44;
+    return {
+      degrees,
+      votes: paired.reduce(
+        (sum, pair) => sum + Math.max(0, 8 - apart(pair.degrees, degrees)) * pair.weight,
+        0,
+      ),
+    };
+  }).sort((a, b) => b.votes - a.votes);
+
+  const peaks: number[] = [];
+  for (const { degrees, votes } of directions) {
+    if (votes > directions[0]!.votes * 0.4 && peaks.every((peak) => apart(peak, degrees) > 12))
+      peaks.push(degrees);
+  }
+  return peaks.slice(0, MOST_TILTS).map((rough) => {
+    const inRows = paired.filter((pair) => apart(pair.degrees, rough) < 20);
+    return (
+      bestBetween(rough - 6, rough + 6, 0.25, (degrees) => sharpness(inRows, degrees)) * DEGREE
+    );
+  });
 }

@@ -27,6 +27,8 @@ interface Framing {
   bounds: Bounds;
   slope?: number;
   letterHeight: number;
+  /** Everything outside these areas is left white. */
+  only?: Bounds[];
 }
 
 export interface Look {
@@ -45,6 +47,17 @@ function boxAround(points: Point[], width: number, height: number): Box {
   const x = Math.min(...xs);
   const y = Math.min(...ys);
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+function keepingOnly({ width, height, data }: GreyImage, areas: Bounds[]): GreyImage {
+  const kept = new Uint8ClampedArray(data.length).fill(255);
+  for (const { left, top, right, bottom } of areas) {
+    const [from, to] = [Math.max(0, Math.floor(left)), Math.min(width, Math.ceil(right))];
+    for (let y = Math.max(0, Math.floor(top)); y < Math.min(height, bottom) && from < to; y++) {
+      kept.set(data.subarray(y * width + from, y * width + to), y * width + from);
+    }
+  }
+  return { width, height, data: kept };
 }
 
 export function viewOf({ picture, angle, tools }: TurnedSheet, framing: Framing, look: Look): View {
@@ -66,8 +79,15 @@ export function viewOf({ picture, angle, tools }: TurnedSheet, framing: Framing,
   context.rotate(-angle);
   context.drawImage(picture, 0, 0, sheetWidth, sheetHeight);
 
+  const image = evenlyLit(greyImageOf(canvas, look.ink), letterHeight * scaleY);
+  const areas = framing.only?.map(({ left, top, right, bottom }) => ({
+    left: (left - bounds.left) * scaleX,
+    top: (top - bounds.top) * scaleY,
+    right: (right - bounds.left) * scaleX,
+    bottom: (bottom - bounds.top) * scaleY,
+  }));
   return {
-    image: evenlyLit(greyImageOf(canvas, look.ink), letterHeight * scaleY),
+    image: areas ? keepingOnly(image, areas) : image,
     tools,
     placeOf({ left, top, right, bottom }) {
       const upright = [left, right].flatMap((x) =>
@@ -120,7 +140,14 @@ export async function readView(
   return (blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
-    .flatMap((line) => line.words)
+    .flatMap(({ words }) =>
+      // A word's box sometimes runs on to the end of its line.
+      words.map((word, at) => {
+        const nextStart = words[at + 1]?.bbox.x0 ?? Infinity;
+        const x1 = nextStart > word.bbox.x0 ? Math.min(word.bbox.x1, nextStart) : word.bbox.x1;
+        return { ...word, bbox: { ...word.bbox, x1 } };
+      }),
+    )
     .filter(({ text }) => text.trim())
     .map(({ text, confidence, bbox }) => ({
       text,

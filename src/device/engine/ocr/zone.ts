@@ -1,7 +1,7 @@
-import { type Bounds, centreX, centreY, widthOf } from '@/model/bounds';
-import { median } from '@/model/median';
+import { centreX, centreY, widthOf } from '@/model/bounds';
 import type { Word } from '@/model/sheetText';
 import type { GreyImage } from './greyImage';
+import type { Blot } from './marks';
 import { type Survey, turnedOver } from './survey';
 import { lineThrough, type TextLine, upsideDown } from './textLines';
 import { lineView, type Look, readView, type View } from './view';
@@ -21,7 +21,10 @@ interface Field {
 
 const PLAIN_LOOK: Look = { ink: 'dark', letterPixels: LETTER_PIXELS };
 const MARGIN = 1.5;
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789 ';
+const DIGITS = '0123456789';
+const ALPHABET = `ABCDEFGHIJKLMNOPQRSTUVWXYZ${DIGITS}`;
+/** The birth date, the sex and the expiry, with the dates' check digits. */
+const DATE_CELLS = 15;
 /** Torn between two characters, Tesseract often writes both. */
 const ECHO =
   /[OQD](?=0)|(?<=0)[OQD]|[IT](?=1)|(?<=1)[IT]|(?<=T)7|7(?=T)|(?<=Z)[27]|S(?=5)|(?<=5)S|B(?=8)|(?<=8)B|O(?=[ODGQ])/;
@@ -35,7 +38,7 @@ function withItsPieces(line: TextLine, lines: TextLine[]): TextLine {
       Math.abs(other.letterHeight - letterHeight) < letterHeight * 0.35 &&
       Math.max(other.left - line.right, line.left - other.right) < letterHeight * 3,
   );
-  const marks = new Set<Bounds>([line, ...pieces].flatMap((piece) => piece.marks));
+  const marks = new Set<Blot>([line, ...pieces].flatMap((piece) => piece.marks));
   return lineThrough([...marks].sort((a, b) => a.left - b.left));
 }
 
@@ -55,16 +58,23 @@ function areStacked(a: TextLine, b: TextLine): boolean {
 
 export function findZone(survey: Survey): Zone | undefined {
   const dark = survey.lines.filter(({ ink }) => ink === 'dark');
-  const taken = new Set<Bounds>();
-  const candidates = dark
-    .filter((line) => widthOf(line) > line.letterHeight * 10 && line.marks.length < 70)
+  const taken = new Set<Blot>();
+  const long = dark.filter(
+    (line) => widthOf(line) > line.letterHeight * 10 && line.marks.length < 70,
+  );
+  const candidates = [...long]
     .sort((a, b) => widthOf(b) - widthOf(a))
     .flatMap((piece) => {
       if (piece.marks.some((mark) => taken.has(mark))) return [];
       const line = withItsPieces(piece, dark);
       line.marks.forEach((mark) => taken.add(mark));
       const length = widthOf(line) / line.letterHeight;
-      if (length < 18 || length > 62) return [];
+      if (
+        length < 18 ||
+        length > 62 ||
+        !long.some((other) => other !== piece && areStacked(line, other))
+      )
+        return [];
       const cells = findCells(lineView(survey, line, PLAIN_LOOK, MARGIN).image);
       return cells.length > 0
         ? { line, lean: fillerPairs(cells, '<') - fillerPairs(cells, '>') }
@@ -116,46 +126,81 @@ function withoutEchoes(text: string, length: number): string {
     : text;
 }
 
-/**
- * Tesseract's model takes fillers for letters, and then misreads their neighbours too. So they are
- * told by their shape, left out of the picture, and put back into the text.
- */
-async function readZoneLine(view: View): Promise<Word[]> {
-  const cells = findCells(view.image);
-  const fields = fieldsOf(cells);
-  if (fields.length === 0) return [];
+async function readFields(view: View, fields: Field[], alphabet: string): Promise<string[]> {
   const { image, starts } = withoutFillers(view.image, fields);
   const placeOf: View['placeOf'] = ({ left, right }) => ({
     box: { x: left, y: 0, width: right - left, height: image.height },
   });
   const words = await readView({ ...view, image, placeOf }, 'line', {
-    tessedit_char_whitelist: ALPHABET,
+    tessedit_char_whitelist: `${alphabet} `,
   });
-  const text = fields
-    .map((field, at) => {
-      const own = words.filter(
-        ({ box }) => starts.findLastIndex((x) => x <= box.x + box.width / 2) === at,
-      );
-      const read = own.map((word) => word.text.trim()).join('');
-      return withoutEchoes(read, field.cells.length) + '<'.repeat(field.fillersAfter);
-    })
-    .join('');
-  const top = (image.height - LETTER_PIXELS) / 2;
-  const bounds = {
-    left: cells[0]!.left,
-    right: cells.at(-1)!.right,
-    top,
-    bottom: top + LETTER_PIXELS,
-  };
-  return [
-    { text, confidence: median(words.map((word) => word.confidence)), ...view.placeOf(bounds) },
-  ];
+  return fields.map((field, at) => {
+    const own = words.filter(
+      ({ box }) => starts.findLastIndex((x) => x <= box.x + box.width / 2) === at,
+    );
+    return withoutEchoes(own.map(({ text }) => text.trim()).join(''), field.cells.length);
+  });
 }
 
-/** One word for each line. */
-export async function readZone({ survey, lines }: Zone, look: Partial<Look>): Promise<Word[]> {
+/**
+ * Tesseract's model takes fillers for letters, and then misreads their neighbours too. So they are
+ * told by their shape, left out of the picture, and put back into the text.
+ */
+async function readCells(view: View, cells: Cell[]): Promise<string> {
+  const fields = fieldsOf(cells);
+  const texts = fields.length > 0 ? await readFields(view, fields, ALPHABET) : [];
+  return texts.map((text, at) => text + '<'.repeat(fields[at]!.fillersAfter)).join('');
+}
+
+/** In the columns where the standard puts the dates, Tesseract may choose from digits alone. */
+async function readDateLine(view: View, cells: Cell[]): Promise<string> {
+  const start = cells.length < 33 ? 0 : 13;
+  const dates = [start, start + 8].map((at) => ({
+    cells: cells.slice(at, at + 7),
+    fillersAfter: 0,
+  }));
+  return [
+    (await readCells(view, cells.slice(0, start))).padEnd(start, '<'),
+    (await readFields(view, dates, DIGITS)).join('<'),
+    await readCells(view, cells.slice(start + DATE_CELLS)),
+  ].join('');
+}
+
+/** Every kind of zone has its dates on the second line. */
+function isSecond(line: TextLine, lines: TextLine[]): boolean {
+  const isOver = (other: TextLine, lower: TextLine): boolean =>
+    other.top < lower.top && areStacked(lower, other);
+  const above = lines.filter((other) => isOver(other, line));
+  return above.length === 1 && !lines.some((other) => isOver(other, above[0]!));
+}
+
+export interface ZoneLook extends Partial<Look> {
+  datesApart?: boolean;
+}
+
+/** One word for each line. Its check digits will tell how well it was read. */
+export async function readZone({ survey, lines }: Zone, look: ZoneLook): Promise<Word[]> {
   const words: Word[] = [];
-  for (const line of lines)
-    words.push(...(await readZoneLine(lineView(survey, line, { ...PLAIN_LOOK, ...look }, MARGIN))));
+  for (const line of lines) {
+    const view = lineView(survey, line, { ...PLAIN_LOOK, ...look }, MARGIN);
+    const cells = findCells(view.image);
+    if (cells.length === 0) continue;
+    const text = await (look.datesApart && isSecond(line, lines) ? readDateLine : readCells)(
+      view,
+      cells,
+    );
+    const top = (view.image.height - LETTER_PIXELS) / 2;
+    const bounds = {
+      left: cells[0]!.left,
+      right: cells.at(-1)!.right,
+      top,
+      bottom: top + LETTER_PIXELS,
+    };
+    words.push({
+      text: text || '<',
+      confidence: text.length === cells.length && !look.datesApart ? 0.9 : 0.5,
+      ...view.placeOf(bounds),
+    });
+  }
   return words;
 }

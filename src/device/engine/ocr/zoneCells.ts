@@ -9,6 +9,11 @@ export interface Cell {
   filler: '<' | '>' | undefined;
 }
 
+interface Match {
+  filler: Cell['filler'];
+  likeness: number;
+}
+
 type Stroke = [fromX: number, fromY: number, toX: number, toY: number];
 
 /** How high the letters of a picture given to `findCells` are. */
@@ -28,7 +33,7 @@ const LOOKALIKES: Stroke[][] = [
   ],
 ];
 const STROKE_PIXELS = 3.2;
-const SHIFTS = [-3, -1.5, 0, 1.5, 3];
+const SHIFTS = [-3, -1, 1, 3];
 
 /** The rows of a line's view that hold its letters. */
 function letterRows({ height }: GreyImage): [top: number, bottom: number] {
@@ -49,17 +54,25 @@ function inkByColumn(image: GreyImage): number[] {
   });
 }
 
+function productOf(a: Float32Array, b: Float32Array): number {
+  let sum = 0;
+  for (let at = 0; at < a.length; at++) sum += a[at]! * b[at]!;
+  return sum;
+}
+
 /** The distance at which the columns repeat, if they do. Only a fixed-width typeface has one. */
 function pitchOf(columns: number[]): number | undefined {
   const mean = columns.reduce((sum, ink) => sum + ink, 0) / columns.length;
-  const likeness = (shift: number): number =>
-    columns.slice(shift).reduce((sum, ink, x) => sum + (ink - mean) * (columns[x]! - mean), 0);
-  let best = { pitch: 0, score: 0 };
-  for (let pitch = Math.round(LETTER_PIXELS * 0.6); pitch < LETTER_PIXELS * 1.45; pitch++) {
-    const score = likeness(pitch) - likeness(pitch >> 1);
-    if (score > best.score) best = { pitch, score };
+  const centred = Float32Array.from(columns, (ink) => ink - mean);
+  const likeness = Array.from({ length: LETTER_PIXELS * 1.45 }, (_, shift) =>
+    productOf(centred.subarray(shift), centred),
+  );
+  let best = { pitch: 0, rise: 0 };
+  for (let pitch = LETTER_PIXELS / 2; pitch < likeness.length; pitch++) {
+    const rise = likeness[pitch]! - Math.min(...likeness.slice(0, pitch));
+    if (rise > best.rise) best = { pitch, rise };
   }
-  return best.score > likeness(0) * 0.25 ? best.pitch : undefined;
+  return best.rise > likeness[0]! * 0.3 ? best.pitch : undefined;
 }
 
 /** Cuts through as little ink as it can, at about that pitch: perspective makes it drift. */
@@ -83,14 +96,14 @@ function cutsAt(columns: number[], pitch: number): number[] {
 }
 
 /** Samples a cell around its centre, scaled so that two results' product is their correlation. */
-function sampled(pitch: number, ink: (x: number, y: number) => number): number[] {
+function sampled(pitch: number, ink: (x: number, y: number) => number): Float32Array {
   const values: number[] = [];
   for (let y = -LETTER_PIXELS * 0.6; y <= LETTER_PIXELS * 0.6; y += 2) {
     for (let step = -5; step <= 5; step++) values.push(ink((step * pitch) / 11, y));
   }
   const mean = values.reduce((a, b) => a + b) / values.length;
   const length = Math.sqrt(values.reduce((sum, value) => sum + (value - mean) ** 2, 0)) || 1;
-  return values.map((value) => (value - mean) / length);
+  return new Float32Array(values.map((value) => (value - mean) / length));
 }
 
 function distanceToStroke(x: number, y: number, [fromX, fromY, toX, toY]: Stroke): number {
@@ -100,7 +113,7 @@ function distanceToStroke(x: number, y: number, [fromX, fromY, toX, toY]: Stroke
   return Math.hypot(x - fromX - nearest * alongX, y - fromY - nearest * alongY);
 }
 
-function drawn(strokes: Stroke[], pitch: number, facing: 1 | -1): number[] {
+function drawn(strokes: Stroke[], pitch: number, facing: 1 | -1): Float32Array {
   const inPixels = strokes.map(([a, b, c, d]): Stroke => [
     a * pitch,
     b * LETTER_PIXELS,
@@ -115,25 +128,25 @@ function drawn(strokes: Stroke[], pitch: number, facing: 1 | -1): number[] {
   });
 }
 
-function fillerFinder(image: GreyImage, pitch: number): (centre: number) => Cell['filler'] {
+function fillerFinder(image: GreyImage, pitch: number): (centre: number) => Match {
   const shapes = ([1, -1] as const).flatMap((facing) => [
     { filler: facing > 0 ? ('<' as const) : ('>' as const), samples: drawn(FILLER, pitch, facing) },
     ...LOOKALIKES.map((strokes) => ({ filler: undefined, samples: drawn(strokes, pitch, facing) })),
   ]);
   return (centre) => {
-    let best: { filler: Cell['filler']; likeness: number } = { filler: undefined, likeness: 0.68 };
+    let best: Match = { filler: undefined, likeness: 0.6 };
     for (const across of SHIFTS) {
       for (const down of SHIFTS) {
         const seen = sampled(pitch, (x, y) =>
           inkAt(image, Math.round(centre + across + x), Math.round(image.height / 2 + down + y)),
         );
         for (const { filler, samples } of shapes) {
-          const likeness = samples.reduce((sum, value, at) => sum + value * seen[at]!, 0);
+          const likeness = productOf(samples, seen);
           if (likeness > best.likeness) best = { filler, likeness };
         }
       }
     }
-    return best.filler;
+    return best;
   };
 }
 
@@ -151,5 +164,18 @@ export function findCells(image: GreyImage): Cell[] {
   const inked = cells.filter(({ ink }) => ink > faintest);
   if (inked.length < 26 || inked.length > 52) return [];
   const fillerAt = fillerFinder(image, pitch);
-  return inked.map(({ left, right }) => ({ left, right, filler: fillerAt((left + right) / 2) }));
+  const matches = inked.map(({ left, right }) => ({
+    left,
+    right,
+    ...fillerAt((left + right) / 2),
+  }));
+  // A blurred "4" or "6" is somewhat like a filler, but less so than the line's real ones.
+  const least =
+    Math.max(median(matches.filter(({ filler }) => filler).map(({ likeness }) => likeness)), 0.76) -
+    0.12;
+  return matches.map(({ left, right, filler, likeness }) => ({
+    left,
+    right,
+    filler: likeness > least ? filler : undefined,
+  }));
 }
