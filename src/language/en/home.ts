@@ -1,6 +1,7 @@
 export const home = {
   brand: 'Vault',
   tabs: { home: 'Home', categories: 'Categories', settings: 'Settings' },
+  health: { working: 'Reminders are working', 'only-while-open': 'Reminds you while open' },
   title: 'Documents',
   add: 'Add document',
   pinned: 'Pinned',

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { categoryName, formatNumber, t } from '@/language';
 import { Icon, makeStyles, radius, space, Text, TOUCH_TARGET, Touchable, useLayout } from '@/ui';
-import { healthOf, isProblem } from '@/vault/reminders/health';
+import { healthOf } from '@/vault/reminders/health';
 import { LockNowButton } from '../gate/LockNowButton';
 import { useChangeHome, useHome, useVaultIsEmpty } from '../home/homeState';
 import { healthLook } from '../reminders/healthLook';
@@ -104,12 +104,12 @@ function HealthLine(): ReactNode {
   const health = healthOf(useReminderStatus());
   const { icon, tone } = healthLook(health);
   // Home has its own line for a problem.
-  if (isProblem(health)) return null;
+  if (health !== 'working' && health !== 'only-while-open') return null;
   return (
     <Touchable onPress={() => router.navigate('/reminders')} style={[styles.row, styles.last]}>
       <Icon icon={icon} color={tone} />
       <Text variant="label" color="muted" style={styles.name}>
-        {t(`reminders.health.${health}.title`)}
+        {t(`home.health.${health}`)}
       </Text>
     </Touchable>
   );

@@ -6,16 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
 import { Button, EmptyState, Icon, Screen, space, Text, useLayout } from '@/ui';
 import { addSamples } from '@/vault/samples/samples';
+import { useStartImport } from '../backup/useStartImport';
 import { LockNowButton } from '../gate/LockNowButton';
 import { useVault } from '../shared/vaultContext';
-import { Shelves } from './Shelves';
 import { DocumentsPicture } from './DocumentsPicture';
+import { HomeNotices } from './HomeNotices';
+import { Shelves } from './Shelves';
 
 export function EmptyHome(): ReactNode {
   const vault = useVault();
+  const startImport = useStartImport();
   const layout = useLayout();
   return (
     <Screen large title={t('home.title')} actions={layout !== 'panes' && <LockNowButton />}>
+      <HomeNotices />
       <EmptyState
         picture={<DocumentsPicture />}
         title={t('home.empty.title')}
@@ -28,11 +32,7 @@ export function EmptyHome(): ReactNode {
           onPress={() => router.navigate('/add')}
         />
         <View>
-          <Button
-            kind="text"
-            label={t('home.empty.restore')}
-            onPress={() => router.navigate('/restore')}
-          />
+          <Button kind="text" label={t('home.empty.restore')} onPress={startImport} />
           <Button
             kind="text"
             label={t('home.samples.add')}

@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -17,6 +18,7 @@ import {
   Sheet,
   space,
   Text,
+  TOUCH_TARGET,
   Touchable,
   useConfirm,
   useDismissKey,
@@ -24,6 +26,7 @@ import {
   type Glyph,
 } from '@/ui';
 import { bringBack, deleteDocuments, moveDocuments, setArchived } from '@/vault/documents';
+import { SendEncrypted } from '../backup/SendEncrypted';
 import { openShare } from '../share/openShare';
 import { categoryIcon } from '../shared/categoryIcon';
 import { useSnapshot, useVault } from '../shared/vaultContext';
@@ -42,6 +45,7 @@ export function SelectionBar(): ReactNode {
   );
   const { listed } = useHomeSections();
   const [moving, setMoving] = useState(false);
+  const [sending, setSending] = useState(false);
   const finish = useCallback(() => changeHome({ selection: undefined }), [changeHome]);
   useDismissKey(usePathname() === '/' ? finish : undefined);
 
@@ -53,9 +57,9 @@ export function SelectionBar(): ReactNode {
     changeHome({ selection: new Set([...ids, ...listed.map(({ id }) => id)]) });
   }
 
-  function handTo(openScreen: (ids: string[]) => void): void {
+  function share(): void {
     finish();
-    openScreen(ids);
+    openShare(ids);
   }
 
   async function move(category: Category): Promise<void> {
@@ -106,9 +110,11 @@ export function SelectionBar(): ReactNode {
         {archiving
           ? tool(Archive, t('home.select.archive'), archive)
           : tool(ArchiveRestore, t('home.select.unarchive'), archive)}
-        {tool(Share, t('common.share'), () => handTo(openShare))}
+        {tool(Share, t('common.share'), share)}
+        {tool(FileLock, t('backup.send.title'), () => setSending(true))}
         {tool(Trash, t('common.delete'), remove)}
       </View>
+      {sending && <SendEncrypted ids={ids} onClose={() => setSending(false)} />}
       {moving && <MoveSheet onChoose={move} onClose={() => setMoving(false)} />}
     </Card>
   );
@@ -150,10 +156,11 @@ const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap' },
   tool: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     gap: space.xs,
-    padding: space.s,
+    paddingVertical: space.s,
+    paddingHorizontal: space.xs,
     borderRadius: radius.search,
   },
 });
