@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { CalendarDate } from '@/model/calendar';
-import { bar, box, disc, pdfOf, words } from './sketch';
+import { bar, box, disc, narrowed, pdfOf, words } from './sketch';
 
 const PAPER = { width: 420, height: 540 };
 const WHITE = '#FFFFFF';
