@@ -4,10 +4,10 @@ import Files from 'lucide-react-native/icons/files';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { categoryName, formatNumber, t } from '@/language';
+import { categoryName, errorMessage, formatNumber, t } from '@/language';
 import type { Category } from '@/model/category';
 import type { LeadTimes } from '@/model/document';
-import { Card, ListRow, Sheet, SwitchRow, Text, useConfirm } from '@/ui';
+import { Card, ListRow, Sheet, SwitchRow, Text, useConfirm, useToast } from '@/ui';
 import { deleteCategory, setCategoryLeadTimes } from '@/vault/categories';
 import { defaultLeadTimes } from '@/vault/defaultLeadTimes';
 import { UNFILTERED, useChangeHome } from '../home/homeState';
@@ -23,14 +23,21 @@ interface CategorySheetProps {
 
 export function CategorySheet({ category, count, onClose }: CategorySheetProps): ReactNode {
   const vault = useVault();
+  const toast = useToast();
   const confirm = useConfirm();
   const changeHome = useChangeHome();
   const [renaming, setRenaming] = useState(false);
+  // Ahead of the vault, or a second tap during the write would undo the first.
+  const [leadTimes, setLeadTimes] = useState(category.leadTimes);
   const vaultLeadTimes = useSnapshot(defaultLeadTimes.read);
   const name = categoryName(category);
 
-  function setLeadTimes(leadTimes: LeadTimes | undefined): Promise<void> {
-    return setCategoryLeadTimes(vault, category.id, leadTimes);
+  function changeLeadTimes(chosen: LeadTimes | undefined): void {
+    setLeadTimes(chosen);
+    setCategoryLeadTimes(vault, category.id, chosen).catch((error: unknown) => {
+      setLeadTimes(category.leadTimes);
+      toast(errorMessage(error));
+    });
   }
 
   function showDocuments(): void {
@@ -86,15 +93,15 @@ export function CategorySheet({ category, count, onClose }: CategorySheetProps):
           icon={Bell}
           title={t('categories.ownReminders')}
           subtitle={t('categories.ownRemindersHint')}
-          value={!!category.leadTimes}
-          onChange={(own) => setLeadTimes(own ? vaultLeadTimes : undefined)}
+          value={!!leadTimes}
+          onChange={(own) => changeLeadTimes(own ? vaultLeadTimes : undefined)}
         />
       </Card>
-      {category.leadTimes && (
+      {leadTimes && (
         <LeadTimePicker
           label={t('categories.remindBefore')}
-          value={category.leadTimes}
-          onChange={setLeadTimes}
+          value={leadTimes}
+          onChange={changeLeadTimes}
         />
       )}
       {category.isSystem && (

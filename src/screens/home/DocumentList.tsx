@@ -15,7 +15,7 @@ import { useHomeSections } from './useHomeSections';
 export function DocumentList({ openId }: { openId?: string }): ReactNode {
   const { sections, narrowed, nothingFound, reasonAt, excerptOf } = useHomeSections();
   const filters = useHome(({ query, categoryId, belongsTo, subset }) =>
-    [query, categoryId, belongsTo, subset].join(),
+    [query, categoryId, belongsTo, subset].join(''),
   );
   return (
     <CardList
@@ -33,7 +33,7 @@ export function DocumentList({ openId }: { openId?: string }): ReactNode {
       header={narrowed ? undefined : <HomeNotices />}
       footer={
         <View style={styles.clearOfAddButton}>
-          {nothingFound ? <NothingFound /> : !narrowed && <Shelves />}
+          {nothingFound && filters !== '' ? <NothingFound /> : !narrowed && <Shelves />}
         </View>
       }
     />
