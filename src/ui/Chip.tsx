@@ -45,7 +45,13 @@ export function Chip({
       style={[styles.target, style]}
       shadeStyle={styles.shade}
     >
-      <View style={[styles.chip, { backgroundColor: colors[ground] }]}>
+      <View
+        style={[
+          styles.chip,
+          glyph && !iconOnly && styles.withIcon,
+          { backgroundColor: colors[ground] },
+        ]}
+      >
         {glyph && <Icon icon={glyph} size={16} color={ink} />}
         {!iconOnly && (
           <Text
@@ -71,9 +77,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs + 2,
+    gap: space.xs,
     paddingHorizontal: 14,
     borderRadius: radius.round,
   },
+  withIcon: { paddingLeft: 10 },
   label: { flexShrink: 1 },
 });

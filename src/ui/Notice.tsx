@@ -33,17 +33,22 @@ export function Notice({
   useAnnouncement(failed ? message : undefined);
   if (useMustWait(!failed && tone !== 'soon')) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: colors[ground] }]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: colors[ground], paddingLeft: icon ? space.l : space.xs },
+      ]}
+    >
       {icon && <Icon icon={icon} color={ink} />}
       <View style={styles.body}>
         <Text
           {...(failed && { role: 'alert', 'aria-live': 'polite' })}
           color={failed ? ink : 'text'}
-          style={[styles.message, icon && styles.afterIcon]}
+          style={styles.message}
         >
           {message}
         </Text>
-        {action && <Button kind="text" {...action} />}
+        {action && <Button kind="text" {...action} style={styles.action} />}
       </View>
       {onDismiss && (
         <IconButton icon={X} color="muted" label={t('common.dismiss')} onPress={onDismiss} />
@@ -57,16 +62,21 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.l,
     borderRadius: radius.button,
   },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: 10,
+  },
+  // Its target reaches into the padding, so that it adds little height when it wraps.
+  action: { marginVertical: -10 },
   message: {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 150,
-    paddingVertical: space.m,
-    paddingRight: space.m,
+    paddingHorizontal: space.m,
   },
-  afterIcon: { paddingLeft: space.m },
 });
