@@ -47,7 +47,9 @@ export function useFocusWithin(view: RefObject<HTMLElement | null>): void {
     if (!view.current?.contains(document.activeElement))
       view.current?.focus({ preventScroll: true });
     return () => {
-      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+      // A dialog that was opened from this one goes a render later, and until then the page is inert.
+      if (opener instanceof HTMLElement)
+        queueMicrotask(() => opener.focus({ preventScroll: true }));
     };
   }, [view, opener]);
 }
