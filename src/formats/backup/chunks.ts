@@ -56,13 +56,13 @@ export function sealChunks(header: Header, cipher: Cipher, file: ByteSink): Seal
 }
 
 export interface OpenedChunks extends ByteSource {
-  /** Authenticates every chunk that no read has touched. */
-  checkRest(signal?: AbortSignal): Promise<void>;
+  /** Authenticates every chunk before this offset. */
+  checkUpTo(end: number, signal?: AbortSignal): Promise<void>;
 }
 
 const MOST_CHUNKS_TO_A_BLOCK = 256;
 const BYTES_AHEAD = 2 * MEGABYTE;
-const BYTES_KEPT = 16 * MEGABYTE;
+const BYTES_KEPT = 10 * MEGABYTE;
 
 /**
  * The plain bytes of a backup's body, at any offset. It works in *blocks* of about a megabyte, so
@@ -124,12 +124,13 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
     return joinBytes(await Promise.all(pieces));
   }
 
-  async function checkRest(signal?: AbortSignal): Promise<void> {
-    for (let block = 0; block < blockCount; block++) {
+  let nextToCheck = 0;
+  async function checkUpTo(end: number, signal?: AbortSignal): Promise<void> {
+    for (; nextToCheck * blockSize < Math.min(end, size); nextToCheck++) {
       stopIfAborted(signal);
-      if (!checked[block]) await readAt(block * blockSize, blockSize);
+      if (!checked[nextToCheck]) await readAt(nextToCheck * blockSize, blockSize);
     }
   }
 
-  return { size, readAt, checkRest };
+  return { size, readAt, checkUpTo };
 }

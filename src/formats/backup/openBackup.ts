@@ -61,8 +61,16 @@ export async function openBackup(
   };
   const located = await mapInSlices(files, locate, LOOK_UPS_TO_A_SLICE);
   located.sort((one, other) => one.entry.offset - other.entry.offset);
-  await forEachPage(located, watch, (each) => checkFile(tools, each));
-  await body.checkRest(watch.signal);
+  await forEachPage(
+    located,
+    watch,
+    (each) => completeChecksums(tools, each),
+    async (wasRead, { entry }) => {
+      if (!wasRead) await entry.check().catch(asDamage);
+      await body.checkUpTo(entry.offset + entry.size, watch.signal);
+    },
+  );
+  await body.checkUpTo(body.size, watch.signal);
 
   return {
     createdAt: header.createdAt,
@@ -82,16 +90,17 @@ function everyFile({ pages, documents }: Records): FileRecord[] {
   return [...pages, ...versions.flatMap((version) => version.pages)];
 }
 
-/** Also gives the record the checksums that it lacks, which makes it a whole `Page`. */
-async function checkFile(
+/** Makes the record a whole `Page`. Says whether its file had to be read for that. */
+async function completeChecksums(
   { crypto, clock }: BackupTools,
   { record, entry }: LocatedFile,
-): Promise<void> {
+): Promise<boolean> {
+  // The cipher vouches for the bytes, and a CRC in JavaScript is slow on a phone.
+  if (record.sha256 && record.crc32 === entry.crc32) return false;
   const bytes = await entry.read().catch(asDamage);
-  // The cipher has vouched for these bytes, and a CRC in JavaScript is slow on a phone.
-  if (record.sha256 && record.crc32 === entry.crc32) return;
   [record.sha256, record.crc32] = await Promise.all([crypto.sha256(bytes), checksum(clock, bytes)]);
   if (record.crc32 !== entry.crc32) throw damaged(`${record.filePath} fails its CRC-32`);
+  return true;
 }
 
 async function assemble(

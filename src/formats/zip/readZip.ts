@@ -12,6 +12,8 @@ export interface ZipEntry {
   /** Reading entries in this order reads the file from front to back. */
   offset: number;
   read(): Promise<Bytes>;
+  /** Fails where `read` would, without copying a stored entry. */
+  check(): Promise<unknown>;
 }
 
 const MOST_ENTRIES = 500_000;
@@ -24,9 +26,9 @@ const loadLibrary = (): Promise<typeof import('./library')> => import('./library
  * A zip's files by their paths, which are the zip's own word: never write to one. What is wrong
  * with the zip throws `zip-unreadable`.
  */
-export function readZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
+export async function readZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
+  const { listEntries } = await loadLibrary();
   return asZipError(async () => {
-    const { listEntries } = await loadLibrary();
     const entries = new Map<string, ZipEntry>();
     let count = 0;
     for await (const entry of listEntries(source)) {
@@ -42,28 +44,34 @@ export function readZip(source: ByteSource): Promise<Map<string, ZipEntry>> {
 function zipEntry(source: ByteSource, entry: FileEntry): ZipEntry {
   const { offset, uncompressedSize: size, crc32 = 0 } = entry;
   const stored = entry.compressionMethod === 0 && !entry.encrypted && entry.compressedSize === size;
-  return { size, crc32, offset, read: stored ? copier(source, offset, size) : unpacker(entry) };
+  return { size, crc32, offset, ...(stored ? copier(source, offset, size) : unpacker(entry)) };
 }
 
-function unpacker(entry: FileEntry): ZipEntry['read'] {
-  return () => asZipError(async () => (await loadLibrary()).unpack(entry));
+type Access = Pick<ZipEntry, 'read' | 'check'>;
+
+function unpacker(entry: FileEntry): Access {
+  const read = (): Promise<Bytes> => asZipError(async () => (await loadLibrary()).unpack(entry));
+  return { read, check: read };
 }
 
 const ENTRY_HEADER = { signature: 0x04034b50, nameLengthAt: 26, extraLengthAt: 28, length: 30 };
 
 /** A stored entry needs none of zip.js's streams, which cost about 1 ms and two copies each. */
-function copier(source: ByteSource, offset: number, size: number): ZipEntry['read'] {
+function copier(source: ByteSource, offset: number, size: number): Access {
   const { signature, nameLengthAt, extraLengthAt, length } = ENTRY_HEADER;
-  return () =>
-    asZipError(async () => {
-      const header = await source.readAt(offset, length);
-      const view = new DataView(header.buffer, header.byteOffset, header.length);
-      if (view.getUint32(0, true) !== signature) throw new Error('A file in the zip is misplaced');
-      const skipped = view.getUint16(nameLengthAt, true) + view.getUint16(extraLengthAt, true);
-      const bytes = await source.readAt(offset + length + skipped, size);
-      if (bytes.length < size) throw new Error('A file in the zip is cut off');
-      return bytes;
-    });
+  async function findStart(): Promise<number> {
+    const header = await source.readAt(offset, length);
+    const view = new DataView(header.buffer, header.byteOffset, header.length);
+    if (view.getUint32(0, true) !== signature) throw new Error('A file in the zip is misplaced');
+    const skipped = view.getUint16(nameLengthAt, true) + view.getUint16(extraLengthAt, true);
+    const start = offset + length + skipped;
+    if (start + size > source.size) throw new Error('A file in the zip is cut off');
+    return start;
+  }
+  return {
+    read: () => asZipError(async () => source.readAt(await findStart(), size)),
+    check: () => asZipError(findStart),
+  };
 }
 
 async function asZipError<Result>(work: () => Promise<Result>): Promise<Result> {

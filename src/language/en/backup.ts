@@ -6,9 +6,9 @@ export const backup = {
   introText: 'It holds every document and page. Keep it somewhere other than this device.',
   create: 'Create backup',
   import: 'Import backup',
-  importHint: 'Restore a backup, or merge it into this vault',
+  importHint: 'Restore it, or merge it into this vault',
   check: 'Check a backup',
-  checkHint: 'See that a file opens, without importing it',
+  checkHint: 'See that it opens. Nothing changes.',
   unavailable: 'Available when this backup finishes',
   keepPassword: 'Keep your backup password somewhere safe. Without it, nobody can open the file.',
   password: {
@@ -64,7 +64,7 @@ export const backup = {
   },
   automatic: {
     title: 'Automatic backups',
-    offHint: 'To a folder that you choose, at most once a day',
+    offHint: 'Daily, to a folder that you choose',
     onHint:
       'To “{{folder}}”, while the app is open. Keeps 7 daily, 4 weekly and 12 monthly copies.',
     running: 'Backing up to “{{folder}}” now',

@@ -11,7 +11,7 @@ import { useWatchedWork } from './useWatchedWork';
 
 interface OpenBackupProps {
   file: LargeFile;
-  onOpened(backup: Backup): void;
+  onOpened(backup: Backup, password: string): void;
   onOtherFile(): unknown;
 }
 
@@ -24,7 +24,7 @@ export function OpenBackup({ file, onOpened, onOtherFile }: OpenBackupProps): Re
 
   function open(): void {
     setTried(file);
-    void run(async (watch) => onOpened(await openBackup(device, file, password, watch)));
+    void run(async (watch) => onOpened(await openBackup(device, file, password, watch), password));
   }
 
   if (progress) {

@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { Backup } from '@/formats/backup/openBackup';
 import { formatNumber, t } from '@/language';
 import { Button, Card, Emblem, EmptyState, goBack, ListRow, Notice, Screen } from '@/ui';
-import { importCollection } from '@/vault/import/importCollection';
+import { restoreBackup, type RestoredBackup } from '@/vault/backup/restoreBackup';
 import type { ImportMode, ImportSummary } from '@/vault/import/planImport';
 import { useVault } from '../shared/vaultContext';
 import { BackupContents } from './BackupContents';
@@ -23,7 +22,7 @@ export function RestoreScreen(): ReactNode {
   const { picked } = useKept();
   const { file, purpose } = useStore(picked);
   const pick = usePickBackup();
-  const [backup, setBackup] = useState<Backup>();
+  const [opened, setOpened] = useState<Omit<RestoredBackup, 'sizeBytes'>>();
 
   // After a lock the file is still there, and only its password is asked again.
   useEffect(() => () => (closed.aborted ? undefined : dropPicked(picked)), [closed, picked]);
@@ -40,12 +39,18 @@ export function RestoreScreen(): ReactNode {
         </EmptyState>
       );
     }
-    if (!backup)
-      return <OpenBackup file={file} onOpened={setBackup} onOtherFile={() => pick(purpose)} />;
-    if (purpose === 'import') return <Import backup={backup} />;
+    if (!opened)
+      return (
+        <OpenBackup
+          file={file}
+          onOpened={(backup, password) => setOpened({ backup, password })}
+          onOtherFile={() => pick(purpose)}
+        />
+      );
+    if (purpose === 'import') return <Import {...opened} sizeBytes={file.size} />;
     return (
       <>
-        <BackupContents backup={backup} />
+        <BackupContents backup={opened.backup} />
         <Button kind="accent" label={t('common.done')} onPress={goBack} />
       </>
     );
@@ -58,13 +63,14 @@ export function RestoreScreen(): ReactNode {
   );
 }
 
-function Import({ backup }: { backup: Backup }): ReactNode {
+function Import(restored: RestoredBackup): ReactNode {
+  const { backup } = restored;
   const vault = useVault();
   const { progress, failure, run, cancel } = useWatchedWork();
   const [summary, setSummary] = useState<ImportSummary>();
 
   function start(mode: ImportMode): void {
-    void run(async (watch) => setSummary(await importCollection(vault, backup, mode, watch)));
+    void run(async (watch) => setSummary(await restoreBackup(vault, restored, mode, watch)));
   }
 
   if (summary) {

@@ -1,17 +1,19 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, useAnnouncement } from '@/ui';
+import { Text } from '@/ui';
+import { useFocusWithin } from '@/ui/focus';
 
-/** Names the stage that a flow has reached, and tells a screen reader so. */
+/** Names the stage that a flow has reached. It takes the focus, whose holder has just gone. */
 export function StageHeading({ title }: { title: string }): ReactNode {
-  useAnnouncement(title);
+  const view = useRef<View>(null);
+  useFocusWithin(view);
   return (
-    <View role="status" aria-live="polite" style={styles.shrinks}>
-      <Text variant="heading" level={2}>
-        {title}
-      </Text>
+    <View ref={view} accessible role="heading" aria-level={2} tabIndex={-1} style={styles.heading}>
+      <Text variant="heading">{title}</Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ shrinks: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  heading: { flexShrink: 1, outlineWidth: 0, boxShadow: 'none' },
+});

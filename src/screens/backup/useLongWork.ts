@@ -1,9 +1,12 @@
+import { holdBackgroundReading } from '@/vault/derived/queue';
 import { useGrace } from '../gate/useGrace';
-import { useDevice } from '../shared/vaultContext';
+import { useDevice, useVault } from '../shared/vaultContext';
 
-/** Holds off auto-lock, ads and the screen's time-out while the work runs. */
+/** Holds off auto-lock, ads, background reading and the screen's time-out while the work runs. */
 export function useLongWork(): <Result>(work: () => Promise<Result>) => Promise<Result> {
   const withGrace = useGrace();
   const device = useDevice();
-  return (work) => withGrace(work).finally(device.keepAwake?.());
+  const vault = useVault();
+  return (work) =>
+    withGrace(work).finally(holdBackgroundReading(vault)).finally(device.keepAwake?.());
 }

@@ -20,10 +20,13 @@ export interface BackupReceipt {
 /** The last backup of the whole vault that was verified and is known to be saved. */
 export const lastBackup = sealedValue<BackupReceipt | undefined>('lastBackup', undefined);
 
-/** For a backup that the owner made, once they say that it is saved. */
+/** For a backup whose password the owner has just typed, once it is known to be saved. */
 export function recordBackup(vault: OpenVault, receipt: BackupReceipt): Promise<void> {
   return vault.commit(() => ({
-    values: { ...lastBackup.entry(receipt), ...passwordTypedAt.entry(receipt.madeAt) },
+    values: {
+      ...lastBackup.entry(receipt),
+      ...passwordTypedAt.entry(vault.device.clock.now().toISOString()),
+    },
   }));
 }
 
