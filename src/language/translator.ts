@@ -42,7 +42,7 @@ export async function startLanguage(locales: readonly string[]): Promise<void> {
   const language = languageOf(locale);
   // A catalogue that can't be fetched leaves the words in English; the vault still opens.
   const catalogue = await TRANSLATIONS[language]?.().catch(() => undefined);
-  if (catalogue) translator.addResourceBundle(language, 'translation', catalogue);
+  if (catalogue) translator.addResourceBundle(language, 'translation', catalogue.default);
   await translator.changeLanguage(locale);
 }
 

@@ -74,3 +74,15 @@ test('a failure that the owner cannot mend shows no technical words', () => {
   expect(errorMessage(new VaultError('file-too-large'))).toBe('File larger than 25 MB');
   expect(errorMessage(new TypeError('x is undefined'))).toBe('Something went wrong. Try again.');
 });
+
+test("the first of the owner's languages that has a catalogue is spoken, with its plurals", async () => {
+  await startLanguage(['kk-KZ', 'ru-KZ', 'en-US']);
+  expect([1, 2, 5, 11, 21].map((count) => t('common.documents', { count }))).toEqual([
+    '1 документ',
+    '2 документа',
+    '5 документов',
+    '11 документов',
+    '21 документ',
+  ]);
+  expect(categoryName({ name: 'Other' })).toBe('Прочее');
+});
