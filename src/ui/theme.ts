@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 const light = {
   canvas: '#F6F5F1',
@@ -62,8 +63,16 @@ export const radius = {
 export const TOUCH_TARGET = 48;
 export const ENTRANCE = { milliseconds: 280, rise: 32 } as const;
 
+// One listener for all. react-native-web's useColorScheme listens anew at each render, so a
+// component that renders during the change misses it and keeps the old colours.
+const palette = createStore<Colors>((set) => {
+  const current = (): Colors => (Appearance.getColorScheme() === 'dark' ? dark : light);
+  Appearance.addChangeListener(() => set(current(), true));
+  return current();
+});
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useStore(palette);
 }
 
 /** Makes a hook that gives a style sheet in the current colours. */

@@ -39,7 +39,7 @@ export async function tourSettings(page: Page, visit: Visit): Promise<void> {
   await press('Cancel');
 
   await tab(page, 'Settings').click();
-  for (const name of ['Reminders', 'Backup & restore', 'Self-check']) {
+  for (const name of ['Reminders', 'Backup & restore', 'Check vault', 'Self-check']) {
     await open(name);
     await leave();
   }
