@@ -7,15 +7,22 @@ const ES_MODULES = [
   'image-dimensions',
   'yandex-mobile-ads',
 ];
+const SCRIPTS = '\\.[jt]sx?$';
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, babelOptions] = preset.transform[SCRIPTS];
   return {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/support/useStandIns.ts'],
+    transform: {
+      ...preset.transform,
+      // Metro gives `import()` its meaning in the app, and jest has none for it.
+      [SCRIPTS]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ),
