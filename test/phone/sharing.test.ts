@@ -19,6 +19,8 @@ const outgoing = (name: string, ...bytes: number[]) => ({
 const filesInCache = () =>
   readdirSync(disk.cache, { recursive: true, withFileTypes: true }).filter((each) => each.isFile());
 
+jest.useFakeTimers();
+
 beforeEach(() => {
   disk.wipe();
   Object.assign(shareSheet, { offers: [], answer: 'send' });
@@ -57,6 +59,14 @@ test('copies stay for the other app to read, until the sweep', async () => {
   expect([...paths].map(existsSync)).toEqual([true, true]);
 
   await removePlainCopies();
+  expect(filesInCache()).toEqual([]);
+});
+
+test('without a sweep they go after ten minutes', async () => {
+  await share([outgoing('Passport.jpg', 1)]);
+  jest.advanceTimersByTime(9 * 60_000);
+  expect(filesInCache()).toHaveLength(1);
+  jest.advanceTimersByTime(60_000);
   expect(filesInCache()).toEqual([]);
 });
 

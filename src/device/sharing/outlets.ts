@@ -7,6 +7,9 @@ import type { OutgoingFile, ShareOutcome, SharingPorts } from '@/model/ports/sha
 import { encoding } from '../storage/encoding';
 import { copyFolder } from './copyFolder';
 
+/** The other app may read a copy long after the sheet has closed. A lock removes it sooner. */
+const COPIES_KEPT_MS = 10 * 60_000;
+
 async function share(files: OutgoingFile[]): Promise<ShareOutcome> {
   const folder = copyFolder();
   try {
@@ -14,7 +17,7 @@ async function share(files: OutgoingFile[]): Promise<ShareOutcome> {
     for (const file of files) urls.push(await folder.write(file.name, await file.read()));
     if (urls.length > 1) await Share.open({ urls, failOnCancel: false });
     else if (urls[0]) await shareAsync(urls[0], { mimeType: files[0]?.mime });
-    // The copies wait for a sweep: the other app may read them long after the sheet has closed.
+    setTimeout(folder.remove, COPIES_KEPT_MS);
     return 'offered';
   } catch (error) {
     folder.remove();

@@ -4,7 +4,6 @@ export const detail = {
   document: 'Document',
   gone: 'Nothing to show',
   toHome: 'Go to Home',
-  needsScan: 'Needs a scan',
   addPages: 'Add a photo or PDF',
   viewer: {
     pages: 'Pages',
@@ -72,13 +71,10 @@ export const detail = {
     more: 'More actions',
     pin: 'Pin to Home',
     unpin: 'Unpin',
-    pinned: 'Pinned',
     snoozeWhy: 'Leaves Expiring soon until {{date}}',
     endSnooze: 'End snooze',
-    archive: 'Archive',
     archiveWhy: 'No more reminders. Search still finds it.',
     archived: 'Archived on {{date}}, so it sends no reminders',
-    unarchive: 'Unarchive',
   },
   deletion: {
     title: 'Delete “{{title}}”?',
@@ -87,7 +83,6 @@ export const detail = {
     erase: 'Erase now',
     deleted: 'Moved to Recently deleted',
     erased: 'Erased for good',
-    bringBack: 'Bring back',
   },
   share: {
     title: 'Share {{title}}',
@@ -101,7 +96,7 @@ export const detail = {
     confirm_other: 'Share {{count, number}} files',
     leaves_one: 'The file leaves the vault unencrypted.',
     leaves_other: 'The {{count, number}} files leave the vault unencrypted.',
-    location: 'A photo may tell where it was taken. A safe copy never does.',
+    location: 'An original photo may tell where it was taken.',
     cropped: 'What you cropped away stays in the vault.',
     withoutPages_one: '{{count, number}} document has no pages and is left out.',
     withoutPages_other: '{{count, number}} documents have no pages and are left out.',

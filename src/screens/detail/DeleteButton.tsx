@@ -3,13 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { t } from '@/language';
 import { DAYS_KEPT_AFTER_DELETION, type Document } from '@/model/document';
-import { Button, Dialog, IconButton, useToast } from '@/ui';
+import { Button, Dialog, IconButton, useConfirm, useToast } from '@/ui';
 import { bringBack, deleteDocuments, eraseDocuments } from '@/vault/documents';
 import { useVault } from '../shared/vaultContext';
 
 export function DeleteButton({ document: { id, title } }: { document: Document }): ReactNode {
   const vault = useVault();
   const toast = useToast();
+  const confirm = useConfirm();
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
 
@@ -23,6 +24,13 @@ export function DeleteButton({ document: { id, title } }: { document: Document }
   }
 
   async function erase(): Promise<void> {
+    const sure = await confirm({
+      title: t('home.deleted.eraseTitle', { title }),
+      message: t('home.deleted.eraseMessage'),
+      confirmLabel: t('home.deleted.erase'),
+      danger: true,
+    });
+    if (!sure) return;
     await eraseDocuments(vault, [id]);
     router.dismissTo('/');
     toast(t('detail.deletion.erased'));

@@ -111,7 +111,7 @@ function RareActions({ document }: { document: Document }): ReactNode {
 
 function Facts({ document }: { document: Document }): ReactNode {
   const category = useSnapshot(({ categories }) => categoryWithId(categories, document.categoryId));
-  const pinned = document.pinned && t('detail.actions.pinned');
+  const pinned = document.pinned && t('home.pinned');
   return (
     <Text color="muted" style={styles.shrinks}>
       {joinFacts(categoryName(category), document.belongsTo, pinned)}

@@ -32,7 +32,7 @@ export function DocumentPages({ document, pages, peek, style }: DocumentPagesPro
   return (
     <View style={[styles.empty, style]}>
       <Icon icon={ScanLine} size={28} color="muted" />
-      <Text color="muted">{t('detail.needsScan')}</Text>
+      <Text color="muted">{t('home.needsScan')}</Text>
       <Button
         kind="text"
         label={t('detail.addPages')}

@@ -20,7 +20,7 @@ export function MissingDocument({ deletedId }: { deletedId?: string }): ReactNod
         {!!deletedId && (
           <Button
             kind="text"
-            label={t('detail.deletion.bringBack')}
+            label={t('home.deleted.bringBack')}
             onPress={() => bringBack(vault, [deletedId])}
           />
         )}

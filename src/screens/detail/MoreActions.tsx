@@ -60,7 +60,7 @@ export function MoreActions({ document }: { document: Document }): ReactNode {
             {!archivedAt && (
               <ListRow
                 icon={Archive}
-                title={t('detail.actions.archive')}
+                title={t('home.select.archive')}
                 subtitle={t('detail.actions.archiveWhy')}
                 {...doing(() => setArchived(vault, [id], true))}
               />
@@ -85,7 +85,7 @@ export function QuietNotice({ document }: { document: Document }): ReactNode {
         icon={Archive}
         message={t('detail.actions.archived', { date })}
         action={{
-          label: t('detail.actions.unarchive'),
+          label: t('home.select.unarchive'),
           onPress: () => setArchived(vault, [id], false),
         }}
       />

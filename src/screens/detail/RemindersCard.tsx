@@ -12,8 +12,8 @@ import { useDevice, useToday, useVault } from '../shared/vaultContext';
 import { ReminderLine } from './ReminderLine';
 import { RemindersOff } from './RemindersOff';
 
-/** A contract that renews monthly has hundreds. */
-const SHOWN_AT_FIRST = 8;
+/** More are folded to one line: a contract that renews monthly has dozens. */
+const MOST_UNFOLDED = 10;
 
 interface RemindersCardProps {
   document: Document;
@@ -35,7 +35,7 @@ export function RemindersCard({ document, columns }: RemindersCardProps): ReactN
   const isUnset = ({ state, notificationId }: Reminder): boolean =>
     !!queue && !off && state === 'scheduled' && !notificationId;
   const next = reminders?.find((reminder) => reminder.state === 'scheduled');
-  const shown = reminders && (unfolded ? reminders : around(next, reminders));
+  const shown = reminders && (unfolded ? reminders : around(next, reminders, columns));
 
   return (
     <Card style={[styles.card, !reminders && styles.loading]}>
@@ -96,10 +96,11 @@ export function RemindersCard({ document, columns }: RemindersCardProps): ReactN
 }
 
 /** The next one and those after it, behind the latest that has passed. */
-function around(next: Reminder | undefined, reminders: Reminder[]): Reminder[] {
+function around(next: Reminder | undefined, reminders: Reminder[], count: number): Reminder[] {
+  if (reminders.length <= MOST_UNFOLDED) return reminders;
   const latestPassed = (next ? reminders.indexOf(next) : reminders.length) - 1;
-  const first = Math.max(0, Math.min(latestPassed, reminders.length - SHOWN_AT_FIRST));
-  return reminders.slice(first, first + SHOWN_AT_FIRST);
+  const first = Math.max(0, Math.min(latestPassed, reminders.length - count));
+  return reminders.slice(first, first + count);
 }
 
 /** Only on opening: one that falls due while the screen stands unwatched has not been seen. */

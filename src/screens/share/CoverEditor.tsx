@@ -148,5 +148,5 @@ const useStyles = makeStyles((colors) => ({
   room: { minHeight: 280, margin: space.l, marginBottom: space.xs },
   bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   tools: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, paddingLeft: space.xs },
-  add: { paddingRight: space.xs },
+  add: { paddingHorizontal: space.s },
 }));

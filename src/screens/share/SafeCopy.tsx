@@ -28,9 +28,16 @@ interface SafeCopyProps {
   shared: Shared[];
   choices: Choices;
   setChoices: Dispatch<SetStateAction<Choices>>;
+  onShared(): void;
 }
 
-export function SafeCopy({ name, shared, choices, setChoices }: SafeCopyProps): ReactNode {
+export function SafeCopy({
+  name,
+  shared,
+  choices,
+  setChoices,
+  onShared,
+}: SafeCopyProps): ReactNode {
   const { engine, crypto } = useDevice();
   const date = formatDate(useToday());
   const files = useViewedFiles(
@@ -79,8 +86,7 @@ export function SafeCopy({ name, shared, choices, setChoices }: SafeCopyProps): 
       disabled={!ready}
       scrollEnabled={!dragging}
       prepare={prepare}
-      // It stays open: the sheet may have been cancelled, or a form may refuse the size.
-      onShared={() => undefined}
+      onShared={onShared}
     >
       {chosen ? (
         <CoverEditor

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/shallow';
 import { t } from '@/language';
 import { Emblem, EmptyState, Notice, Screen, Segmented, space } from '@/ui';
 import { MOST_FILES_SHARED, type Shared } from '@/vault/sharing/originals';
+import { useLeaving } from '../editor/useLeaving';
 import { useSnapshot } from '../shared/vaultContext';
 import { Originals } from './Originals';
 import { SafeCopy } from './SafeCopy';
@@ -17,6 +18,9 @@ export function ShareScreen(): ReactNode {
   const [form, setForm] = useState<'original' | 'safeCopy'>('original');
   // Kept here, so that a look at the original loses no box.
   const [choices, setChoices] = useState(UNTOUCHED);
+  const [lastShared, setLastShared] = useState(UNTOUCHED);
+  const worked = choices.covers.length > 0 || choices.purpose !== '';
+  useLeaving(worked && choices !== lastShared, async () => setChoices(UNTOUCHED));
 
   const only = shared.length === 1 ? shared[0] : undefined;
   const name = only?.title ?? t('detail.share.nameOfMany');
@@ -56,7 +60,14 @@ export function ShareScreen(): ReactNode {
       {form === 'original' ? (
         <Originals name={name} shared={shared} />
       ) : (
-        <SafeCopy name={name} shared={shared} choices={choices} setChoices={setChoices} />
+        <SafeCopy
+          name={name}
+          shared={shared}
+          choices={choices}
+          setChoices={setChoices}
+          // The screen stays: the sheet may have been cancelled, or a form may refuse the size.
+          onShared={() => setLastShared(choices)}
+        />
       )}
     </Screen>
   );

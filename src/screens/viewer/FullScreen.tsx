@@ -68,7 +68,8 @@ export function FullScreen({ title, leafing, onClose }: FullScreenProps): ReactN
               <Room>
                 {(room) => (
                   <DrawnSheet
-                    key={pictureKey(current.file.source) + current.sheet}
+                    // By file, so that a PDF keeps its zoom from sheet to sheet.
+                    key={pictureKey(current.file.source)}
                     ref={zoom}
                     leafing={leafing}
                     room={room}

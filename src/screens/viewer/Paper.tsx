@@ -43,8 +43,8 @@ export function Paper({ image, number, room, placeholder, children }: PaperProps
         <Image
           {...PRIVATE_IMAGE}
           source={image.uri}
-          accessible={!!image.size}
-          accessibilityLabel={image.size ? t('detail.viewer.page', { number }) : ''}
+          accessible={image.ready}
+          accessibilityLabel={image.ready ? t('detail.viewer.page', { number }) : ''}
           allowDownscaling={!children}
           contentFit="contain"
           onLoad={({ source }) => image.onLoad(source)}

@@ -128,8 +128,9 @@ const useStyles = makeStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   count: {
-    paddingHorizontal: space.s,
-    borderRadius: radius.round,
+    marginLeft: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.thumbnail,
     backgroundColor: colors.fill,
     pointerEvents: 'none',
   },

@@ -23,7 +23,7 @@ const MS_BETWEEN_SHEETS = 350;
 
 export interface ZoomHandle {
   zoomBy(factor: number): void;
-  /** Returns false where the whole sheet is in view. */
+  /** Returns false where the sheet's edge is in view already. */
   panBy(x: number, y: number): boolean;
 }
 
@@ -43,18 +43,24 @@ export function ZoomedSheet({ leafing, image, room, ref }: ZoomedSheetProps): Re
   const zoom = useRef<ResumableZoomRefType>(null);
   const [moves, setMoves] = useState(0);
   const [part, setPart] = useState<Part>();
-  const [shownAt] = useState(() => performance.now());
+  const lastScroll = useRef({ at: -Infinity, upTo: -1 });
   const moved = (): void => setMoves((before) => before + 1);
   const zoomed = (): boolean => (zoom.current?.getState().scale ?? 1) > LEAST_ZOOMED;
-  const loaded = !!image.size;
 
   useEffect(() => {
     const timer = setTimeout(() => {
       const view = zoom.current;
-      if (view && loaded) setPart({ ...view.getVisibleRect(), scale: view.getState().scale });
+      if (view && image.ready) setPart({ ...view.getVisibleRect(), scale: view.getState().scale });
     }, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [moves, loaded, room]);
+  }, [moves, image.ready, room]);
+
+  useEffect(() => {
+    const view = zoom.current;
+    // A sheet is entered at its top, unless the wheel came up to it from below.
+    const translateY = lastScroll.current.upTo === index ? -Infinity : Infinity;
+    if (image.ready) view?.setTransformState({ ...view.getState(), translateY }, false);
+  }, [image.ready, index]);
 
   /** What lies under the point, which counts from the room's middle, stays there. */
   function zoomBy(factor: number, x = 0, y = 0): void {
@@ -69,14 +75,16 @@ export function ZoomedSheet({ leafing, image, room, ref }: ZoomedSheetProps): Re
   }
 
   function panBy(x: number, y: number): boolean {
-    if (!zoom.current || !zoomed()) return false;
-    const { scale, translateX, translateY } = zoom.current.getState();
-    zoom.current.setTransformState(
+    const view = zoom.current;
+    if (!view) return false;
+    const { scale, translateX, translateY } = view.getState();
+    view.setTransformState(
       { scale, translateX: translateX - x, translateY: translateY - y },
       false,
     );
     moved();
-    return true;
+    const after = view.getState();
+    return after.translateX !== translateX || after.translateY !== translateY;
   }
 
   /** The wheel reads through a PDF of several sheets, and zooms anything else. */
@@ -84,8 +92,13 @@ export function ZoomedSheet({ leafing, image, room, ref }: ZoomedSheetProps): Re
     if (zooming || current.file.kind === 'image' || sheets.length === 1) {
       // A pinch sends small steps, and a wheel's notch about a hundred.
       zoomBy(Math.exp(-Math.sign(deltaY) * Math.min(Math.abs(deltaY) / 100, 0.25)), x, y);
-    } else if (!panBy(deltaX, deltaY) && Math.abs(deltaY) > 10) {
-      if (performance.now() - shownAt > MS_BETWEEN_SHEETS) goTo(index + Math.sign(deltaY));
+      return;
+    }
+    const at = performance.now();
+    if (panBy(deltaX, deltaY)) lastScroll.current.at = at;
+    else if (Math.abs(deltaY) > 10 && at - lastScroll.current.at > MS_BETWEEN_SHEETS) {
+      lastScroll.current = { at, upTo: deltaY < 0 ? index - 1 : -1 };
+      goTo(index + Math.sign(deltaY));
     }
   }
 
@@ -108,6 +121,7 @@ export function ZoomedSheet({ leafing, image, room, ref }: ZoomedSheetProps): Re
           <Paper image={image} number={index + 1} room={room}>
             {(size) =>
               part &&
+              image.ready &&
               !image.original &&
               pixelsAcross(size, part.scale) > DRAWN_LONG_SIDE * 1.1 && (
                 <SharpPart sheet={current} size={size} part={part} />

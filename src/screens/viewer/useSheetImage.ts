@@ -12,8 +12,10 @@ export interface SheetImage {
   uri?: string;
   /** The turn that the picture at `uri` still needs. */
   rotation: Rotation;
-  /** In pixels, after that turn. Known once the picture is on show. */
+  /** In pixels, after that turn. Known once a picture is on show. */
   size?: Size;
+  /** The picture on show is this sheet's, and not still that of the sheet before. */
+  ready: boolean;
   /** It is the photo itself, with all of its pixels. */
   original: boolean;
   error?: unknown;
@@ -31,11 +33,11 @@ export function useSheetImage({ file, sheet }: SheetOfFile, watermark?: string[]
   const { source } = file;
   const [refused, setRefused] = useState(false);
   const [tries, setTries] = useState(0);
-  const [pixels, setPixels] = useState<Size>();
+  const [pixels, setPixels] = useState<Size & { uri?: string }>();
 
   const original = file.kind === 'image' && !source.crop && !watermark && !refused;
   const options = { sheet, longSide: DRAWN_LONG_SIDE, ...(watermark?.length && { watermark }) };
-  const { uri, error } = usePicture(
+  const { uri, current, error } = usePicture(
     [pictureKey(source, options), original, tries].join(),
     async (passed) =>
       original
@@ -50,7 +52,8 @@ export function useSheetImage({ file, sheet }: SheetOfFile, watermark?: string[]
     original,
     rotation,
     size: pixels && turned(pixels, rotation),
-    onLoad: setPixels,
+    ready: current && !!uri && pixels?.uri === uri,
+    onLoad: ({ width, height }) => setPixels({ width, height, uri }),
     onError: () => setRefused(true),
     retry: () => setTries(tries + 1),
   };
