@@ -100,6 +100,7 @@ export async function tourDocuments(page: Page, visit: Visit): Promise<void> {
   await press('Black out');
   await visit('Safe copy');
   await leave();
+  await press('Discard');
   await open('Edit', 'Edit document');
 
   await page.goto('/');
