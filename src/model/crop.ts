@@ -1,4 +1,4 @@
-import type { Corners, Point } from './geometry';
+import type { Box, Corners, Point } from './geometry';
 
 export const WHOLE_PICTURE: Corners = [
   { x: 0, y: 0 },
@@ -20,4 +20,13 @@ export function moveCorner(corners: Corners, index: number, to: Point): Corners 
     return (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x) > LEAST_TURN;
   };
   return moved.every(turnsClockwise) ? moved : corners;
+}
+
+/** A line's box with a little of the paper around it, so that no letter touches the edge. */
+export function withMargin({ x, y, width, height }: Box): Box {
+  const above = Math.min(height * 0.4, 0.008);
+  const beside = above * 2;
+  const [left, top] = [Math.max(0, x - beside), Math.max(0, y - above)];
+  const [right, bottom] = [Math.min(1, x + width + beside), Math.min(1, y + height + above)];
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }

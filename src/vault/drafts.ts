@@ -1,4 +1,4 @@
-import type { Draft } from '@/model/draft';
+import { fileDraftId, type Draft } from '@/model/draft';
 import { checkPages, type IncomingFile } from '@/model/page';
 import { removePageFiles } from './pageFiles';
 import { storePage } from './storePage';
@@ -46,6 +46,19 @@ export async function addToDraft(
     await removePageFiles(vault, [page.filePath]);
     throw error;
   }
+}
+
+/** Gives each page a draft of its own in the list of many files. The first keeps what was typed. */
+export function splitDraft(vault: OpenVault, id: string): Promise<void> {
+  return vault.commit(({ drafts: { [id]: whole } }) => {
+    const drafts: Record<string, Draft | null> = { [id]: null };
+    whole?.pages.forEach((page, index) => {
+      const partId = fileDraftId(vault.device.crypto.randomId());
+      const values = index === 0 ? whole.values : {};
+      drafts[partId] = { id: partId, values, pages: [page], fileNames: whole.fileNames };
+    });
+    return { drafts };
+  });
 }
 
 /** With the files that no document holds. */

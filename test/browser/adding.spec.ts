@@ -195,7 +195,7 @@ test('a term, a notice period, any lead time and extra details are saved, and re
   await button(app, 'Use a start date and a term').click();
   await field(app, 'Term').fill('24');
   await field(app, 'Start date').fill('31 August 2025');
-  await expect(field(app, 'Expiry date')).toHaveValue('31 August 2027');
+  await expect(field(app, 'Expiry date')).toHaveValue('31 Aug 2027');
 
   for (const name of ['30 days', '7 days', '1 day'])
     await app.getByRole('checkbox', { name }).click();
@@ -212,7 +212,7 @@ test('a term, a notice period, any lead time and extra details are saved, and re
   await expect(reminders(app)).toHaveText([/7 Feb.*3 weeks/, /28 Feb.*Act by/, /10 Aug.*3 weeks/]);
 
   await button(app, 'Renew').click();
-  await expect(field(app, 'Expiry date')).toHaveValue('31 August 2029');
+  await expect(field(app, 'Expiry date')).toHaveValue('31 Aug 2029');
   await fillForm(app, { more: { 'Belongs to': 'fl' } });
   await button(app, 'The flat').click();
   await saveForm(app);

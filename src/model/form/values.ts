@@ -39,14 +39,16 @@ export function filled(values: Partial<FormValues>): Partial<FormValues> {
   return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
 }
 
-/** The expiry that a start date and a term add up to. */
+/** The expiry that a start date and a term add up to. It is empty until both are sound. */
 export function endOfTerm(
   values: Pick<FormValues, 'startDate' | 'term'>,
   today: CalendarDate,
-): CalendarDate | undefined {
+): TypedDate {
   const start = dateOf(values.startDate, today);
   const term = periodOf(values.term);
-  return start && term && !periodSchema.validate(term).error ? addPeriod(start, term) : undefined;
+  return start && term && !periodSchema.validate(term).error
+    ? { date: addPeriod(start, term) }
+    : NO_DATE;
 }
 
 /** One of joi's error types, and the limit that was passed. */

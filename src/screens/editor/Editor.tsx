@@ -4,9 +4,10 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { errorMessage, formatDate, t } from '@/language';
 import { standingReading } from '@/model/draft';
 import { hasChanges, type FormStart } from '@/model/form/start';
+import { endOfTerm } from '@/model/form/values';
 import type { IncomingFile } from '@/model/page';
 import { Button, Notice, Screen, space, TextField, useLayout } from '@/ui';
-import { discardDrafts } from '@/vault/drafts';
+import { discardDrafts, splitDraft } from '@/vault/drafts';
 import { dropArrivals, settleArrivals } from '@/vault/inbox';
 import { useToday, useVault } from '../shared/vaultContext';
 import { CategoryField } from './fields/CategoryField';
@@ -34,6 +35,8 @@ interface EditorProps {
   aside?: ReactNode;
   /** Says what a guessed expiry rests on. */
   guessNote?: string;
+  /** Offers to turn several PDFs into a list of documents, and leads to that list. */
+  onSplit?(): void;
   onSaved(documentId: string): void;
 }
 
@@ -46,7 +49,7 @@ export function Editor(props: EditorProps): ReactNode {
 const ALWAYS_SHOWN = ['title', 'categoryId', 'expiryDate'];
 
 function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
-  const { start, listed, aside, guessNote, onSaved, onStartOver } = props;
+  const { start, listed, aside, guessNote, onSplit, onSaved, onStartOver } = props;
   const { blank, purpose } = start;
   const vault = useVault();
   const today = useToday();
@@ -101,9 +104,17 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
     }
   }
 
+  async function split(showList: () => void): Promise<void> {
+    await settleArrivals(vault);
+    await openDraft.end(() => splitDraft(vault, blank.id));
+    leaveBy(showList);
+  }
+
   function unfoldTerm(): void {
     setUnfolded({ ...unfolded, term: true });
-    if (!form.fields.startDate) form.change({ startDate: { date: today } });
+    const startDate = form.fields.startDate ? form.values.startDate : { date: today };
+    const expiryDate = endOfTerm({ ...form.values, startDate }, today);
+    form.change({ startDate, ...('date' in expiryDate && { expiryDate }) });
     form.focus('term');
   }
 
@@ -142,12 +153,19 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
         <Pages
           {...{ selected, intake, take, changePages }}
           pages={draft.pages}
+          fileNames={draft.fileNames}
           onSelect={setSelectedId}
         />
+        {onSplit && draft.pages[1]?.kind === 'pdf' && (
+          <Button kind="text" label={t('editor.many.split')} onPress={() => split(onSplit)} />
+        )}
         <TwinNotices draft={draft} />
         <TextField {...form.text('title')} />
         <View ref={categoryRef} collapsable={false}>
-          <CategoryField form={form} scrolls={layout === 'tabs' && !!selected} />
+          <CategoryField
+            form={form}
+            scrolls={layout === 'tabs' && draft.pages.length + intake.waiting > 0}
+          />
         </View>
         <View ref={fieldRef} collapsable={false}>
           <ExpiryField

@@ -42,7 +42,7 @@ export function DateField({
       keyboardType="numbers-and-punctuation"
       placeholder={t('editor.date.placeholder')}
       {...field}
-      value={typed ? value.text : formatDate(value.date, 'long')}
+      value={typed ? value.text : formatDate(value.date)}
       hint={choices.length > 1 ? t('editor.date.meanings') : spelledOut || hint}
       onChangeText={(text) => onChange({ text })}
       trailing={

@@ -37,13 +37,14 @@ export function asPayload({ name, bytes }: PickedFile) {
 
 /** Fills the open Add, Edit or Renew form, and does not save. */
 export async function fillForm(page: Page, { title, category, expiry, files, more }: FormEntries) {
-  if (files?.[0])
-    await pickFiles(page, files[0].name.endsWith('.pdf') ? 'PDF' : 'Photos', ...files);
   if (title !== undefined) await field(page, 'Title').fill(title);
   if (category) await page.getByRole('radio', { name: category, exact: true }).click();
   if (expiry !== undefined) await field(page, 'Expiry date').fill(expiry);
   if (more) await page.getByRole('button', { name: 'More details' }).click();
   for (const [name, text] of Object.entries(more ?? {})) await field(page, name).fill(text);
+  // Last, because suggestions move the fields as they arrive.
+  if (files?.[0])
+    await pickFiles(page, files[0].name.endsWith('.pdf') ? 'PDF' : 'Photos', ...files);
 }
 
 /** Saves the open form, and gives the document's id once its Detail is open. */

@@ -3,7 +3,7 @@ import { nodeEngine } from '@/device/engine/node';
 import { caughtUp } from '@/model/draft';
 import { VaultError } from '@/model/errors';
 import { startAdding, startEditing } from '@/model/form/start';
-import { addToDraft, discardDrafts } from '@/vault/drafts';
+import { addToDraft, discardDrafts, splitDraft } from '@/vault/drafts';
 import { inboxOf, receive } from '@/vault/inbox';
 import { readPageFile, sweepPageFiles } from '@/vault/pageFiles';
 import { readDraft } from '@/vault/readDraft';
@@ -117,4 +117,31 @@ test('an engine that dies on a second page does not take away what the first pag
     failure: 'unreadable',
     suggestions: { expiry: { date: '2031-03-14' } },
   });
+});
+
+test("nothing that was picked before Delete all data reaches the next vault, not even a file's name", async () => {
+  const app = await startApp(testDevice());
+  const erased = app.state.getState().open;
+  await take(erased, incoming(new Uint8Array(), 'diagnosis.pdf'));
+  await app.deleteAllData();
+  const late = incoming(PDF);
+  await take(erased, late);
+
+  const vault = app.state.getState().open;
+  expect([refusals(vault), draftIn(vault), await vault.device.files.list()]).toEqual([
+    [],
+    undefined,
+    [],
+  ]);
+  expect(late.discard).toHaveBeenCalledOnce();
+});
+
+test('splitting a draft keeps every file, each in a draft of its own', async () => {
+  const vault = await openTestVault();
+  await take(vault, incoming(PDF), incoming(PDF));
+  const { pages } = draftIn(vault);
+  await splitDraft(vault, blank.id);
+  const parts = Object.values(vault.snapshot.getState().drafts);
+  expect(parts.map((part) => part.pages)).toEqual([[pages[0]], [pages[1]]]);
+  expect(await vault.device.files.list()).toHaveLength(2);
 });

@@ -5,6 +5,9 @@ import { useSnapshot } from '../../shared/vaultContext';
 import { Labelled } from './Labelled';
 import type { Fields } from './useFields';
 
+/** So many chips show on the line before it is scrolled. */
+const IN_SIGHT = 3;
+
 interface CategoryFieldProps {
   form: Fields;
   /** On one line, where room is short. */
@@ -17,7 +20,7 @@ export function CategoryField({ form, scrolls }: CategoryFieldProps): ReactNode 
   // A choice that was not tapped on the line moves to its front, so that it is never out of sight.
   const [line, setLine] = useState({ frontId: chosenId, chosenId });
   if (chosenId !== line.chosenId) setLine({ frontId: chosenId, chosenId });
-  const front = categories.filter(({ id }) => scrolls && id === line.frontId);
+  const front = categories.slice(IN_SIGHT).filter(({ id }) => scrolls && id === line.frontId);
 
   function choose(categoryId: string): void {
     if (scrolls) setLine({ ...line, chosenId: categoryId });

@@ -1,14 +1,16 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { badgeText, formatDate, t } from '@/language';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatDate, t } from '@/language';
 import type { Reading } from '@/model/draft';
-import { expiryStatus } from '@/model/expiry';
 import { NO_DATE } from '@/model/form/typedDate';
-import { Badge, Button, space, Spinner, Text } from '@/ui';
+import { Button, space, Spinner, Text } from '@/ui';
 import { DateField } from '../../shared/DateField';
-import { useToday } from '../../shared/vaultContext';
+import { ExpiryBadge } from '../../shared/ExpiryBadge';
 import { datesIn, ReadDates } from './ReadDates';
 import type { Fields } from './useFields';
+
+/** By the gutters, the card's padding and the calendar button. */
+const ROOM_TAKEN = 116;
 
 interface ExpiryFieldProps {
   form: Fields;
@@ -26,10 +28,11 @@ export function ExpiryField({
   origin,
   onUseTerm,
 }: ExpiryFieldProps): ReactNode {
-  const today = useToday();
+  const [badgeWidth, setBadgeWidth] = useState(0);
+  // In a narrow window or at large text, it would cut the date short.
+  const badgeFits = badgeWidth < (useWindowDimensions().width - ROOM_TAKEN) / 2;
   const { term, fields } = form;
   const empty = fields.expiryDate === undefined;
-  const status = term && expiryStatus(term.expiry, today);
   const readNothing = empty && !stillReading && reading && datesIn(reading).length === 0;
 
   function hint(): string | undefined {
@@ -38,6 +41,15 @@ export function ExpiryField({
     return t('editor.date.expected', { date: formatDate(term.expiry, 'long') });
   }
 
+  const badge = term && (
+    <View
+      onLayout={({ nativeEvent }) => setBadgeWidth(nativeEvent.layout.width)}
+      style={!badgeFits && styles.badgeBelow}
+    >
+      <ExpiryBadge document={{ expiryDate: term.expiry }} />
+    </View>
+  );
+
   return (
     <DateField
       {...form.input('expiryDate')}
@@ -45,14 +57,9 @@ export function ExpiryField({
       value={form.values.expiryDate}
       hint={hint()}
       onChange={(expiryDate) => form.change({ expiryDate })}
-      trailing={
-        status && (
-          <View style={styles.badge}>
-            <Badge tone={status} label={badgeText(status, term.expiry, today)} />
-          </View>
-        )
-      }
+      trailing={badgeFits && badge}
     >
+      {!badgeFits && badge}
       {reading && (
         <ReadDates
           reading={reading}
@@ -88,7 +95,7 @@ export function ExpiryField({
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '38%' },
+  badgeBelow: { alignSelf: 'flex-start', maxWidth: '96%', marginLeft: 5, marginBottom: space.s },
   working: {
     flexDirection: 'row',
     alignItems: 'center',

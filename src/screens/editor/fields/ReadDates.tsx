@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDate, formatPeriod, joinFacts, t } from '@/language';
 import type { CalendarDate } from '@/model/calendar';
+import { withMargin } from '@/model/crop';
 import type { Reading } from '@/model/draft';
 import type { Page } from '@/model/page';
 import type { SuggestedDate } from '@/model/suggestions';
@@ -43,22 +44,45 @@ export function ReadDates({ reading, chosen, action, onChoose }: ReadDatesProps)
           {taken && ` · ${joinFacts(sumOf(taken), t('editor.read.check'))}`}
         </Text>
       </View>
-      {(taken ? [taken] : dates).map((suggested) => (
-        <View key={suggested.date} style={styles.row}>
-          <Line suggested={suggested} page={reading.pages[suggested.place.file] as Page} />
-          {taken ? (
-            action
-          ) : (
-            <Button
-              kind="text"
-              label={t('editor.read.use', { date: formatDate(suggested.date) })}
-              onPress={() => onChoose(suggested.date)}
-            />
-          )}
+      {taken ? (
+        <View style={styles.row}>
+          <Line reading={reading} suggested={taken} />
+          {action}
         </View>
-      ))}
+      ) : (
+        byLine(dates).map((meanings) => (
+          <View key={meanings[0].date}>
+            <View style={styles.row}>
+              <Line reading={reading} suggested={meanings[0]} />
+            </View>
+            <View style={styles.choices}>
+              {meanings.map(({ date }) => (
+                <Button
+                  key={date}
+                  kind="text"
+                  label={t('editor.read.use', { date: formatDate(date) })}
+                  onPress={() => onChoose(date)}
+                />
+              ))}
+            </View>
+          </View>
+        ))
+      )}
     </View>
   );
+}
+
+type Meanings = [SuggestedDate, ...SuggestedDate[]];
+
+/** The two meanings of "03/04/2031" share one line. */
+function byLine(dates: SuggestedDate[]): Meanings[] {
+  const lines = new Map<string, Meanings>();
+  for (const suggested of dates) {
+    const key = JSON.stringify(suggested.place);
+    const earlier = lines.get(key);
+    lines.set(key, earlier ? [...earlier, suggested] : [suggested]);
+  }
+  return [...lines.values()];
 }
 
 function sumOf({ startDate, term }: SuggestedDate): string | undefined {
@@ -66,23 +90,29 @@ function sumOf({ startDate, term }: SuggestedDate): string | undefined {
   return t('editor.read.workedOut', { period: formatPeriod(term), date: formatDate(startDate) });
 }
 
-const LOWEST_LINE = 18;
-const TALLEST_LINE = 88;
+/** Fixed, so that no button moves under a thumb when the picture comes. */
+const LINE_HEIGHT = 48;
+/** About the lowest that a line's letters can be drawn and still be read. */
+const LEGIBLE_HEIGHT = 14;
 
-function Line({ suggested, page }: { suggested: SuggestedDate; page: Page }): ReactNode {
+function Line({ reading, suggested }: { reading: Reading; suggested: SuggestedDate }): ReactNode {
   const styles = useStyles();
-  const { sheet, box } = suggested.place;
-  const { uri, aspectRatio = 5 } = useDrawing(page, { sheet, region: box, longSide: 1000 });
-  // A long line takes the whole width and sends its button below, so that it stays legible.
-  const size = { flexBasis: aspectRatio * LOWEST_LINE, maxWidth: aspectRatio * TALLEST_LINE };
+  const { file, sheet, box } = suggested.place;
+  const region = withMargin(box);
+  const options = { sheet, region, longSide: 1000 };
+  const { uri, aspectRatio = 1 } = useDrawing(reading.pages[file] as Page, options);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('editor.read.line', { date: formatDate(suggested.date, 'long') })}
-      style={[styles.line, size]}
-    >
-      <Image alt="" source={uri} cachePolicy="none" style={{ aspectRatio }} />
+    // A long line takes the whole width, and sends its button below.
+    <View style={[styles.line, { flexBasis: (region.width / region.height) * LEGIBLE_HEIGHT }]}>
+      {uri && (
+        <Image
+          accessible
+          accessibilityLabel={t('editor.read.line', { date: formatDate(suggested.date, 'long') })}
+          source={uri}
+          cachePolicy="none"
+          style={[styles.crop, { aspectRatio, maxWidth: aspectRatio * LINE_HEIGHT }]}
+        />
+      )}
     </View>
   );
 }
@@ -106,13 +136,13 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'flex-end',
     columnGap: space.s,
   },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.m },
   line: {
     flexGrow: 1,
     flexShrink: 1,
+    height: LINE_HEIGHT,
+    justifyContent: 'center',
     marginVertical: space.xs,
-    marginRight: 'auto',
-    overflow: 'hidden',
-    borderRadius: radius.thumbnail,
-    backgroundColor: colors.surface,
   },
+  crop: { width: '100%', borderRadius: radius.thumbnail },
 }));

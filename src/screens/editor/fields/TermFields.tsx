@@ -19,8 +19,7 @@ export function TermFields({ form, setsExpiry }: TermFieldsProps): ReactNode {
 
   function change(entry: Partial<Pick<FormValues, 'startDate' | 'term'>>): void {
     const both = { startDate, term, ...entry };
-    const date = endOfTerm(both, today);
-    form.change({ ...both, ...(setsExpiry && { expiryDate: date ? { date } : { text: '' } }) });
+    form.change({ ...both, ...(setsExpiry && { expiryDate: endOfTerm(both, today) }) });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/language';
 import type { IncomingFile } from '@/model/page';
@@ -14,6 +14,7 @@ import {
   Touchable,
   useAnnouncement,
 } from '@/ui';
+import { useGrace } from '../../gate/useGrace';
 import { useViews } from '../../shared/viewsContext';
 
 type TakePhoto = (name: string) => Promise<IncomingFile>;
@@ -35,6 +36,15 @@ export function CameraOverlay({ room, onShutter, onClose }: CameraOverlayProps):
   const close = (): void => onClose();
   const status = taken ? t('editor.camera.taken', { count: taken }) : t('editor.camera.advice');
   useAnnouncement(status);
+
+  // Android reports its permission dialog as time in the background, which could lock the vault.
+  const withGrace = useGrace();
+  useEffect(() => {
+    if (camera) return undefined;
+    let started = (): void => undefined;
+    void withGrace(() => new Promise<void>((resolve) => (started = resolve)));
+    return () => started();
+  }, [camera, withGrace]);
 
   async function shoot(takePhoto: TakePhoto): Promise<IncomingFile[]> {
     try {

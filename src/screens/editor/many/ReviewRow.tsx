@@ -37,7 +37,10 @@ export const ReviewRow = memo(function ReviewRow({ draft, twin }: ReviewRowProps
   }
 
   function expiry(): string {
-    if (date) return t('editor.many.expires', { date: formatDate(date, 'long') });
+    if (date)
+      return t(date < today ? 'editor.many.expired' : 'editor.many.expires', {
+        date: formatDate(date),
+      });
     if (awaitsReading(draft) || !reading) return t('editor.many.unread');
     if (reading.failure) return t('editor.many.unreadable');
     return t(datesIn(reading).length > 0 ? 'editor.many.unchosen' : 'editor.many.noExpiry');

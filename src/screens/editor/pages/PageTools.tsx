@@ -5,20 +5,27 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '@/language';
+import { joinFacts, t } from '@/language';
 import type { Rotation } from '@/model/geometry';
 import type { Page } from '@/model/page';
-import { Button, IconButton, space, Text } from '@/ui';
+import { Button, IconButton, space, Text, TOUCH_TARGET } from '@/ui';
 import type { OpenDraft } from '../useDraft';
 import { CropOverlay } from './CropOverlay';
 
 interface PageToolsProps extends Pick<OpenDraft, 'changePages'> {
   pages: Page[];
   page: Page;
+  fileName?: string;
   onRetake(): void;
 }
 
-export function PageTools({ pages, page, changePages, onRetake }: PageToolsProps): ReactNode {
+export function PageTools({
+  pages,
+  page,
+  fileName,
+  changePages,
+  onRetake,
+}: PageToolsProps): ReactNode {
   const [cropping, setCropping] = useState(false);
   const index = pages.indexOf(page);
   const isPhoto = page.kind === 'image';
@@ -44,8 +51,17 @@ export function PageTools({ pages, page, changePages, onRetake }: PageToolsProps
 
   return (
     <View style={styles.line}>
-      <Text aria-live="polite" variant="label" color="muted" style={styles.place}>
-        {t('editor.pages.place', { number: index + 1, total: pages.length })}
+      <Text
+        aria-live="polite"
+        variant="label"
+        color="muted"
+        numberOfLines={1}
+        style={[styles.place, !isPhoto && styles.named]}
+      >
+        {joinFacts(
+          t('editor.pages.place', { number: index + 1, total: pages.length }),
+          !isPhoto && fileName,
+        )}
       </Text>
       <View style={styles.tools}>
         {pages.length > 1 ? (
@@ -102,8 +118,26 @@ export function PageTools({ pages, page, changePages, onRetake }: PageToolsProps
   );
 }
 
+/** Holds the tools' place, so that the fields below move once and not twice. */
+export function ToolsToCome({ count }: { count: number }): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Text aria-hidden variant="label" color="muted" style={styles.place}>
+        {t('editor.pages.adding', { count })}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -10 },
+  line: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginVertical: -10,
+  },
   place: { flexGrow: 1, paddingLeft: space.xs },
+  named: { flex: 1, flexBasis: 0 },
   tools: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -4,6 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { t } from '@/language';
+import type { Draft } from '@/model/draft';
 import { hasCode } from '@/model/errors';
 import { PDF_MIME } from '@/model/fileType';
 import { MAX_PAGES, type IncomingFile, type Page } from '@/model/page';
@@ -14,13 +15,14 @@ import { IntakeNotices } from '../intake/IntakeNotices';
 import type { Intake } from '../intake/useIntake';
 import type { OpenDraft } from '../useDraft';
 import { PageThumbnail } from './PageThumbnail';
-import { PageTools } from './PageTools';
+import { PageTools, ToolsToCome } from './PageTools';
 import { EnlargedPage } from './PageView';
 import { SourceTile, TILE_HEIGHT } from './SourceTile';
 
 interface PagesProps extends Pick<OpenDraft, 'changePages'> {
   pages: Page[];
   selected: Page | undefined;
+  fileNames: Draft['fileNames'];
   intake: Intake;
   onSelect(pageId: string): void;
   take(source: () => Promise<IncomingFile[]>, replacedPageId?: string): Promise<unknown>;
@@ -30,6 +32,7 @@ interface PagesProps extends Pick<OpenDraft, 'changePages'> {
 export function Pages({
   pages,
   selected,
+  fileNames,
   intake,
   changePages,
   onSelect,
@@ -100,9 +103,11 @@ export function Pages({
         <PageTools
           {...{ pages, changePages }}
           page={selected}
+          fileName={fileNames?.[selected.id]}
           onRetake={() => openCamera(selected.id)}
         />
       )}
+      {!selected && intake.waiting > 0 && <ToolsToCome count={intake.waiting} />}
       <IntakeNotices intake={intake} />
       {camera && (
         <CameraOverlay
@@ -129,7 +134,7 @@ const RING = 2;
 
 const useStyles = makeStyles((colors) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  sources: { flexGrow: 1, flexShrink: 1 },
+  sources: { alignContent: 'stretch', flexGrow: 1, flexShrink: 1 },
   page: {
     alignSelf: 'flex-start',
     margin: -RING,

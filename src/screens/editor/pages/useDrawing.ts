@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useState } from 'react';
 import { appearanceOf, type Page } from '@/model/page';
 import type { RenderOptions } from '@/model/ports/engine';
@@ -5,6 +6,9 @@ import { pageSource } from '@/vault/pageFiles';
 import { sheetPicture } from '@/vault/sheetPictures';
 import { useVault } from '../../shared/vaultContext';
 import { usePicture } from '../../viewer/usePicture';
+
+/** Each thumbnail holds a whole file in memory while it is made. */
+const inTurn = pLimit(1);
 
 interface Drawing {
   uri?: string;
@@ -22,7 +26,7 @@ export function useDrawing(page: Page, options?: RenderOptions): Drawing {
       const source = pageSource(vault, page);
       const picture = await (options
         ? sheetPicture(vault, source, options, passed)
-        : vault.device.engine.thumbnail(source));
+        : inTurn(() => (passed.aborted ? undefined : vault.device.engine.thumbnail(source))));
       if (picture && !passed.aborted) setAspectRatio(picture.width / picture.height);
       return picture;
     },
