@@ -1,4 +1,4 @@
-import type { Bytes } from '@/model/bytes';
+import { MEGABYTE, type Bytes } from '@/model/bytes';
 import { VaultError, type ErrorCode } from '@/model/errors';
 import type { PageEngine, PageSource, RenderOptions, SafeCopyOptions } from '@/model/ports/engine';
 
@@ -15,12 +15,16 @@ export type Job =
 /** An error would lose its class and code on the way between threads. */
 export type Outcome = { value?: unknown; failure?: { code: ErrorCode; reason: string } };
 
-export type ReadFile = (key: string) => Promise<Bytes>;
+/** Handing over a whole file at once would hold up the screen. */
+export const PIECE_BYTES = MEGABYTE;
+
+/** Gives a copy of one piece of a file, and the size of the whole. */
+export type ReadPiece = (key: string, offset: number) => Promise<{ piece: Bytes; size: number }>;
 
 /** An engine in another thread or process. */
 export interface JobRunner {
   /** Rejects when the engine dies, hangs or is stopped. */
-  run(job: Job, readFile: ReadFile): Promise<Outcome>;
+  run(job: Job, readPiece: ReadPiece): Promise<Outcome>;
   stop(): void;
 }
 
@@ -36,16 +40,18 @@ export function engineOver(runner: JobRunner): PageEngine {
       return { key, mime, crop, rotation, password };
     });
 
+    let file: Bytes;
     let readError: unknown;
-    async function readFile(key: string): Promise<Bytes> {
+    const readPiece: ReadPiece = async (key, offset) => {
       try {
-        return await sources.get(key)!.read();
+        if (offset === 0) file = await sources.get(key)!.read();
       } catch (error) {
         throw (readError = error);
       }
-    }
+      return { piece: file.slice(offset, offset + PIECE_BYTES), size: file.length };
+    };
 
-    const { value, failure } = await runner.run(job, readFile).catch(failedOutcome);
+    const { value, failure } = await runner.run(job, readPiece).catch(failedOutcome);
     // A file that could not be read is no fault of the engine, and keeps its own error.
     if (failure) throw readError ?? new VaultError(failure.code, {}, failure.reason);
     return value as Result;
@@ -75,11 +81,21 @@ export function failedOutcome(error: unknown): Outcome {
     : { failure: { code: 'engine-failed', reason: String(error) } };
 }
 
+async function readWhole(key: string, readPiece: ReadPiece): Promise<Bytes> {
+  const { piece, size } = await readPiece(key, 0);
+  const file = new Uint8Array(size);
+  file.set(piece);
+  for (let offset = PIECE_BYTES; offset < size; offset += PIECE_BYTES) {
+    file.set((await readPiece(key, offset)).piece, offset);
+  }
+  return file;
+}
+
 /** The far side: turns a job back into a call. */
-export function perform(engine: PageEngine, job: Job, readFile: ReadFile): Promise<Outcome> {
+export function perform(engine: PageEngine, job: Job, readPiece: ReadPiece): Promise<Outcome> {
   const readable = (source: NamedSource): PageSource => ({
     ...source,
-    read: () => readFile(source.key),
+    read: () => readWhole(source.key, readPiece),
   });
 
   function call(): Promise<unknown> {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { Job, JobRunner, Outcome, ReadFile } from './jobs';
+import type { Job, JobRunner, Outcome, ReadPiece } from './jobs';
 
 const SECOND = 1000;
 const IDLE_TIME = 60 * SECOND;
@@ -31,11 +31,11 @@ function supervised(start: () => JobRunner): JobRunner {
     timer = setTimeout(stopRunner, delay);
   }
 
-  async function runNow(job: Job, readFile: ReadFile): Promise<Outcome> {
+  async function runNow(job: Job, readPiece: ReadPiece): Promise<Outcome> {
     runner ??= start();
     stopRunnerAfter(timeAllowed(job));
     try {
-      const outcome = await runner.run(job, readFile);
+      const outcome = await runner.run(job, readPiece);
       if (outcome.failure?.code === 'engine-failed') stopRunner();
       else stopRunnerAfter(IDLE_TIME);
       return outcome;
@@ -46,12 +46,12 @@ function supervised(start: () => JobRunner): JobRunner {
   }
 
   return {
-    run(job, readFile) {
+    run(job, readPiece) {
       const stopsBefore = stops;
       return inTurn(() => {
         // A job that was waiting when the vault locked must not open its file again.
         if (stops !== stopsBefore) throw new Error('The engine was stopped');
-        return runNow(job, readFile);
+        return runNow(job, readPiece);
       });
     },
 
@@ -74,7 +74,7 @@ function laneOf(job: Job): 'viewer' | 'chores' | 'ocr' {
 export function inLanes(start: () => JobRunner): JobRunner {
   const lanes = { viewer: supervised(start), chores: supervised(start), ocr: supervised(start) };
   return {
-    run: (job, readFile) => lanes[laneOf(job)].run(job, readFile),
+    run: (job, readPiece) => lanes[laneOf(job)].run(job, readPiece),
     stop: () => Object.values(lanes).forEach((lane) => lane.stop()),
   };
 }

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename, join, resolve } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { compileFunction } from 'node:vm';
 import { createCanvas, loadImage, type Canvas as NodeCanvas } from '@napi-rs/canvas';
 import type { Bytes } from '@/model/bytes';
@@ -28,6 +29,8 @@ export function nodeEngine(assetFolder = join('public', 'engine')): PageEngine {
 
   return createEngine({
     loadAsset,
+    // Node frees a canvas's pixels only in a turn of its event loop, which OCR alone never takes.
+    afterJob: setImmediate,
     createCanvas: (width, height) => createCanvas(width, height) as unknown as Canvas,
     decodeImage: async (bytes) => (await loadImage(bytes)) as unknown as Bitmap,
 

@@ -11,10 +11,10 @@ function startLanes() {
     const core = nodeEngine();
     let abandon = (_error: Error) => {};
     const runner: JobRunner = {
-      run: (job, readFile) =>
+      run: (job, readPiece) =>
         new Promise((resolve, reject) => {
           abandon = reject;
-          void perform(core, structuredClone(job), readFile).then(resolve);
+          void perform(core, structuredClone(job), readPiece).then(resolve);
         }),
       stop() {
         running.delete(runner);

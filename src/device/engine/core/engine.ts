@@ -23,9 +23,11 @@ export function createEngine(host: EngineHost): PageEngine {
     work: (...args: Args) => Promise<Result>,
   ): (...args: Args) => Promise<Result> {
     return (...args) =>
-      inTurn(work, ...args).catch((error: unknown) => {
-        throw error instanceof VaultError ? error : new VaultError('page-undrawable', {}, error);
-      });
+      inTurn(work, ...args)
+        .finally(host.afterJob)
+        .catch((error: unknown) => {
+          throw error instanceof VaultError ? error : new VaultError('page-undrawable', {}, error);
+        });
   }
 
   async function render(source: PageSource, options: RenderOptions): Promise<Picture> {

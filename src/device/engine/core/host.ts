@@ -16,6 +16,7 @@ export interface EngineHost {
   loadAsset(name: string): Promise<Bytes>;
   /** libheif is under the LGPL, so it is loaded from its own files and never bundled. */
   startLibheif: StartLibheif;
+  afterJob?: () => Promise<void>;
 }
 
 export interface FileSheet extends Sheet {

@@ -16,8 +16,8 @@ export function drawWatermark(canvas: Canvas, watermark: string[]): void {
     return Math.max(...lines.map((line) => context.measureText(line).width));
   };
   // A long line is set smaller, so that it can be read whole at least once.
-  const usualSize = Math.sqrt(width * height) / 32;
-  const em = usualSize * Math.max(0.3, Math.min(1, (0.9 * width) / widestAt(usualSize)));
+  const usualSize = Math.sqrt(width * height) / 21;
+  const em = usualSize * Math.max(0.2, Math.min(1, (0.9 * width) / widestAt(usualSize)));
   const stepAcross = widestAt(em) + 2 * em;
   const stepDown = (lines.length * LINE_HEIGHT + 2.5) * em;
   const reach = Math.hypot(width, height) / 2;
@@ -27,7 +27,7 @@ export function drawWatermark(canvas: Canvas, watermark: string[]): void {
   context.translate(width / 2, height / 2);
   context.rotate(SLANT);
   context.textAlign = 'center';
-  context.fillStyle = 'rgba(160, 30, 30, 0.36)';
+  context.fillStyle = 'rgba(36, 80, 200, 0.34)';
   // A pale outline keeps the words visible on a dark photo.
   context.strokeStyle = 'rgba(255, 255, 255, 0.3)';
   context.lineWidth = em / 14;

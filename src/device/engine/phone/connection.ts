@@ -1,14 +1,13 @@
 import type { Bytes } from '@/model/bytes';
 import type { Encoding } from '@/model/ports/storage';
-import type { Job, JobRunner, Outcome, ReadFile } from '../jobs';
-import { joinOutcome, PIECE_BYTES, type AppCalls } from './messages';
+import type { Job, JobRunner, Outcome, ReadPiece } from '../jobs';
+import { joinOutcome, type AppCalls } from './messages';
 
 interface OpenJob {
-  readFile: ReadFile;
+  readPiece: ReadPiece;
   resolve(outcome: Outcome): void;
   reject(error: Error): void;
-  outgoing?: Bytes;
-  incoming?: Bytes;
+  resultBytes?: Bytes;
 }
 
 export interface Connection extends JobRunner {
@@ -31,29 +30,28 @@ export function createConnection(encoding: Encoding): Connection {
     async readPiece(id, key, offset) {
       const job = open.get(id);
       if (!job) throw new Error('The job was stopped');
-      if (offset === 0 || !job.outgoing) job.outgoing = await job.readFile(key);
-      const piece = job.outgoing.subarray(offset, offset + PIECE_BYTES);
-      return { base64: encoding.toBase64(piece), size: job.outgoing.length };
+      const { piece, size } = await job.readPiece(key, offset);
+      return { base64: encoding.toBase64(piece), size };
     },
 
     async writePiece(id, base64, offset, size) {
       const job = open.get(id);
-      if (job) (job.incoming ??= new Uint8Array(size)).set(encoding.fromBase64(base64), offset);
+      if (job) (job.resultBytes ??= new Uint8Array(size)).set(encoding.fromBase64(base64), offset);
     },
 
     async finish(id, outcomeJson) {
       const job = open.get(id);
       open.delete(id);
-      job?.resolve(joinOutcome(outcomeJson, job.incoming));
+      job?.resolve(joinOutcome(outcomeJson, job.resultBytes));
     },
   };
 
   return {
     calls,
 
-    run: (job, readFile) =>
+    run: (job, readPiece) =>
       new Promise((resolve, reject) => {
-        open.set(++lastId, { readFile, resolve, reject });
+        open.set(++lastId, { readPiece, resolve, reject });
         unsent.push({ id: lastId, job });
         announceJob();
       }),

@@ -1,12 +1,9 @@
-import { MEGABYTE, type Bytes } from '@/model/bytes';
+import type { Bytes } from '@/model/bytes';
 import type { Job, Outcome } from '../jobs';
 
-/** Only text crosses to a web view, and one long message would stall both sides. */
-export const PIECE_BYTES = MEGABYTE;
-
 /**
- * What the web view calls in the app. It asks for its work, because whatever is sent to a web
- * view that is still loading is lost.
+ * What the web view calls in the app, with text alone. It asks for its work, because whatever is
+ * sent to a web view that is still loading is lost.
  */
 export interface AppCalls {
   /** Answers as soon as there is a job. */

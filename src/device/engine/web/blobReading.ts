@@ -7,8 +7,8 @@ export const pageBlobReading = {
     return transfer(buffer, [buffer]);
   },
 
-  async decodeBlob(blob: Blob): Promise<ImageBitmap> {
-    const bitmap = await createImageBitmap(blob);
+  async decodeBlob(blob: Blob, options?: ImageBitmapOptions): Promise<ImageBitmap> {
+    const bitmap = await createImageBitmap(blob, options);
     return transfer(bitmap, [bitmap]);
   },
 };
@@ -18,7 +18,7 @@ export function readBlobsThrough(page: typeof pageBlobReading): void {
   const decodeHere = createImageBitmap;
   globalThis.createImageBitmap = (source: ImageBitmapSource, ...rest: unknown[]) =>
     source instanceof Blob
-      ? page.decodeBlob(source)
+      ? page.decodeBlob(source, rest[0] as ImageBitmapOptions | undefined)
       : Reflect.apply(decodeHere, globalThis, [source, ...rest]);
 
   Blob.prototype.arrayBuffer = function () {

@@ -5,12 +5,13 @@ import { unpackAsset } from '../assets';
 import { createEngine } from '../core/engine';
 import type { StartLibheif } from '../core/heic';
 import { failEngine } from '../failure';
-import { perform, type Job, type Outcome, type ReadFile } from '../jobs';
+import { perform, type Job, type Outcome, type ReadPiece } from '../jobs';
+import { BitmapDecoder } from './bitmapDecoder';
 import { readBlobsThrough, type pageBlobReading } from './blobReading';
 
 /** What a worker asks of the page that started it. */
 export type PageServices = typeof pageBlobReading & {
-  readFile: ReadFile;
+  readPiece: ReadPiece;
   loadPackedAsset(name: string): Promise<string>;
 };
 
@@ -21,6 +22,8 @@ export interface EngineWorker {
 
 /** The page puts libheif's loader in front of this script. */
 declare const libheif: StartLibheif;
+
+Object.assign(globalThis, { ImageDecoder: BitmapDecoder });
 
 let page: PageServices;
 
@@ -47,5 +50,5 @@ expose({
     page = services;
     if (isFromFile) readBlobsThrough(page);
   },
-  run: (job) => perform(engine, job, (key) => page.readFile(key)),
+  run: (job) => perform(engine, job, (key, offset) => page.readPiece(key, offset)),
 } satisfies EngineWorker);

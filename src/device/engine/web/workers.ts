@@ -1,6 +1,6 @@
-import { proxy, wrap, type Remote } from 'comlink';
+import { proxy, transfer, wrap, type Remote } from 'comlink';
 import { unpackAsset } from '../assets';
-import type { JobRunner, Outcome, ReadFile } from '../jobs';
+import type { JobRunner, Outcome, ReadPiece } from '../jobs';
 import { inLanes } from '../lanes';
 import { pageBlobReading } from './blobReading';
 import type { EngineWorker, PageServices } from './worker';
@@ -21,10 +21,13 @@ function loadPackedAsset(folder: string, name: string): Promise<string> {
 
 /** One worker, which takes one job at a time. */
 function startWorker(folder: string): JobRunner {
-  let current: { readFile: ReadFile; reject(error: Error): void } | undefined;
+  let current: { readPiece: ReadPiece; reject(error: Error): void } | undefined;
   const services: PageServices = {
     ...pageBlobReading,
-    readFile: (key) => current!.readFile(key),
+    async readPiece(key, offset) {
+      const read = await current!.readPiece(key, offset);
+      return transfer(read, [read.piece.buffer]);
+    },
     loadPackedAsset: (name) => loadPackedAsset(folder, name),
   };
 
@@ -46,9 +49,9 @@ function startWorker(folder: string): JobRunner {
   const started = start();
 
   return {
-    run: (job, readFile) =>
+    run: (job, readPiece) =>
       new Promise<Outcome>((resolve, reject) => {
-        current = { readFile, reject };
+        current = { readPiece, reject };
         started.then(({ engine }) => engine.run(job)).then(resolve, reject);
       }).finally(() => (current = undefined)),
 
