@@ -19,9 +19,6 @@ export interface SheetText {
   /** Width divided by height. */
   aspect: number;
   words: Word[];
-  /**
-   * Set where only a part was read: the machine-readable zone, with a word for each of its lines,
-   * or the lines in which earlier passes saw numbers.
-   */
+  /** Set where only the machine-readable zone was read, or only the lines that hold numbers. */
   part?: 'zone' | 'numbers';
 }

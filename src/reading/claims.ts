@@ -38,6 +38,7 @@ export const STRENGTH = {
 
 const SHORTEST_UNNAMED_PERIOD_IN_DAYS = 150;
 const MOST_STARTS = 6;
+const MOST_TERMS = 6;
 const PASSES_OVER_A_ZONE = 3;
 
 function passesOf({ file, sheet, isOcr }: SheetFacts, { sheets }: Context): SheetFacts[] {
@@ -285,7 +286,7 @@ function startsOf(
 }
 
 function termClaims(source: SheetFacts, context: Context): Claim[] {
-  return source.terms.flatMap((stated) => {
+  return source.terms.slice(0, MOST_TERMS).flatMap((stated) => {
     const { term, tokens, start: own, isField } = stated;
     const { starts, fits } = own
       ? { starts: [{ date: own, source }], fits: true }

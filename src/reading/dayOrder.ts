@@ -1,10 +1,5 @@
-import {
-  addDays,
-  addPeriod,
-  type CalendarDate,
-  daysBetween,
-  wholeMonthsBetween,
-} from '@/model/calendar';
+import type { CalendarDate } from '@/model/calendar';
+import { dateFromParts } from '@/model/dateSpelling/dates';
 import type { DateOrder } from '@/model/dateSpelling';
 import { anyOf } from '@/model/dateSpelling/patterns';
 import { inEveryLanguage, LANGUAGES, listOf } from '@/model/languages';
@@ -41,6 +36,7 @@ const WEIGHTS = {
 export type OrderSign = keyof typeof WEIGHTS;
 
 const DECISIVE = 2;
+const ENOUGH_TO_TELL_LANGUAGE = 1500;
 const US_ADDRESS = new RegExp(`[A-Za-z][,.]? ${anyOf(listOf(US_STATE_CODES))},? \\d{5}(?!\\d)`);
 const BRITISH_ADDRESS_OR_MONEY =
   /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|[£€₹] ?\d+[.,]\d\d|\d[.,]\d\d ?€/;
@@ -68,7 +64,7 @@ const findLanguageWords = phraseFinder(
 );
 
 function isInDayFirstLanguage(plain: string): boolean {
-  const found = findLanguageWords(plain);
+  const found = findLanguageWords(plain.slice(0, ENOUGH_TO_TELL_LANGUAGE));
   const letters = (alwaysDayFirst: boolean): number =>
     found.reduce(
       (sum, { tag, start, end }) =>
@@ -88,8 +84,14 @@ export function readingIn(date: PrintedDate, order: DateOrder | undefined): Cale
 
 /** The whole months from one date to another or to the day after it, else 0. */
 export function exactMonths(from: CalendarDate, to: CalendarDate): number {
-  const count = wholeMonthsBetween(from, addDays(to, 1));
-  return count > 0 && daysBetween(to, addPeriod(from, { count, unit: 'month' })) >= 0 ? count : 0;
+  // A sheet's every pair of dates is tried, which is too many for dayjs on a phone.
+  const monthOf = (date: CalendarDate): number =>
+    Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  const [first, last] = [Number(from.slice(8)), Number(to.slice(8))];
+  const months = monthOf(to) - monthOf(from);
+  if (first === last || first === last + 1) return Math.max(months, 0);
+  const endsMonth = to === dateFromParts(Number(to.slice(0, 4)), Number(to.slice(5, 7)));
+  return first === 1 && endsMonth ? Math.max(months + 1, 0) : 0;
 }
 
 function signsOfDate(date: PrintedDate, previous: PrintedDate | undefined): OrderSign[] {

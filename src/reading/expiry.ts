@@ -26,8 +26,17 @@ function ranked(claims: Claim[]): Claim[] {
         (claim) => claim.strength >= STRENGTH.workedOut && !isAnotherPass(claim, best),
       );
       const bonus = best.term ? 0 : Math.min(repeats.length, 2);
+      // The owner can check a printed date far more easily than the zone's.
+      const { place } =
+        (best.strength === STRENGTH.zone &&
+          others.find(
+            ({ strength, term }) =>
+              strength < STRENGTH.zone && strength > STRENGTH.possible && !term,
+          )) ||
+        best;
       return {
         ...best,
+        place,
         strength: best.strength + bonus,
         isLegible: same.some((claim) => claim.isLegible),
       };

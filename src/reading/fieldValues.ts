@@ -18,6 +18,8 @@ export interface Guess {
   weight: number;
 }
 
+const LONGEST_VALUE = 60;
+
 export function labelFinder<Tag extends keyof Language['labels']>(
   ...tags: Tag[]
 ): PhraseFinder<Tag> {
@@ -42,7 +44,10 @@ export function valuesOf(passage: Passage, label: Span, lines: Line[]): Token[][
   };
   const below = linesInColumn(lines, column, 'below')
     .slice(0, 2)
-    .filter(({ top }) => top - line.bottom < line.letterHeight * 2.5);
+    .filter(
+      ({ top, start, end }) =>
+        top - line.bottom < line.letterHeight * 2.5 && end - start < LONGEST_VALUE,
+    );
   return [
     rest,
     ...[...(right ? [right] : []), ...below].map((other) => tokensIn(other.passage, other)),

@@ -53,7 +53,22 @@ export interface KindSign {
 }
 
 const LEAST_SCORE = 2;
-const CARD_NUMBER = /^\W{0,2}\d{4} ?(?:\d{4} ?\d{4} \d{4}|\d{6} \d{5})\W{0,2}$/;
+export const CARD_NUMBER = /^\W{0,2}\d{4} ?(?:\d{4} ?\d{4} \d{4}|\d{6} \d{5})\W{0,2}$/;
+
+export const MOST_LINES_ON_A_CARD = 70;
+
+/** What gives a card away where its heading can't be read. */
+const CARD_SHAPES: [shape: RegExp, kind: DocumentKind, weight: number][] = [
+  [CARD_NUMBER, 'paymentCard', 7],
+  [/^p.[a-z<]+<<[a-z]/, 'passport', 5],
+  [/[a-z]<<[a-z]|[a-z\d]<{8}/, 'identityCard', 4],
+  [/^\d{3}-\d\d-\d{4}$/, 'identityCard', 2],
+  ...[...'abcd'].map((field): [RegExp, DocumentKind, number] => [
+    new RegExp(`(?:^| )4${field}(?:[. ]|$)`),
+    'drivingLicence',
+    1.9,
+  ]),
+];
 
 const ALL_KINDS = Object.keys(KINDS) as DocumentKind[];
 export const findKindNames = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][0]);
@@ -95,26 +110,12 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
       phrase: plain.slice(start, end),
       weight: (isFirstSheet ? 1 : 0.4) * (KINDS[kind].hasOwnWords ? 2.2 : 1),
     }));
+    const shapes =
+      lines.length > MOST_LINES_ON_A_CARD ? [] : CARD_SHAPES.filter(([shape]) => shape.test(plain));
     return [
       ...names,
-      ...(/[a-z]<<[a-z]|[a-z\d]<{8}/.test(plain)
-        ? [
-            {
-              kind: /(?:^| )[pf]</.test(plain) ? ('passport' as const) : ('identityCard' as const),
-              phrase: '<<',
-              weight: 4,
-            },
-          ]
-        : []),
       ...typical,
-      ...(CARD_NUMBER.test(plain) && lines.length < 30
-        ? [{ kind: 'paymentCard' as const, phrase: '0000', weight: 7 }]
-        : []),
-      ...(plain.match(/(?<=^| )4[a-d](?=[. ]|$)/g) ?? []).map((phrase) => ({
-        kind: 'drivingLicence' as const,
-        phrase,
-        weight: lines.length < 60 ? 1.9 : 0,
-      })),
+      ...shapes.map(([shape, kind, weight]) => ({ kind, phrase: shape.source, weight })),
     ];
   });
   return isLedger(lines) ? [...signs, { kind: 'statement', phrase: '0.00', weight: 4 }] : signs;

@@ -35,6 +35,8 @@ export interface Passage {
 
 /** No real page has more, and the search for neighbours slows with their number. */
 const MOST_WORDS = 4000;
+const MOST_LINES = 800;
+export const MOST_WORDS_ON_A_CARD = 80;
 const LONGEST_WORD = 400;
 const FEWEST_WORDS_IN_PROSE = 5;
 /** In letter heights. */
@@ -45,7 +47,7 @@ const DATE_PART = new RegExp(
 /** A narrow cell breaks a period after its "to" or its dash. */
 const BROKEN_PERIOD = /\d\d (?:-|[a-zа-я]{1,7})\n(?:\d|[a-z]{3,9}$)/;
 
-function tokensOf(word: Word, { origin, aspect, part }: SheetText): Token[] {
+function tokensOf(word: Word, { origin, aspect, part }: SheetText, isBankCard: boolean): Token[] {
   const { box, uprightBox = { ...box, x: box.x * aspect, width: box.width * aspect } } = word;
   const bounds = boundsOf(uprightBox);
   const whole = word.text.slice(0, LONGEST_WORD);
@@ -62,7 +64,8 @@ function tokensOf(word: Word, { origin, aspect, part }: SheetText): Token[] {
           ? bounds.left + (index + text.length) * step
           : bounds.right,
       text,
-      plain: origin === 'ocr' && part !== 'zone' ? mended(plain, word.confidence) : plain,
+      plain:
+        origin === 'ocr' && part !== 'zone' ? mended(plain, word.confidence, isBankCard) : plain,
       start: 0,
       end: 0,
     };
@@ -153,11 +156,17 @@ function wrapsInto(line: Line, next: Bounds, firstWord: Token): boolean {
 }
 
 /** Whether a token only goes on with the one before it. */
-function isPartOfWord(row: Token[], token: Token, plain: string, { origin }: SheetText): boolean {
+function isPartOfWord(
+  row: Token[],
+  token: Token,
+  plain: string,
+  { origin, part }: SheetText,
+): boolean {
   const before = row[row.indexOf(token) - 1];
   if (!before) return false;
   const both = `${plain.slice(-12)}\n${token.plain}`;
   return (
+    part === 'zone' ||
     // A form prints "20__" for the year, or has a box for each digit.
     /, 20\n\d\d\W?$/.test(both) ||
     (origin === 'text-layer' && /^\d\d$/.test(before.plain + token.plain)) ||
@@ -171,13 +180,19 @@ function isPartOfWord(row: Token[], token: Token, plain: string, { origin }: She
 
 /** Gathers a sheet's words into lines and paragraphs, from top to bottom. */
 export function layOut(sheet: SheetText): Passage[] {
+  const isBankCard =
+    sheet.words.length <= MOST_WORDS_ON_A_CARD &&
+    /(?:^| )\d{4}(?: \d\S{3}){3}(?: |$)/.test(sheet.words.map(({ text }) => text).join(' '));
   const tokens = sheet.words
     .slice(0, MOST_WORDS)
-    .flatMap((word) => tokensOf(word, sheet))
+    .flatMap((word) => tokensOf(word, sheet, isBankCard))
     .filter((token) => !isSpeck(token))
     .slice(0, MOST_WORDS);
   const passages: Passage[] = [];
-  for (const withBlanks of rowsOf(tokens, sheet.origin === 'ocr' ? 1.5 : 1.1)) {
+  for (const withBlanks of rowsOf(tokens, sheet.origin === 'ocr' ? 1.5 : 1.1).slice(
+    0,
+    MOST_LINES,
+  )) {
     const row = withBlanks.filter((token) => !isBlank(token));
     if (row.length === 0) continue;
     const bounds = boundsAround(withBlanks);

@@ -8,7 +8,7 @@ export interface MachineZone {
   expiry: CalendarDate;
   /** Which of its two dates agree with their check digits. */
   checked: 'both' | 'expiry' | 'neither';
-  /** The line that holds the dates. */
+  /** The expiry, with a few characters on each side. */
   tokens: Token[];
   /** A `repaired` number agrees with its check digit only after a guess, so it may do so by chance. */
   number?: { text: string; trust: 'checked' | 'repaired' | 'unchecked' };
@@ -178,7 +178,7 @@ export function findMachineZones(lines: Line[], today: CalendarDate): MachineZon
     return {
       expiry,
       checked,
-      tokens: tokensIn(line.passage, line),
+      tokens: tokensIn(line.passage, { start: line.start + at - 3, end: line.start + at + 10 }),
       number: numberFrom(isCard ? head.slice(5) : text.slice(0, 10)),
       kind: kindFrom(head, isCard ? 0 : text.length),
       states: [head.slice(2, 5), nationality].map((code) => asLetters(code).replace(/</g, '')),

@@ -62,12 +62,16 @@ function buildIndex(): { exact: Map<string, string>; near: Map<string, string> }
 let index: ReturnType<typeof buildIndex> | undefined;
 
 /** An OCR word's plain text, with the usual slips undone where that gives a date or a known word. */
-export function mended(plain: string, confidence: number): string {
+export function mended(plain: string, confidence: number, isOnBankCard: boolean): string {
+  // In the typeface of embossed cards, the model takes 6 for "b" and the short slash for a comma.
+  if (isOnBankCard && /^(?=.*\d)[\db]{2}[/,.71]?[\db]{2}$/.test(plain))
+    return plain.replace(/b/g, '6').replace(/^(..).(..)$/, '$1/$2');
   if (
     /^[\dolis|]{1,4}([./-])[\dolis|]{1,2}\1[\dolis|]{2,4}\W?$|^(?:o\d|\do|2o\d\d)\W?$/.test(plain)
   ) {
     return plain.replace(/o/g, '0').replace(/[li|]/g, '1').replace(/s/g, '5');
   }
+
   const { exact, near } = (index ??= buildIndex());
   return plain.replace(/0(?=[ck]t)|(?<=n)0(?=v)/g, 'o').replace(/[a-z]+(?:\d[a-z]+)?/g, (word) => {
     if (

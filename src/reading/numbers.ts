@@ -1,5 +1,5 @@
 import { type Guess, labelFinder, leastConfidence, valuesOf } from './fieldValues';
-import { findKindNames } from './kinds';
+import { CARD_NUMBER, findKindNames, MOST_LINES_ON_A_CARD } from './kinds';
 import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './layout';
 import { isZoneLine } from './machineZone';
 import { inEveryLanguage } from '@/model/languages';
@@ -16,7 +16,7 @@ const WEIGHTS = {
   foreignNumber: 0,
 };
 const MOST_LABELS = 80;
-const MOST_LINES_ON_A_CARD = 70;
+const PHONE_NUMBER = /^(?:1-)?\d{3}[-.]\d{3}[-.]\d{4}$/;
 
 const SUBJECTS = ['ownNumber', 'relatedNumber', 'foreignNumber'] as const;
 const findNumberWords = labelFinder('number');
@@ -105,10 +105,17 @@ function labelsIn(passage: Passage): { start: number; end: number; weight: numbe
 
 function unlabelled(line: Line, around: Surroundings): Guess[] {
   const tokens = tokensIn(line.passage, line).filter(({ plain }) => /[a-zа-я\d]/.test(plain));
+  if (CARD_NUMBER.test(plainOf(line)))
+    return [
+      {
+        text: plainOf(line).replace(/^\W+|\W+$/g, ''),
+        weight: WEIGHTS.number + leastConfidence(tokens),
+      },
+    ];
   const isField = LICENCE_FIELD.test(tokens[0]?.plain ?? '');
   const guess = identifierIn(tokens.slice(isField ? 1 : 0), around);
   const digits = guess?.text.replace(/\D/g, '').length ?? 0;
-  if (!guess || digits < 5 || isZoneLine(line)) return [];
+  if (!guess || digits < 5 || PHONE_NUMBER.test(guess.text) || isZoneLine(line)) return [];
   if (isField) return [{ ...guess, weight: guess.weight * WEIGHTS.licenceField }];
   if (
     guess.text.length < plainOf(line).length * 0.7 ||

@@ -19,6 +19,10 @@ function isLetter(character = ''): boolean {
   return (character >= 'a' && character <= 'z') || (character >= 'а' && character <= 'я');
 }
 
+function wordStarts(plain: string): number[] {
+  return Array.from(plain.matchAll(/[a-zа-я]+|#/g), ({ index }) => index);
+}
+
 /**
  * Finds phrases in plain text, the longest at each word. Spaces and punctuation are passed over,
  * since OCR drops some and headings are spaced out.
@@ -39,14 +43,17 @@ export function phraseFinder<Tag>(entries: (readonly [Tag, Phrases])[]): PhraseF
     }
   }
 
-  function longestAt(plain: string, start: number): Found<Tag>[] {
-    let longest: Found<Tag>[] = [];
+  function longestAt(plain: string, start: number): Found<Tag>[] | undefined {
+    let longest: Found<Tag>[] | undefined;
     let branch = root.next.get(plain[start]!);
     for (let at = start + 1, gaps = 0; branch;) {
-      const endings = branch.endings.filter(
-        ({ isStem, mostGaps }) =>
-          gaps <= mostGaps && (isStem || !isLetter(plain[at]) || !isLetter(plain[at - 1])),
-      );
+      const endings =
+        branch.endings.length === 0
+          ? branch.endings
+          : branch.endings.filter(
+              ({ isStem, mostGaps }) =>
+                gaps <= mostGaps && (isStem || !isLetter(plain[at]) || !isLetter(plain[at - 1])),
+            );
       if (endings.length > 0) {
         let end = at;
         while (isLetter(plain[end - 1]) && isLetter(plain[end])) end++;
@@ -62,8 +69,12 @@ export function phraseFinder<Tag>(entries: (readonly [Tag, Phrases])[]): PhraseF
 
   return (plain) => {
     const found: Found<Tag>[] = [];
-    for (const { index } of plain.matchAll(/[a-zа-я]+|#/g)) {
-      if (index >= (found.at(-1)?.end ?? 0)) found.push(...longestAt(plain, index));
+    let reached = 0;
+    for (const start of wordStarts(plain)) {
+      const phrases = start < reached ? undefined : longestAt(plain, start);
+      if (!phrases) continue;
+      found.push(...phrases);
+      reached = phrases[0]!.end;
     }
     return found;
   };

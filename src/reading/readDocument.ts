@@ -4,32 +4,35 @@ import type { PageEngine, PageSource } from '@/model/ports/engine';
 import type { SheetText } from '@/model/sheetText';
 import type { Suggestions } from '@/model/suggestions';
 import { surelyNeverExpires } from './kinds';
+import { MOST_WORDS_ON_A_CARD } from './layout';
 import { holdsContent, recognizeUntil } from './passes';
 import { factsOf, type SheetAddress, type SheetFacts } from './sheetFacts';
 import { suggest } from './suggest';
 
-export interface ReadingOptions {
+interface ReadingOptions {
   today: CalendarDate;
   /** The language of the suggested title, as a tag such as "de-AT". English by default. */
   language?: string;
   /** Once it is aborted no further job starts, and what was read so far is the result. */
   signal?: AbortSignal;
-  /** Called with all that is known so far, each time a stage of reading ends. */
+  /** Called with all that is known so far, after the text layers and after each sheet's OCR. */
   onSuggestions?(suggestions: Suggestions): void;
 }
 
 const MOST_TEXT_SHEETS = 40;
+/** A date on one sheet may yet meet a rival on the next ones. */
+const TEXT_SHEETS_AT_ONCE = 4;
+/** Past this, a file is a table of dates, and weighing them all would hold up the screen. */
+const MOST_DATES = 200;
 const MOST_OCR_SHEETS = 6;
-/** A date on the first sheet may yet meet a rival on the next ones. */
-const FEWEST_TEXT_SHEETS = 4;
 const MOST_SHEETS_READ_AGAIN = 2;
+/** So few words of text may be a caption, or values typed over a picture of a form. */
+const MOST_WORDS_BESIDE_A_PICTURE = 40;
 
-/** Clean print, in which another pass would find nothing new. */
+/** A page of clean print, in which another pass would take long and find nothing new. */
 function isReadClearly({ words }: SheetText): boolean {
-  return (
-    words.length > 20 &&
-    words.filter(({ confidence }) => confidence > 0.8).length > words.length * 0.9
-  );
+  const clear = words.filter(({ confidence }) => confidence > 0.8);
+  return words.length > MOST_WORDS_ON_A_CARD && clear.length > words.length * 0.85;
 }
 
 /**
@@ -45,20 +48,18 @@ export async function readDocument(
   const sheets: SheetFacts[] = [];
   const scans: SheetAddress[] = [];
   const failures: VaultError[] = [];
-  let suggestions: Suggestions = { alternatives: [] };
+  let hasText = false;
+  let weighed: Suggestions | undefined;
+
+  const suggestions = (): Suggestions => (weighed ??= suggest(sheets, today, language));
+  const mustStop = (): boolean =>
+    !!signal?.aborted || failures.some((failure) => hasCode(failure, 'engine-failed'));
+  const isSettled = (): boolean =>
+    !!suggestions().expiry || surelyNeverExpires(sheets.flatMap(({ kindSigns }) => kindSigns));
 
   function take(text: SheetText, address: SheetAddress): void {
     sheets.push(factsOf(text, address, today));
-    suggestions = suggest(sheets, today, language);
-  }
-
-  function isOver(): boolean {
-    return (
-      !!signal?.aborted ||
-      !!suggestions.expiry ||
-      surelyNeverExpires(sheets.flatMap(({ kindSigns }) => kindSigns)) ||
-      failures.some((failure) => hasCode(failure, 'engine-failed'))
-    );
+    weighed = undefined;
   }
 
   function noteFailure(error: unknown): void {
@@ -67,44 +68,52 @@ export async function readDocument(
   }
 
   function report(): void {
-    if (!signal?.aborted && sheets.length > 0) onSuggestions?.(suggestions);
+    if (!signal?.aborted) onSuggestions?.(suggestions());
   }
 
   async function readLayers(source: PageSource, file: number): Promise<void> {
     const count = Math.min((await engine.sheetSizes(source)).length, MOST_TEXT_SHEETS);
-    for (let sheet = 0; sheet < count && !signal?.aborted; sheet++) {
-      if (sheet >= FEWEST_TEXT_SHEETS && isOver() && !suggestions.expiry?.term) return;
+    for (let sheet = 0; sheet < count && !mustStop(); sheet++) {
+      if (sheets.flatMap(({ dates }) => dates).length > MOST_DATES) return;
+      // A date that was worked out gives way to one that a later sheet prints.
+      if (
+        sheet > 0 &&
+        sheet % TEXT_SHEETS_AT_ONCE === 0 &&
+        isSettled() &&
+        !suggestions().expiry?.term
+      )
+        return;
       const layer = await engine.readText(source, sheet, 0);
-      if (layer && layer.words.length > 0) take(layer, { file, sheet });
-      if (!layer || !holdsContent(layer)) scans.push({ file, sheet });
+      const wordCount = layer?.words.length ?? 0;
+      const isText = !!layer && holdsContent(layer);
+      if (layer && wordCount > 0) take(layer, { file, sheet });
+      if (!isText || (sheet === 0 && wordCount <= MOST_WORDS_BESIDE_A_PICTURE))
+        scans.push({ file, sheet });
+      hasText ||= isText;
     }
   }
 
-  async function readScan(address: SheetAddress, mayRepeat: boolean): Promise<void> {
-    await recognizeUntil(engine, sources[address.file]!, address.sheet, (text) => {
-      take(text, address);
-      if (signal?.aborted) return true;
-      if (text.part === 'zone')
-        return (
-          isOver() &&
-          sheets.some(({ zones }) => zones.some(({ number }) => number?.trust === 'checked')) &&
-          !!suggestions.belongsTo
-        );
-      return (
-        isOver() || (suggestions.alternatives.length === 0 && (!mayRepeat || isReadClearly(text)))
-      );
-    });
+  function isEnough(text: SheetText, mayRepeat: boolean): boolean {
+    const { alternatives, belongsTo } = suggestions();
+    if (text.part !== 'zone')
+      return isSettled() || (alternatives.length === 0 && (!mayRepeat || isReadClearly(text)));
+    const hasNumber = sheets.some(({ zones }) =>
+      zones.some(({ number }) => number?.trust === 'checked'),
+    );
+    return isSettled() && hasNumber && !!belongsTo;
   }
 
   for (const [file, source] of sources.entries()) {
-    if (!signal?.aborted) await readLayers(source, file).catch(noteFailure);
+    if (!mustStop()) await readLayers(source, file).catch(noteFailure);
   }
-  if (scans.length === 0 || isOver()) report();
+  if (hasText) report();
   for (const [index, address] of scans.slice(0, MOST_OCR_SHEETS).entries()) {
-    if (isOver()) break;
-    await readScan(address, index < MOST_SHEETS_READ_AGAIN).catch(noteFailure);
-    report();
+    if (mustStop() || isSettled()) break;
+    await recognizeUntil(engine, sources[address.file]!, address.sheet, (text) => {
+      take(text, address);
+      return mustStop() || isEnough(text, index < MOST_SHEETS_READ_AGAIN);
+    }).then(report, noteFailure);
   }
   if (sheets.length === 0 && failures[0]) throw failures[0];
-  return suggestions;
+  return suggestions();
 }

@@ -25,21 +25,25 @@ export interface SheetFacts extends SheetAddress, Surroundings, Parties {
   deniesExpiry: boolean;
 }
 
+/** Later sheets are searched for dates alone. */
+const OPENING_SHEETS = 4;
+
 const findDenials = languageFinder(['denial'], ({ neverExpires }) => neverExpires);
 
 export function factsOf(text: SheetText, address: SheetAddress, today: CalendarDate): SheetFacts {
   const passages = layOut(text);
   const lines = passages.flatMap((passage) => passage.lines);
   const around = { lines, dates: findPrintedDates(passages, today) };
+  const isOpening = address.sheet < OPENING_SHEETS;
   return {
     ...address,
     ...around,
-    ...findParties(passages, lines),
+    ...(isOpening ? findParties(passages, lines) : { holders: [], issuers: [], territories: [] }),
     isOcr: text.origin === 'ocr',
     zones: findMachineZones(lines, today),
     terms: findStatedTerms(passages, around),
-    numbers: findNumbers(passages, around),
-    kindSigns: findKindSigns(passages, address.sheet === 0),
+    numbers: isOpening ? findNumbers(passages, around) : [],
+    kindSigns: isOpening ? findKindSigns(passages, address.sheet === 0) : [],
     orderSigns: findOrderSigns(passages, around.dates),
     deniesExpiry: passages.some(({ plain }) => findDenials(plain).length > 0),
   };

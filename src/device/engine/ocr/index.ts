@@ -13,7 +13,7 @@ const LARGEST_PICTURE = 3000;
 /** Below this height on the survey, letters are drawn again from the file. */
 const SMALL_LETTERS = 18;
 const MOST_LINES_ALONE = 120;
-const DATE_LIKE = /\d[./-]\d+[./-]|\d\/\d|(?:19|20)\d\d|^\d\d$/;
+const DATE_LIKE = /\d[./-]\d+[./-]|\d\/\d|(?:19|20)\d\d|^\d\d(?:.\d\d)?$/;
 
 /** The value that the sheet's print mostly has. Faint lines, which may be a pattern, count little. */
 function usual(measure: 'letterHeight' | 'contrast', lines: InkedLine[]): number {
@@ -79,9 +79,10 @@ async function readWhole(
 ): Promise<Word[]> {
   const lines = extent === 'lines' ? likelyText(survey) : survey.lines;
   const dark = lines.filter(({ ink }) => ink === 'dark');
+  const isLightOnDark = dark.length < lines.length / 2 && dark.filter(looksPrinted).length < 4;
   const light = await readLineByLine(
     survey,
-    lines.filter((line) => line.ink === 'light' && looksPrinted(line)),
+    lines.filter((line) => line.ink === 'light' && (isLightOnDark || looksPrinted(line))),
     look,
   );
   if (dark.length === 0) return light;

@@ -178,7 +178,22 @@ export interface ZoneLook extends Partial<Look> {
   datesApart?: boolean;
 }
 
-/** One word for each line. Its check digits will tell how well it was read. */
+/** In short pieces, so that a date can be shown without the whole line. */
+function piecesOf(text: string, cells: Cell[], view: View, confidence: number): Word[] {
+  const top = (view.image.height - LETTER_PIXELS) / 2;
+  const cellAt = (offset: number): number => (offset * cells.length) / text.length;
+  return [...text.matchAll(/.{1,4}/g)].map(({ 0: piece, index }) => {
+    const { left } = cells[Math.floor(cellAt(index))]!;
+    const { right } =
+      cells[Math.max(Math.floor(cellAt(index)), Math.floor(cellAt(index + piece.length)) - 1)]!;
+    return {
+      text: piece,
+      confidence,
+      ...view.placeOf({ left, right, top, bottom: top + LETTER_PIXELS }),
+    };
+  });
+}
+
 export async function readZone({ survey, lines }: Zone, look: ZoneLook): Promise<Word[]> {
   const words: Word[] = [];
   for (const line of lines) {
@@ -189,18 +204,8 @@ export async function readZone({ survey, lines }: Zone, look: ZoneLook): Promise
       view,
       cells,
     );
-    const top = (view.image.height - LETTER_PIXELS) / 2;
-    const bounds = {
-      left: cells[0]!.left,
-      right: cells.at(-1)!.right,
-      top,
-      bottom: top + LETTER_PIXELS,
-    };
-    words.push({
-      text: text || '<',
-      confidence: text.length === cells.length && !look.datesApart ? 0.9 : 0.5,
-      ...view.placeOf(bounds),
-    });
+    const isComplete = text.length === cells.length && !look.datesApart;
+    words.push(...piecesOf(text || '<', cells, view, isComplete ? 0.9 : 0.6));
   }
   return words;
 }

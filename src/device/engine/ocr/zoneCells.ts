@@ -161,7 +161,9 @@ export function findCells(image: GreyImage): Cell[] {
     return { left, right, ink: columns.slice(left, right).reduce((a, b) => a + b) };
   });
   const faintest = median(cells.map(({ ink }) => ink)) * 0.2;
-  const inked = cells.filter(({ ink }) => ink > faintest);
+  const isInked = ({ ink }: { ink: number }): boolean => ink > faintest;
+  // Glare may wash out a character in the middle, which still has its column.
+  const inked = cells.slice(cells.findIndex(isInked), cells.findLastIndex(isInked) + 1);
   if (inked.length < 26 || inked.length > 52) return [];
   const fillerAt = fillerFinder(image, pitch);
   const matches = inked.map(({ left, right }) => ({
