@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/model/calendar';
-import { dateFromParts } from '@/model/dateSpelling/dates';
 import type { DateOrder } from '@/model/dateSpelling';
+import { dateFromParts } from '@/model/dateSpelling/dates';
 import { anyOf } from '@/model/dateSpelling/patterns';
 import { inEveryLanguage, LANGUAGES, listOf } from '@/model/languages';
 import {
@@ -10,7 +10,7 @@ import {
   US_STATE_CODES,
   US_STATES,
 } from '@/model/languages/regions';
-import { type Passage, textOf } from './layout';
+import { type Passage, textOf } from './lines';
 import { phraseFinder } from './phrases';
 import type { PrintedDate } from './printedDates';
 

@@ -1,11 +1,14 @@
 import { addPeriod, type CalendarDate, daysBetween } from '@/model/calendar';
 import type { DocumentKind } from '@/model/languages';
 import type { SuggestedDate, Suggestions } from '@/model/suggestions';
-import { type Claim, type Context, findClaims, STRENGTH } from './claims';
+import { type Claim, type Context, STRENGTH } from './claims';
 import { likeliestOrder, readingIn } from './dayOrder';
 import { KINDS, surelyNeverExpires } from './kinds';
+import { printedClaims } from './printedClaims';
 import type { SheetFacts } from './sheetFacts';
 import { STARTING_CUES } from './statedTerms';
+import { termClaims } from './termClaims';
+import { zoneClaims } from './zoneClaims';
 
 type Verdict = Pick<Suggestions, 'expiry' | 'alternatives'>;
 
@@ -92,7 +95,13 @@ export function chooseExpiry(
     order: likeliestOrder(sheets.flatMap(({ orderSigns }) => orderSigns)),
   };
   const latest = addPeriod(today, { count: YEARS_AHEAD, unit: 'year' });
-  const claims = ranked(findClaims(context).filter(({ date }) => date > EARLIEST && date < latest));
+  const claims = ranked(
+    sheets
+      .flatMap((sheet) =>
+        [zoneClaims, printedClaims, termClaims].flatMap((claimsOf) => claimsOf(sheet, context)),
+      )
+      .filter(({ date }) => date > EARLIEST && date < latest),
+  );
   const [best] = claims;
   if (!best) return choiceOf([]);
 

@@ -9,7 +9,7 @@ import {
   type Passage,
   type Token,
   tokensIn,
-} from './layout';
+} from './lines';
 import { languageFinder, type PhraseFinder } from './phrases';
 
 /** One reading of a field, and how much speaks for it. */

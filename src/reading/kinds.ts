@@ -1,7 +1,7 @@
 import type { DefaultCategory } from '@/model/category';
 import type { DocumentKind } from '@/model/languages';
 import { median } from '@/model/median';
-import { type Line, lineAt, linesBeside, type Passage, plainOf } from './layout';
+import { type Line, lineAt, linesBeside, type Passage, plainOf } from './lines';
 import { languageFinder } from './phrases';
 import { wordCount } from './sentences';
 

@@ -1,37 +1,18 @@
-import { anyOf, type Span } from '@/model/dateSpelling/patterns';
 import {
   type Bounds,
   boundsAround,
   boundsOf,
-  boxOf,
   centreX,
   centreY,
   heightOf,
   widthOf,
 } from '@/model/bounds';
-import type { Box } from '@/model/geometry';
+import { anyOf } from '@/model/dateSpelling/patterns';
 import { inEveryLanguage, plainText } from '@/model/languages';
 import { median } from '@/model/median';
 import type { SheetText, Word } from '@/model/sheetText';
+import { levelness, type Line, type Passage, plainOf, type Token } from './lines';
 import { mended } from './misreadings';
-
-/** A word, with its bounds on level axes and its span in its passage's plain text. */
-export interface Token extends Word, Bounds, Span {
-  plain: string;
-}
-
-/** Words that stand side by side. A wide gap, as between a table's cells, ends a line. */
-export interface Line extends Bounds, Span {
-  passage: Passage;
-  letterHeight: number;
-}
-
-/** A line on its own, or the lines of a paragraph. */
-export interface Passage {
-  plain: string;
-  tokens: Token[];
-  lines: Line[];
-}
 
 /** No real page has more, and the search for neighbours slows with their number. */
 const MOST_WORDS = 4000;
@@ -39,6 +20,11 @@ const MOST_LINES = 800;
 export const MOST_WORDS_ON_A_CARD = 80;
 const LONGEST_WORD = 400;
 const FEWEST_WORDS_IN_PROSE = 5;
+const LINKS = new Set(
+  inEveryLanguage(({ dateCues, dateFillers, clockWords }) =>
+    [dateCues.from, dateCues.until, dateFillers, clockWords].join(),
+  ),
+);
 /** In letter heights. */
 const WIDEST_GAP_IN_DATE = 4.5;
 const DATE_PART = new RegExp(
@@ -70,13 +56,6 @@ function tokensOf(word: Word, { origin, aspect, part }: SheetText, isBankCard: b
       end: 0,
     };
   });
-}
-
-/** The share of the lower one's height that both cover. */
-function levelness(a: Bounds, b: Bounds): number {
-  return (
-    (Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top)) / Math.min(heightOf(a), heightOf(b))
-  );
 }
 
 /** A form's underscores, over which a value may be typed. They hold a line together. */
@@ -135,7 +114,19 @@ function rowsOf(tokens: Token[], widestGap: number): Token[][] {
   return rows.map((row) => row.tokens).sort((a, b) => centreY(a[0]!) - centreY(b[0]!));
 }
 
-function wrapsInto(line: Line, next: Bounds, firstWord: Token): boolean {
+/** In a tight table, the headings run together like a sentence, and so do the values under them. */
+function headsRow(plain: string, row: Token[]): boolean {
+  const values = row.filter((token) => /\d.*\d.*\d/.test(token.plain)).length;
+  return (
+    values >= 2 &&
+    values >= row.length / 3 &&
+    !/\d{4}/.test(plain) &&
+    !LINKS.has(plain.split(' ').at(-1)!)
+  );
+}
+
+function wrapsInto(line: Line, next: Bounds, row: Token[]): boolean {
+  const firstWord = row[0]!;
   const slack = line.letterHeight * 4;
   const isJustBelow =
     next.top - line.bottom < line.letterHeight * 1.5 && centreY(next) > line.bottom;
@@ -147,6 +138,7 @@ function wrapsInto(line: Line, next: Bounds, firstWord: Token): boolean {
   const plain = plainOf(line);
   return (
     isAligned &&
+    !headsRow(plain, row) &&
     line.right + widthOf(firstWord) + slack >
       Math.max(next.right, (line.passage.lines.at(-2)?.right ?? -Infinity) - slack) &&
     heightOf(next) > heightOf(line) * 0.6 &&
@@ -198,7 +190,7 @@ export function layOut(sheet: SheetText): Passage[] {
     const bounds = boundsAround(withBlanks);
     let passage = passages
       .slice(-12)
-      .findLast(({ lines }) => wrapsInto(lines.at(-1)!, bounds, row[0]!));
+      .findLast(({ lines }) => wrapsInto(lines.at(-1)!, bounds, row));
     if (!passage) passages.push((passage = { plain: '', tokens: [], lines: [] }));
     for (const token of row) {
       if (passage.plain && !isPartOfWord(row, token, passage.plain, sheet)) passage.plain += ' ';
@@ -217,54 +209,4 @@ export function layOut(sheet: SheetText): Passage[] {
     });
   }
   return passages;
-}
-
-export function tokensIn({ tokens }: Passage, { start, end }: Span): Token[] {
-  return tokens.filter((token) => token.end > start && token.start < end);
-}
-
-export function lineAt({ lines }: Passage, offset: number): Line {
-  return lines.findLast((line) => line.start <= offset)!;
-}
-
-export function plainOf(line: Line): string {
-  return line.passage.plain.slice(line.start, line.end);
-}
-
-export function textOf(tokens: Token[]): string {
-  return tokens
-    .map(({ text, start }, at) => (at === 0 || tokens[at - 1]!.end === start ? text : ` ${text}`))
-    .join('');
-}
-
-export function lineText(line: Line): string {
-  return textOf(tokensIn(line.passage, line));
-}
-
-/** Where some words stand on the sheet as the owner sees it. */
-export function boxAround(words: Pick<Word, 'box'>[]): Box {
-  return boxOf(boundsAround(words.map(({ box }) => boundsOf(box))));
-}
-
-/** The lines on the same level to one side, the nearest first. */
-export function linesBeside(lines: Line[], from: Bounds, side: 'left' | 'right'): Line[] {
-  const gap = (line: Line): number =>
-    side === 'left' ? from.left - line.right : line.left - from.right;
-  return lines
-    .filter(
-      (line) => line !== from && levelness(line, from) > 0.35 && gap(line) > -heightOf(from) / 2,
-    )
-    .sort((a, b) => gap(a) - gap(b));
-}
-
-/** The lines in the same column above or below, the nearest first. */
-export function linesInColumn(lines: Line[], from: Bounds, side: 'above' | 'below'): Line[] {
-  const distance = (line: Line): number =>
-    side === 'above' ? from.top - centreY(line) : centreY(line) - from.bottom;
-  return lines
-    .filter(
-      (line) =>
-        line.right > from.left && line.left < from.right && distance(line) > -heightOf(from) * 0.15,
-    )
-    .sort((a, b) => distance(a) - distance(b));
 }

@@ -42,9 +42,10 @@ const hasFullYear = (date: PrintedDate): boolean => /\d{4}/.test(spellingOf(date
 
 function votesOf(date: PrintedDate, passes: SheetFacts[]): number {
   // Nobody pads one part and not the other, or shortens one year alone, so digits were lost.
+  const own = readsOf(date, passes);
   const others = passes
     .flatMap(({ dates }) => dates)
-    .filter((other) => other !== date && !other.needsLabel);
+    .filter((other) => !own.includes(other) && !other.needsLabel);
   const isCutShort =
     !date.monthOnly && !hasFullYear(date) && others.length > 0 && others.every(hasFullYear);
   if (isCutShort || /^(?:0\d\W+\d|\d\W+0\d)\W/.test(spellingOf(date))) return 0.2;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/model/calendar';
 import { dateFromParts, fullYear } from '@/model/dateSpelling/dates';
 import type { DocumentKind } from '@/model/languages';
-import { type Line, linesInColumn, lineText, type Token, tokensIn } from './layout';
+import { type Line, linesInColumn, lineText, type Token, tokensIn } from './lines';
 
 /** What a machine-readable zone (ICAO 9303: TD1, TD2, TD3 or a visa's) says. */
 export interface MachineZone {

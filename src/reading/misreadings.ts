@@ -73,15 +73,18 @@ export function mended(plain: string, confidence: number, isOnBankCard: boolean)
   }
 
   const { exact, near } = (index ??= buildIndex());
-  return plain.replace(/0(?=[ck]t)|(?<=n)0(?=v)/g, 'o').replace(/[a-z]+(?:\d[a-z]+)?/g, (word) => {
-    if (
-      exact.has(word) ||
-      word.length < SHORTEST_TO_MEND ||
-      word.length > 30 ||
-      confidence > TRUSTED_CONFIDENCE
-    ) {
-      return exact.get(word) ?? word;
-    }
-    return [word, ...withOneDropped(word)].map((key) => near.get(key)).find(Boolean) ?? word;
-  });
+  return plain
+    .replace(/^(\d\d?)(?:[%*®”]+|tm)$/, '$1') // the raised "st" of "1st"
+    .replace(/0(?=[ck]t)|(?<=n)0(?=v)/g, 'o')
+    .replace(/[a-z]+(?:\d[a-z]+)?/g, (word) => {
+      if (
+        exact.has(word) ||
+        word.length < SHORTEST_TO_MEND ||
+        word.length > 30 ||
+        confidence > TRUSTED_CONFIDENCE
+      ) {
+        return exact.get(word) ?? word;
+      }
+      return [word, ...withOneDropped(word)].map((key) => near.get(key)).find(Boolean) ?? word;
+    });
 }

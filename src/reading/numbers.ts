@@ -1,8 +1,8 @@
+import { inEveryLanguage } from '@/model/languages';
 import { type Guess, labelFinder, leastConfidence, valuesOf } from './fieldValues';
 import { CARD_NUMBER, findKindNames, MOST_LINES_ON_A_CARD } from './kinds';
-import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './layout';
+import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './lines';
 import { isZoneLine } from './machineZone';
-import { inEveryLanguage } from '@/model/languages';
 import { phraseFinder } from './phrases';
 import type { Surroundings } from './printedDates';
 import { wordCount } from './sentences';
@@ -51,7 +51,9 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
     const isCheckLetter =
       token === tokens.at(-1) && token.text.length === 1 && token.confidence > 0.9;
     const isMisread = token.confidence < 0.9 && /[a-z].*[a-z]|\d\/\d\d\/\d{4}$/.test(token.text);
-    if (isMisread && groups.length === 0) continue;
+    const isLabel =
+      token.text.length > 2 && findSubjects(token.plain)[0]?.end === token.plain.length;
+    if ((isMisread || isLabel) && groups.length === 0) continue;
     if (!isGroup || isMisread || isDate || (last && last.text.length > 6 && !isCheckLetter)) break;
     groups.push(token);
     if (/[,;.)]$/.test(token.text)) break;

@@ -3,7 +3,7 @@ import { inEveryLanguage, listOf, plainText } from '@/model/languages';
 import { US_STATES } from '@/model/languages/regions';
 import { type Guess, labelFinder, leastConfidence, valuesOf } from './fieldValues';
 import { findKindNames } from './kinds';
-import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './layout';
+import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './lines';
 import { type Found, languageFinder, phraseFinder } from './phrases';
 import { wordCount } from './sentences';
 

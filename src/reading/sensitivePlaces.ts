@@ -4,7 +4,8 @@ import { plainText } from '@/model/languages';
 import type { PageEngine, PageSource } from '@/model/ports/engine';
 import type { SheetText } from '@/model/sheetText';
 import type { Place } from '@/model/suggestions';
-import { boxAround, layOut, type Token, tokensIn } from './layout';
+import { layOut } from './layout';
+import { boxAround, type Token, tokensIn } from './lines';
 import { isZoneLine } from './machineZone';
 import { holdsContent, recognizeUntil } from './passes';
 

@@ -1,13 +1,16 @@
 import type { Span } from '@/model/dateSpelling/patterns';
 import { inEveryLanguage } from '@/model/languages';
-import { type Passage, tokensIn } from './layout';
+import { type Passage, tokensIn } from './lines';
 import { languageFinder } from './phrases';
 
 const LONGEST_REACH = 260;
 const MONTH_NAMES = new Set(inEveryLanguage(({ months }) => months.join()));
 
 export const findSideMatters = languageFinder(['side'], ({ sideMatters }) => sideMatters);
-export const findTermCues = languageFinder(['term'], ({ termCues }) => termCues);
+export const findTermCues = languageFinder(
+  ['termCues', 'warrantyCues'] as const,
+  (language, entry) => language[entry],
+);
 
 /** The sentence around a span. A list's next "Label: value" line starts a new one too. */
 export function sentenceAround(passage: Passage, span: Span): Span {

@@ -1,6 +1,7 @@
 import type { Period } from '@/model/calendar';
 import { findTerms } from '@/model/dateSpelling/terms';
 import type { DateCue } from '@/model/languages';
+import { findDateCues } from './dateLabels';
 import {
   lineAt,
   linesBeside,
@@ -9,9 +10,9 @@ import {
   plainOf,
   type Token,
   tokensIn,
-} from './layout';
+} from './lines';
 import { languageFinder } from './phrases';
-import { findDateCues, type PrintedDate, type Surroundings } from './printedDates';
+import type { PrintedDate, Surroundings } from './printedDates';
 import { findTermCues, sentenceAround, wordCount } from './sentences';
 
 /** A length of time for which a document says that it holds. */
@@ -24,6 +25,7 @@ export interface StatedTerm {
   countsFrom: DateCue | undefined;
   /** It is a field's value, and not a part of the small print. */
   isField: boolean;
+  isOfWarranty: boolean;
 }
 
 const MOST_TERMS = 40;
@@ -58,9 +60,9 @@ export function findStatedTerms(passages: Passage[], { lines, dates }: Surroundi
       const before = label ? `${plainOf(label)} ${lead}` : lead;
       const after = passage.plain.slice(span.end, sentence.end).split(/[,;]/)[0]!;
 
-      const isOwn = findTermCues(`${before} ; ${after.slice(0, 36)}`).length > 0;
+      const cues = findTermCues(`${before} ; ${after.slice(0, 36)}`);
       const closeBy = `${before.slice(-60)} ; ${after.split(' ').slice(0, 4).join(' ')}`;
-      if (!isOwn || findSideTerms(closeBy).length > 0) return [];
+      if (cues.length === 0 || findSideTerms(closeBy).length > 0) return [];
       return {
         term,
         tokens: tokensIn(passage, span),
@@ -75,6 +77,7 @@ export function findStatedTerms(passages: Passage[], { lines, dates }: Surroundi
         countsFrom: findDateCues(after.slice(0, 70)).findLast(({ tag }) =>
           STARTING_CUES.includes(tag),
         )?.tag,
+        isOfWarranty: cues.some(({ tag }) => tag === 'warrantyCues'),
         isField: wordCount(before) <= 4 && (before.includes(':') || wordCount(lead) === 0),
       };
     });

@@ -1,5 +1,6 @@
 import type { PageEngine, PageSource } from '@/model/ports/engine';
-import { layOut, lineText } from './layout';
+import { layOut } from './layout';
+import { lineText } from './lines';
 import { holdsContent, recognizeUntil } from './passes';
 
 /** Below this, a word is mostly a piece of a pattern or a portrait. */

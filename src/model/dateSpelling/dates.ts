@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendar';
-import { inEveryLanguage, plainText } from '../languages';
+import { inEveryLanguage, LANGUAGES, listOf, plainText } from '../languages';
 import { anyOf, LETTERS, type Span, WORD_END, WORD_START } from './patterns';
 
 export type DateOrder = 'day-first' | 'month-first';
@@ -36,13 +36,19 @@ const MONTH_NUMBERS = new Map(
   ).flat(),
 );
 
+const DAY_NUMBERS = new Map(
+  Object.values(LANGUAGES).flatMap(({ dayNames }) =>
+    listOf(plainText(dayNames)).map((name, index) => [name, String(index + 1)] as const),
+  ),
+);
+
 const FILLERS = inEveryLanguage(({ dateFillers }) => dateFillers);
 const NAME = `${WORD_START}${anyOf(MONTH_NUMBERS.keys())}${WORD_END}`;
 const ANY_WORD = `[${LETTERS}]{1,9}`;
 // Passports give the month in two languages, of which one may be unknown here: "MAA/MAR".
 const NAMES = `${NAME}\\.? ?/ ?${ANY_WORD}|${ANY_WORD}\\.? ?/ ?${NAME}|${NAME}(?: ${NAME})?`;
 const ORDINAL = `(?: ?-?${anyOf(inEveryLanguage(({ ordinalEndings }) => ordinalEndings))})?`;
-const GAP = `[ .,/°»"'_-]{0,4}(?:${anyOf(FILLERS)} ){0,4}`;
+const GAP = `[ .,/°»"')_-]{0,4}(?:${anyOf(FILLERS)} ){0,4}`;
 // A date is not a part of a longer chain of numbers, such as a phone number or a clause's.
 const START = '(?<!\\d|\\d[.,/:])';
 const END = '(?!\\d|[.,/:]\\d)';
@@ -93,6 +99,10 @@ const SPELLINGS = [
   spelling(`${START}(\\d\\d?)[ .]{1,2}(\\d\\d?)[ .]{1,2}(${ANY_YEAR})${END}`, eitherOrder, true),
   spelling(`${START}(${YEAR})(\\d\\d)(\\d\\d)${END}`, yearFirst, true),
   spelling(`${START}(\\d\\d)[ .]?(\\d\\d)[ .]?(${YEAR})${END}`, eitherOrder, true),
+  spelling(
+    `${WORD_START}(${anyOf(DAY_NUMBERS.keys())})${GAP}(${NAME})${GAP}(${YEAR})(?!\\d)`,
+    (day, month, year) => [[year, month, DAY_NUMBERS.get(day.replace('-', ' '))]],
+  ),
   spelling(`(${NAME})${GAP}(${YEAR})(?!\\d)`, monthAndYear),
   spelling(`${START}(?<!\\d-)(\\d\\d?) ?[-./] ?(${YEAR})${END}`, monthAndYear, true),
   spelling(

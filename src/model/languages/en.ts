@@ -19,6 +19,7 @@ export const en: Language = {
   ],
   weekdays: `monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, tues, wed,
     thu, thur, thurs, fri, sat, sun`,
+  dayNames: `first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth, nineteenth, twentieth, twenty first, twenty second, twenty third, twenty fourth, twenty fifth, twenty sixth, twenty seventh, twenty eighth, twenty ninth, thirtieth, thirty first`,
   ordinalEndings: 'st, nd, rd, th',
   dateFillers: 'day, of, the',
   clockWords: `am, pm, a.m, p.m, midnight, noon, hours, hrs, o'clock, local time, standard time, gmt, utc, on`,
@@ -79,7 +80,7 @@ export const en: Language = {
     until: 'to, until, till, through, thru, up to, to and including, through and including',
     from: 'from, since, between',
     start: `start, starts, starting, start date, commenc*, begin*, effective, eff, effective date,
-      valid from, inception, as of, with effect from`,
+      valid from, inception, as of, with effect from, takes effect, take effect, into force, into effect, move in`,
     purchase: `purchase date, date of purchase, purchase, purchased, bought, date of sale, sale date, sold on, installation, installed, delivery, delivered, order date, invoice date, in service date`,
     issue: `issue, issued, iss, date of issue, issuance, dated, made on, made this, entered into,
       signed, executed, awarded, completed, completion, achieved, earned, certified on, granted,
@@ -94,9 +95,10 @@ export const en: Language = {
       first registration, retroactive, offer end*, offer expires, offer valid*, offer valid until,
       quote valid until, quote expires, points expir*, arrival, departure, hire date, purchased after, purchased on or after, purchased before, sold after, on or after`,
   },
-  termCues: `term, valid, validity, warrant*, guarantee*, duration, in force, in effect, expire*,
+  termCues: `term, valid, validity, duration, in force, in effect, expire*,
     lease, tenancy, cover, covered, coverage, continue for, policy period, contract period,
-    period of insurance, rental period, contract length, membership, lasts, in full force, good standing, certified, licensed, registered`,
+    period of insurance, rental period, contract length, membership, lasts, in full force, good standing, certified, licensed, registered, initial period, made for, effective for, run for, runs for, fixed period, let for, rent for`,
+  warrantyCues: 'warrant*, guarantee*',
   sideMatters: `probation*, trial, omb, notary, commission expires, quote, quotation, coupon, discount, promotion*, introductory, points, rewards, previous, prior policy, former, this offer, option to, cooling off, free look, grace period, return period, return window, rent free, at any time, earliest, may terminate, may end, may cancel, vest, vests, vesting`,
   sideTerms: `notice, successive, additional, further, renewal term*, renew for, renews for, renewed for, renew automatically, automatically renew*, extended for, extend for, extended by, thereafter, surviv*, after termination, after the termination, following termination, following the termination, after expir*, after the expir*, refund*, return, returns, exchange, within, at least, prior to, before, repaired, replacement parts, compete, confidential*, more than, less than, up to, exceed*, every, old, of age, ago, the last, past`,
   neverExpires: `does not expire, never expires, no expiry, no expiration, non expiring,
@@ -147,7 +149,7 @@ export const en: Language = {
       'serial, defects, workmanship, proof of purchase, date of purchase, purchase date, repair',
     ],
     lease: [
-      'Lease, lease agreement, tenancy agreement, rental agreement, sublease, lease contract',
+      'Lease, lease agreement, tenancy agreement, rental agreement, sublease, lease contract, rent agreement',
       'landlord, tenant*, lessor, lessee, premises, rent',
     ],
     contract: [
@@ -184,7 +186,7 @@ export const en: Language = {
     badge: [
       `Work badge, badge, employee id*, staff id*, staff card, staff pass, employee card,
         contractor pass, site pass, security pass, access card, press card`,
-      'employee, staff, contractor, department',
+      'employee, staff, contractor, department, id no, join*, designation, blood group, visitor',
     ],
     professionalLicence: [
       `Professional licence, professional licen*, business licen*, nursing licen*, medical licen*,
@@ -208,7 +210,7 @@ export const en: Language = {
     voucher: ['Voucher, gift card, gift certificate, ticket, boarding pass', 'redeem*'],
   },
   labels: {
-    number: 'number, no, nr, num, nbr, id, #, code, identifier',
+    number: 'number, no, nr, num, nbr, id, #, code, identifier, ref',
     ownNumber: `passport, document, doc, card, licence, license, lic, dl, dln, policy, binder,
       certificate, cert, certification, credential, contract, agreement, lease, warranty, permit,
       visa, badge, registration, membership, identity, uscis, test, validation`,

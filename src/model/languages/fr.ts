@@ -18,6 +18,7 @@ export const fr: Language = {
     'décembre, déc',
   ],
   weekdays: 'lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche',
+  dayNames: `premier`,
   ordinalEndings: 'er',
   dateFillers: 'le',
   clockWords: `h, heure, heures, minuit`,
@@ -68,7 +69,8 @@ export const fr: Language = {
     other: `paiement, à payer avant, à régler avant, prélèvement, imprimé, édité, période de paie,
       période de facturation, ancienneté, mise en circulation, première immatriculation`,
   },
-  termCues: 'durée, valable, validité, garantie, garanti, conclu pour, consenti pour, engagement',
+  termCues: 'durée, valable, validité, conclu pour, consenti pour, engagement',
+  warrantyCues: 'garantie, garanti, garantit',
   sideMatters: `essai, offre, devis, précédent*, rétractation, points, carence`,
   sideTerms: `préavis, reconduit, renouvelé, successi*, retour, échange, au moins, délai, dépôt de garantie, avant, tous les, plus de, moins de`,
   neverExpires: 'durée indéterminée, sans limite de validité, validité permanente, durée illimitée',
@@ -83,7 +85,7 @@ export const fr: Language = {
     vehicleInspection: ['Contrôle technique', 'kilométrage, défaillances, véhicule'],
     insurance: [
       `Assurance, assurances, attestation d'assurance, contrat d'assurance, certificat d'assurance,
-        carte verte, mutuelle`,
+        carte verte, mutuelle, attestation de responsabilité civile`,
       'assuré, assureur, souscripteur, cotisation, sinistre*, responsabilité civile, sociétaire',
     ],
     warranty: [

@@ -62,6 +62,8 @@ export interface Language {
   /** From January to December, with their short forms. */
   months: Phrases[];
   weekdays: Phrases;
+  /** The days of the month that get written in words, from the first on. */
+  dayNames: Phrases;
   /** What may follow a day's number, as in "1st". */
   ordinalEndings: Phrases;
   /** What may stand between or after a date's parts, as in "1st day of May". */
@@ -75,6 +77,8 @@ export interface Language {
   dateCues: Record<DateCue, Phrases>;
   /** Near a length of time, these say that it is the document's own. */
   termCues: Phrases;
+  /** The same, where the document is a warranty. */
+  warrantyCues: Phrases;
   /** In a sentence, these say that its dates and lengths of time are about something else. */
   sideMatters: Phrases;
   /** The same, of its lengths of time alone. */

@@ -18,6 +18,7 @@ export const pt: Language = {
     'dezembro, dez',
   ],
   weekdays: 'segunda, terça, quarta, quinta, sexta, feira, sábado, domingo',
+  dayNames: `primeiro`,
   ordinalEndings: 'o',
   dateFillers: 'de',
   clockWords: `h, horas, meia-noite, do dia`,
@@ -61,7 +62,8 @@ export const pt: Language = {
     other: `pagamento, pagar até, data limite, vencimento da parcela, parcela, impresso, admissão,
       período de faturação, período de referência, habilitação`,
   },
-  termCues: 'prazo, duração, vigência, validade, válido, válida, garantia, garantido',
+  termCues: 'prazo, duração, vigência, validade, válido, válida',
+  warrantyCues: 'garantia, garantido, garante',
   sideMatters: `experiência, experimental, oferta, orçamento, anterior, pontos, carência`,
   sideTerms: `aviso prévio, antecedência, prorrogado, renovável por, sucessiv*, troca, devolução, caução, pelo menos, antes, cada, garantia legal`,
   neverExpires:
