@@ -1,7 +1,5 @@
 import type { EngineErrorCode } from '@/model/errors/engine';
 
-export const engine = {} as const;
-
 export const engineErrors: Record<EngineErrorCode, string> = {
   'pdf-needs-password': 'This PDF needs its password.',
   'page-undrawable': "This page can't be shown.",

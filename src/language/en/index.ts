@@ -4,13 +4,12 @@ import { categories } from './categories';
 import { common } from './common';
 import { detail, sharingErrors } from './detail';
 import { editor, intakeErrors } from './editor';
-import { engine, engineErrors } from './engine';
+import { engineErrors } from './engine';
 import { home } from './home';
 import { lists } from './lists';
 import { lock, lockErrors } from './lock';
 import { maintenance } from './maintenance';
 import { platform, storageErrors } from './platform';
-import { reading } from './reading';
 import { recordErrors } from './records';
 import { reminders } from './reminders';
 import { settings } from './settings';
@@ -32,14 +31,12 @@ export const en = {
   common,
   detail,
   editor,
-  engine,
   errors,
   home,
   lists,
   lock,
   maintenance,
   platform,
-  reading,
   reminders,
   settings,
   year,
