@@ -16,8 +16,35 @@ export function findChromium(): string | undefined {
   return [chromium.executablePath(), ...onPath, ...INSTALLED_AT].find((path) => existsSync(path));
 }
 
+// Chromium heeds only the last such list, so this repeats what Playwright needs switched off.
+const OFF_FOR_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+// Web pages that draw each window's own toolbar, at more than a second of processor time.
+const TOOLBAR_PAGES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 /** For `chromium.launch`. The camera is Chromium's fake one. */
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    `--disable-features=${[...OFF_FOR_PLAYWRIGHT, ...TOOLBAR_PAGES]}`,
+  ],
 } satisfies LaunchOptions;
