@@ -31,7 +31,7 @@ export interface Pen {
 }
 
 export function penOn(context: SKRSContext2D, usualFace: Face): Pen {
-  function use({
+  function apply({
     size = 10.5,
     face = usualFace,
     colour = '#16181d',
@@ -45,12 +45,12 @@ export function penOn(context: SKRSContext2D, usualFace: Face): Pen {
 
   return {
     write(text, x, y, style = {}) {
-      use(style);
+      apply(style);
       context.fillText(text, x, y);
     },
 
     paragraph(text, x, y, width, style = {}) {
-      const step = use(style) * 1.45;
+      const step = apply(style) * 1.45;
       const lines: string[] = [];
       for (const word of text.split(' ')) {
         const longer = `${lines.at(-1)} ${word}`;

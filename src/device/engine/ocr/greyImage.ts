@@ -30,7 +30,7 @@ export function inverted(image: GreyImage): GreyImage {
 }
 
 /** The shade that this share of the pixels is darker than. */
-export function shadeAt(data: Uint8ClampedArray, share: number): number {
+function shadeAt(data: Uint8ClampedArray, share: number): number {
   const counts = new Uint32Array(256);
   for (let at = 0; at < data.length; at++) counts[data[at]!]!++;
   let shade = 0;
