@@ -5,7 +5,7 @@ import { VaultError } from '@/model/errors';
 const CONTROLS = /[\p{Cc}\p{Bidi_Control}\u2028\u2029]+/gu;
 
 /** A title or a file's name could otherwise move the cursor, or pass for a line of ours. */
-export function printable(text: string): string {
+function printable(text: string): string {
   return text.replace(CONTROLS, ' ');
 }
 

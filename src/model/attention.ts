@@ -56,7 +56,7 @@ function attentionFor(
   return warned(expiry) ? { document, reason: 'early-reminder', date: expiry } : undefined;
 }
 
-export const SNOOZE_DAYS = 7;
+const SNOOZE_DAYS = 7;
 
 /** A snooze never sleeps through the date to act by or the expiry. */
 export function snoozeEnd(

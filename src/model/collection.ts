@@ -2,7 +2,7 @@ import { MEGABYTE, type Bytes } from './bytes';
 import type { Category } from './category';
 import type { Document, LeadTimes } from './document';
 import type { Page } from './page';
-import { pause } from './slices';
+import { pauseIfDue } from './slices';
 
 /** Documents on their way into or out of a vault: a backup, a list, or a folder of files. */
 export interface Collection {
@@ -13,6 +13,17 @@ export interface Collection {
   partial?: boolean;
   /** A page's `filePath` means whatever this function takes it to mean. */
   readPage(page: Page): Promise<Bytes>;
+  readDerived?(page: Page): Promise<DerivedFromPage | undefined>;
+  /** The size of all that `readDerived` gives. */
+  derivedBytes?: number;
+}
+
+/** What a vault has made from a page, and could make again. */
+export interface DerivedFromPage {
+  /** A JPEG in base64. */
+  thumbnail?: string;
+  /** Of each sheet. */
+  text?: string[];
 }
 
 /** How long work reports on itself, and is stopped. */
@@ -31,7 +42,6 @@ export function totalBytes(pages: readonly Pick<Page, 'sizeBytes'>[]): number {
   return pages.reduce((sum, page) => sum + page.sizeBytes, 0);
 }
 
-const PAGES_TO_A_SLICE = 200;
 const MOST_PAGES_AHEAD = 8;
 const MOST_BYTES_AHEAD = 8 * MEGABYTE;
 
@@ -60,9 +70,9 @@ export async function forEachPage<Item extends Pick<Page, 'sizeBytes'>, Result>(
   }
 
   try {
-    for (const [index, page] of pages.entries()) {
+    for (const page of pages) {
       // Small pages can all come from memory, without a moment in which the screen could draw.
-      if ((index + 1) % PAGES_TO_A_SLICE === 0) await pause();
+      await pauseIfDue();
       started += page.sizeBytes;
       while (running.length >= (started - done > MOST_BYTES_AHEAD ? 1 : MOST_PAGES_AHEAD)) {
         await finishOldest();

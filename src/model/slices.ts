@@ -1,20 +1,40 @@
-/** Lets the screen draw and take input. */
-export function pause(milliseconds = 0): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, milliseconds));
+import { unstable_LowPriority, unstable_now, unstable_scheduleCallback } from 'scheduler';
+
+const SLICE_MILLISECONDS = 8;
+const ITEMS_AT_ONCE = 25;
+
+/** Shared by all long work, since all of it shares one thread. */
+let resumedAt = 0;
+
+/**
+ * Lets the screen draw and take input. A timer would not do: browsers hold each one back for 4 ms,
+ * and for a second in a hidden tab, where a backup would then crawl.
+ */
+export async function pause(): Promise<void> {
+  await new Promise((resume) => unstable_scheduleCallback(unstable_LowPriority, resume));
+  resumedAt = unstable_now();
 }
 
-const SLICE = 200;
+/** For each step of long work. It goes by time, so a slow phone pauses after fewer steps. */
+export async function pauseIfDue(): Promise<void> {
+  if (unstable_now() - resumedAt > SLICE_MILLISECONDS) await pause();
+}
+
+export function slicesOf<Item>(items: readonly Item[], size: number): Item[][] {
+  const length = Math.ceil(items.length / size);
+  return Array.from({ length }, (_, index) => items.slice(index * size, (index + 1) * size));
+}
 
 /** Maps a long list a slice at a time, so that it never holds the screen for long. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   map: (item: Item) => Result | Promise<Result>,
-  slice = SLICE,
+  atOnce = ITEMS_AT_ONCE,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += slice) {
-    if (start > 0) await pause();
-    results.push(...(await Promise.all(items.slice(start, start + slice).map(map))));
+  for (const slice of slicesOf(items, atOnce)) {
+    if (results.length > 0) await pauseIfDue();
+    results.push(...(await Promise.all(slice.map(map))));
   }
   return results;
 }

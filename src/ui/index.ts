@@ -6,7 +6,6 @@ export { ChipRow } from './ChipRow';
 export { EmptyState } from './EmptyState';
 export { declareLanguage, outOfReach, useAnnouncement, useDismissKey } from './focus';
 export { goBack } from './goBack';
-export { Header } from './Header';
 export { Emblem, Icon, type Glyph } from './Icon';
 export { useLayout } from './layout';
 export { ListRow, SwitchRow } from './ListRow';

@@ -4,6 +4,7 @@ import { everyPage } from '@/model/document';
 import { VaultError } from '@/model/errors';
 import type { Page } from '@/model/page';
 import type { PageSource } from '@/model/ports/engine';
+import { keepDerivedOnlyOf } from './derived/rows';
 import type { Snapshot } from './snapshot';
 import type { OpenVault } from './types';
 
@@ -43,19 +44,20 @@ export function draftPages(snapshot: Snapshot): Page[] {
   return Object.values(snapshot.drafts).flatMap((draft) => draft.pages);
 }
 
-/** Deletes the files that a crash left behind, before or after its transaction. */
+/** Deletes the files and derived rows that a crash left, before or after its transaction. */
 export async function sweepPageFiles(vault: OpenVault): Promise<void> {
-  const orphans = new Set(await vault.device.files.list());
-  await vault.store.exclusive(async (database) => {
+  const files = await vault.device.files.list();
+  const orphans = await vault.store.exclusive(async (database) => {
     const snapshot = vault.snapshot.getState();
     const drafts = await database.all("SELECT 1 FROM items WHERE kind = 'draft'");
     // A row that can't be read may name any of them.
     if (snapshot.damagedIds.length > 0 || drafts.length > Object.keys(snapshot.drafts).length) {
-      orphans.clear();
+      return [];
     }
     const pages = [...[...snapshot.byId.values()].flatMap(everyPage), ...draftPages(snapshot)];
-    for (const page of pages) orphans.delete(page.filePath);
-    for (const filePath of vault.freshFiles) orphans.delete(filePath);
+    const inUse = new Set([...pages.map((page) => page.filePath), ...vault.freshFiles]);
+    await keepDerivedOnlyOf(database, [...inUse]);
+    return files.filter((filePath) => !inUse.has(filePath));
   });
-  await removePageFiles(vault, [...orphans]);
+  await removePageFiles(vault, orphans);
 }

@@ -8,12 +8,12 @@ const KEPT_MILLISECONDS = 4 * 60 * 1000;
  * memory, never on the disk, until the unlocked app asks for them.
  */
 export function receiveShares(scope: string): void {
-  let waiting: { files: FormData; collected(): void } | undefined;
+  let waiting: { files: Response; collected(): void } | undefined;
 
   registerRoute(
     `${scope}shared-in`,
     async ({ request, event }) => {
-      const files = await request.formData();
+      const files = new Response(await request.arrayBuffer(), { headers: request.headers });
       const kept = new Promise<void>((collected) => {
         waiting = { files, collected };
         setTimeout(collected, KEPT_MILLISECONDS);
@@ -25,7 +25,7 @@ export function receiveShares(scope: string): void {
   );
 
   registerRoute(`${scope}shared-in/files`, async () => {
-    const response = new Response(waiting?.files ?? new FormData());
+    const response = waiting?.files ?? new Response(new FormData());
     waiting?.collected();
     waiting = undefined;
     return response;

@@ -10,6 +10,7 @@ export const BACKUP_LIMITS = {
   smallestChunk: 16,
   largestChunk: 32 * MEGABYTE,
   recordsBytes: 128 * MEGABYTE,
+  derivedBytes: 4 * MEGABYTE,
   documents: 100_000,
   categories: 10_000,
   pages: 250_000,

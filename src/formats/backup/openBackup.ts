@@ -11,6 +11,7 @@ import { mapInSlices, pause } from '@/model/slices';
 import { readZip, type ZipEntry } from '../zip/readZip';
 import { openChunks } from './chunks';
 import { damaged } from './damage';
+import { derivedIn } from './derived';
 import { cipherFor, readHeader, type BackupTools } from './header';
 import { checkLimit, checkPageLimits } from './limits';
 import { validateRecords, type FileRecord, type PageRecord, type Records } from './records';
@@ -26,8 +27,6 @@ interface LocatedFile {
   entry: ZipEntry;
   sizeBytes: number;
 }
-
-const LOOK_UPS_TO_A_SLICE = 2000;
 
 /** Reads every byte, so a backup that opens will restore. `file` must stay open for `readPage`. */
 export async function openBackup(
@@ -59,7 +58,7 @@ export async function openBackup(
     if (entry.size !== sizeBytes) throw damaged(`${filePath} is not of its record's size`);
     return { record, entry, sizeBytes };
   };
-  const located = await mapInSlices(files, locate, LOOK_UPS_TO_A_SLICE);
+  const located = await mapInSlices(files, locate);
   located.sort((one, other) => one.entry.offset - other.entry.offset);
   await forEachPage(
     located,
@@ -78,6 +77,7 @@ export async function openBackup(
     defaultLeadTimes: records.defaultLeadTimes,
     partial: records.partial,
     readPage: (page) => read(page.filePath),
+    ...derivedIn(tools, entries, files),
   };
 }
 

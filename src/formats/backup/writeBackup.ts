@@ -10,6 +10,7 @@ import type { ByteSink } from '@/model/ports/transfer';
 import { mapInSlices } from '@/model/slices';
 import { createZipWriter } from '../zip/writeZip';
 import { sealChunks } from './chunks';
+import { addDerived } from './derived';
 import { cipherFor, newHeader, type BackupTools } from './header';
 import { checkLimit, checkPageLimits, isLongEnough } from './limits';
 import type { Records } from './records';
@@ -53,12 +54,18 @@ export async function writeBackup(
     });
   const paths = new Map<Page, string>();
   let count = 0;
-  await forEachPage(pages, watch, readUnlessDamaged, async (bytes, page) => {
-    if (!bytes) return;
-    const path = `pages/${++count}.${extensionOf(page.mime)}`;
-    paths.set(page, path);
-    await zip.add(path, bytes, page.crc32);
-  });
+  await forEachPage(
+    pages,
+    watch,
+    (page) => Promise.all([readUnlessDamaged(page), collection.readDerived?.(page)]),
+    async ([bytes, derived], page) => {
+      if (!bytes) return;
+      const path = `pages/${++count}.${extensionOf(page.mime)}`;
+      paths.set(page, path);
+      await zip.add(path, bytes, page.crc32);
+      if (derived) await addDerived(tools, zip, path, derived);
+    },
+  );
 
   // The records come last, when it is known which pages went in.
   const records = await encodeRecords(tools.encoding, await recordsOf(collection, paths));

@@ -2,7 +2,7 @@ import type { FileEntry } from '@zip.js/zip.js';
 import type { Bytes } from '@/model/bytes';
 import { VaultError } from '@/model/errors';
 import type { ByteSource } from '@/model/ports/transfer';
-import { pause } from '@/model/slices';
+import { pauseIfDue } from '@/model/slices';
 
 export interface ZipEntry {
   /** Unpacked. Judge it before `read`, which never gives more. */
@@ -17,7 +17,6 @@ export interface ZipEntry {
 }
 
 const MOST_ENTRIES = 500_000;
-const ENTRIES_TO_A_SLICE = 100;
 
 // Loaded at first use, which keeps it out of the browser's first screen.
 const loadLibrary = (): Promise<typeof import('./library')> => import('./library');
@@ -35,7 +34,7 @@ export async function readZip(source: ByteSource): Promise<Map<string, ZipEntry>
       if (++count > MOST_ENTRIES) throw new Error('The zip has too many entries');
       if (entries.has(entry.filename)) throw new Error('Two files in the zip have one path');
       if (!entry.directory) entries.set(entry.filename, zipEntry(source, entry));
-      if (count % ENTRIES_TO_A_SLICE === 0) await pause();
+      await pauseIfDue();
     }
     return entries;
   });

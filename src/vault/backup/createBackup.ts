@@ -7,6 +7,8 @@ import { VaultError } from '@/model/errors';
 import { checkFreeSpace } from '@/model/freeSpace';
 import type { NewFile, OutgoingLargeFile, TransferPorts } from '@/model/ports/transfer';
 import { defaultLeadTimes } from '../defaultLeadTimes';
+import { derivedToCarry } from '../derived/carried';
+import { derivedBytes } from '../derived/rows';
 import { readPageFile } from '../pageFiles';
 import type { OpenVault } from '../types';
 import { marksOf, type BackupReceipt } from './lastBackup';
@@ -35,7 +37,8 @@ export async function createBackup(
 ): Promise<CreatedBackup> {
   const { clock, files } = vault.device;
   const { documents } = collectionOf(vault, request.ids);
-  checkFreeSpace(estimateBackupBytes(documents), await files.freeBytes());
+  const carried = request.ids ? 0 : await derivedBytes(vault);
+  checkFreeSpace(estimateBackupBytes(documents) + carried, await files.freeBytes());
   const name = `${request.ids ? 'documents' : 'vault'}-${localDate(clock.now())}${BACKUP_EXTENSION}`;
   const file = await createLargeFile(name, 'application/octet-stream');
   return { name, file, receipt: await backUpTo(vault, file, request) };
@@ -82,7 +85,13 @@ export function collectionOf(vault: OpenVault, ids?: readonly string[]): Collect
 
   if (!chosen) {
     const { categories } = snapshot;
-    return { documents, categories, defaultLeadTimes: defaultLeadTimes.read(snapshot), readPage };
+    return {
+      documents,
+      categories,
+      defaultLeadTimes: defaultLeadTimes.read(snapshot),
+      readPage,
+      readDerived: (page) => derivedToCarry(vault, page),
+    };
   }
   // A partner has no need to learn what other categories there are.
   const used = new Set(documents.map(({ categoryId }) => categoryId));

@@ -1,7 +1,7 @@
 import type { Page } from '@/model/page';
 import { pageSource } from '../pageFiles';
 import type { OpenVault } from '../types';
-import { publishTexts } from './pageText';
+import { publishText } from './pageText';
 import { readDerived, wouldFailAgain, writeDerived, type Derived } from './rows';
 
 /** Later sheets of one file are not searched. */
@@ -15,16 +15,16 @@ export async function readPageText(
   page: Page,
   waitForTurn: () => Promise<void>,
 ): Promise<void> {
-  const stored = await readDerived(vault, 'text', [page.filePath]);
-  const { sheets, finished } = stored.get(page.filePath) ?? { sheets: [], finished: false };
-  if (finished) return publishTexts(vault, stored);
+  const stored = await readDerived(vault, 'text', page.filePath);
+  if (stored?.finished) return publishText(vault, page, stored);
+  const sheets = stored?.sheets ?? [];
 
   const now = (): number => vault.device.clock.now().getTime();
   let keptAt = now();
   async function keep(text: Derived['text']): Promise<boolean> {
     keptAt = now();
     const kept = await writeDerived(vault, 'text', { documentId, page }, text);
-    if (kept) publishTexts(vault, [[page.filePath, text]]);
+    if (kept) publishText(vault, page, text);
     return kept;
   }
 

@@ -1,10 +1,12 @@
 import { everyPage } from '@/model/document';
 import { hasCode } from '@/model/errors';
 import { appearanceOf, type Page } from '@/model/page';
-import { forRows, type Statement } from '../storage/store';
+import type { Database } from '@/model/ports/storage';
+import { perVault } from '../perVault';
+import { forRows, sharingTurns, transact, type Statement } from '../storage/store';
 import type { OpenVault } from '../types';
 
-/** What can be made again from a file, and so is sealed beside it but never backed up. */
+/** What can be made again from a file, and is sealed beside it. */
 export interface Derived {
   /** A JPEG in base64, or nothing where the file can't be drawn. */
   thumbnail: { jpeg?: string };
@@ -14,6 +16,25 @@ export interface Derived {
 
 type Kind = keyof Derived;
 
+export type DerivedRow = [filePath: string, kind: Kind, sealed: string];
+
+const labelOf = (kind: Kind, filePath: string): string => `${kind}/${filePath}`;
+
+export async function sealDerived<K extends Kind>(
+  vault: OpenVault,
+  kind: K,
+  filePath: string,
+  value: Derived[K],
+): Promise<DerivedRow> {
+  return [filePath, kind, await vault.sealer.sealValue(labelOf(kind, filePath), value)];
+}
+
+/** Not `forRows`: wrapping thumbnails in JSON would cost more than storing them. */
+export function putDerived(rows: DerivedRow[]): Statement[] {
+  if (rows.length === 0) return [];
+  return [[`INSERT OR REPLACE INTO derived VALUES ${rows.map(() => '(?, ?, ?)')}`, rows.flat()]];
+}
+
 export function forgetDerived(filePaths: string[]): Statement[] {
   return forRows(
     `DELETE FROM derived
@@ -22,33 +43,57 @@ export function forgetDerived(filePaths: string[]): Statement[] {
   );
 }
 
-export async function filesWith(vault: OpenVault, kind: Kind): Promise<Set<string>> {
-  const rows = await vault.store.query<{ filePath: string }>(
-    'SELECT filePath FROM derived WHERE kind = ?',
-    [kind],
+/** For what an import that was stopped has left behind. */
+export function keepDerivedOnlyOf(database: Database, filePaths: string[]): Promise<void> {
+  return database.run(
+    `DELETE FROM derived WHERE rowid IN
+       (SELECT rowid FROM derived WHERE filePath NOT IN (SELECT value FROM json_each(?)))`,
+    [JSON.stringify(filePaths)],
   );
-  return new Set(rows.map((row) => row.filePath));
 }
 
-/** By `filePath`. What is missing or damaged is left out. */
+export async function derivedBytes(vault: OpenVault): Promise<number> {
+  const [row] = await vault.store.query<{ bytes: number }>(
+    'SELECT total(octet_length(sealed)) AS bytes FROM derived',
+  );
+  return row?.bytes ?? 0;
+}
+
+/** The `filePath` of each of these pages that has no such row. */
+export async function filesLacking(
+  vault: OpenVault,
+  kind: Kind,
+  pages: readonly Page[],
+): Promise<Set<string>> {
+  const rows = await vault.store.query<{ value: string }>(
+    `SELECT value FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM derived WHERE kind = ? AND filePath = value)`,
+    [JSON.stringify(pages.map((page) => page.filePath)), kind],
+  );
+  return new Set(rows.map((row) => row.value));
+}
+
+/** A screenful of rows asks for its thumbnails at once, and one query serves them all. */
+const lookUpOf = perVault(({ store }) =>
+  sharingTurns(store, async (database, wanted: [Kind, string][]) => {
+    const rows = await database.all<{ kind: Kind; filePath: string; sealed: string }>(
+      `SELECT kind, filePath, sealed FROM json_each(?)
+       CROSS JOIN derived ON kind = value ->> 0 AND filePath = value ->> 1`,
+      [JSON.stringify(wanted)],
+    );
+    return new Map(rows.map(({ kind, filePath, sealed }) => [labelOf(kind, filePath), sealed]));
+  }),
+);
+
+/** Nothing where it is missing or damaged. */
 export async function readDerived<K extends Kind>(
   vault: OpenVault,
   kind: K,
-  filePaths: string[],
-): Promise<Map<string, Derived[K]>> {
-  const rows = await vault.store.query<{ filePath: string; sealed: string }>(
-    `SELECT filePath, sealed FROM derived
-     WHERE kind = ? AND filePath IN (SELECT value FROM json_each(?))`,
-    [kind, JSON.stringify(filePaths)],
-  );
-  const found = new Map<string, Derived[K]>();
-  await Promise.all(
-    rows.map(async ({ filePath, sealed }) => {
-      const value = await vault.sealer.openValue<Derived[K]>(`${kind}/${filePath}`, sealed);
-      if (value) found.set(filePath, value);
-    }),
-  );
-  return found;
+  filePath: string,
+): Promise<Derived[K] | undefined> {
+  const label = labelOf(kind, filePath);
+  const sealed = (await lookUpOf(vault)([kind, filePath])).get(label);
+  return sealed ? vault.sealer.openValue(label, sealed) : undefined;
 }
 
 /** Stores nothing, and returns false, if the page changed or the vault locked in the meantime. */
@@ -58,17 +103,13 @@ export async function writeDerived<K extends Kind>(
   { documentId, page }: { documentId: string; page: Page },
   value: Derived[K],
 ): Promise<boolean> {
-  const sealed = await vault.sealer.sealValue(`${kind}/${page.filePath}`, value);
+  const row = await sealDerived(vault, kind, page.filePath, value);
   if (vault.closed.aborted) return false;
   return vault.store.exclusive(async (database) => {
     const document = vault.snapshot.getState().byId.get(documentId);
     const appearances = document ? everyPage(document).map(appearanceOf) : [];
     if (!appearances.includes(appearanceOf(page))) return false;
-    await database.run('INSERT OR REPLACE INTO derived VALUES (?, ?, ?)', [
-      page.filePath,
-      kind,
-      sealed,
-    ]);
+    await transact(database, putDerived([row]));
     return true;
   });
 }

@@ -22,7 +22,7 @@ export async function thumbnailOf(
   page: Page,
   signal?: AbortSignal,
 ): Promise<string | undefined> {
-  const thumbnail = await stored(vault, page)
+  const thumbnail = await readDerived(vault, 'thumbnail', page.filePath)
     .then((found) => found ?? makeThumbnail(vault, documentId, page, signal))
     .catch(() => undefined);
   if (!thumbnail?.jpeg) return undefined;
@@ -44,7 +44,7 @@ export function makeThumbnail(
 ): Promise<Derived['thumbnail'] | undefined> {
   return stateOf(vault).drawing(async () => {
     if (signal?.aborted || vault.closed.aborted) return undefined;
-    const made = await stored(vault, page);
+    const made = await readDerived(vault, 'thumbnail', page.filePath);
     if (made) return made;
 
     const thumbnail: Derived['thumbnail'] = {};
@@ -57,8 +57,4 @@ export function makeThumbnail(
     await writeDerived(vault, 'thumbnail', { documentId, page }, thumbnail);
     return thumbnail;
   });
-}
-
-async function stored(vault: OpenVault, page: Page): Promise<Derived['thumbnail'] | undefined> {
-  return (await readDerived(vault, 'thumbnail', [page.filePath])).get(page.filePath);
 }

@@ -5,6 +5,8 @@ import { checkFreeSpace } from '@/model/freeSpace';
 import { mapPages } from '@/model/merge';
 import type { Page } from '@/model/page';
 import { mapInSlices } from '@/model/slices';
+import { derivedIntake } from '../derived/carried';
+import { forgetDerived } from '../derived/rows';
 import { removePageFiles, writePageFile } from '../pageFiles';
 import type { Snapshot } from '../snapshot';
 import type { OpenVault } from '../types';
@@ -42,11 +44,20 @@ export async function importCollection(
       .flatMap(everyPage)
       .filter(({ filePath }) => waiting.has(filePath) && !written.has(filePath));
     const rowBytes = plan.change.documents.length * BYTES_TO_A_ROW;
-    checkFreeSpace(totalBytes(pages) + rowBytes, await files.freeBytes());
+    const derivedBytes = ((collection.derivedBytes ?? 0) * pages.length) / (waiting.size || 1);
+    checkFreeSpace(totalBytes(pages) + rowBytes + derivedBytes, await files.freeBytes());
+    const derived = derivedIntake(vault);
     await forEachPage(pages, watch, async ({ filePath: ticket }) => {
-      const bytes = await collection.readPage(waiting.get(ticket) as Page);
-      written.set(ticket, await writePageFile(vault, bytes));
+      const page = waiting.get(ticket) as Page;
+      const [bytes, carried] = await Promise.all([
+        collection.readPage(page),
+        collection.readDerived?.(page),
+      ]);
+      const filePath = await writePageFile(vault, bytes);
+      written.set(ticket, filePath);
+      await derived.add(filePath, carried);
     });
+    await derived.finish();
     return plan;
   }
 
@@ -76,6 +87,7 @@ export async function importCollection(
   } finally {
     const unused = [...written.values()].filter((filePath) => !inUse.has(filePath));
     await removePageFiles(vault, unused);
+    await vault.store.write(forgetDerived(unused)).catch(() => undefined);
   }
 }
 

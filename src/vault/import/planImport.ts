@@ -22,8 +22,6 @@ export interface ImportPlan {
   summary: ImportSummary;
 }
 
-const DOCUMENTS_TO_A_SLICE = 100;
-
 /** The documents that Replace all would take away, beside those in Recently deleted. */
 export function idsRemovedBy(collection: Collection, snapshot: Snapshot): string[] {
   const arriving = new Set(collection.documents.map(({ id }) => id));
@@ -69,7 +67,7 @@ export async function planImport(
     if (replacing || !same) documents.push(result);
   }
 
-  await mapInSlices(collection.documents, plan, DOCUMENTS_TO_A_SLICE);
+  await mapInSlices(collection.documents, plan);
 
   const change = { documents, categories: categoryChanges(snapshot.categories, categories) };
   if (!replacing) return { change, summary };

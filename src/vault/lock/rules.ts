@@ -1,7 +1,7 @@
 export type LockKind = 'pin' | 'passphrase';
 
 export const PIN_DIGITS = { min: 4, max: 8 };
-export const MIN_PASSPHRASE_LENGTH = 10;
+const MIN_PASSPHRASE_LENGTH = 10;
 export const AUTO_LOCK_CHOICES = [0, 30, 60, 300, 900];
 
 const ATTEMPTS_IN_A_ROUND = 5;

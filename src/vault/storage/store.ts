@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { VaultError } from '@/model/errors';
 import type { Database, SqlValue, StoragePorts } from '@/model/ports/storage';
+import { slicesOf } from '@/model/slices';
 import { MIGRATIONS } from './migrations';
 
 export type Statement = [sql: string, params?: SqlValue[]];
@@ -40,6 +41,27 @@ export function createStore(device: Pick<StoragePorts, 'openDatabase'>): Store {
   };
 }
 
+/** Calls that arrive while one waits in the queue share its turn, and its result. */
+export function sharingTurns<Item, Result>(
+  store: Store,
+  work: (database: Database, items: Item[]) => Promise<Result>,
+): (item: Item) => Promise<Result> {
+  let waiting: { items: Item[]; result: Promise<Result> } | undefined;
+  return (item) => {
+    if (waiting?.items.push(item)) return waiting.result;
+    const items = [item];
+    function admitNoMore(): void {
+      if (waiting?.items === items) waiting = undefined;
+    }
+    const turn = store.exclusive((database) => {
+      admitNoMore();
+      return work(database, items);
+    });
+    waiting = { items, result: turn.finally(admitNoMore) };
+    return waiting.result;
+  };
+}
+
 export async function transact(database: Database, statements: Statement[]): Promise<void> {
   if (statements.length === 0) return;
   await inTransaction(database, async () => {
@@ -54,11 +76,7 @@ const ROWS_TO_A_STATEMENT = 500;
  * round trip to the database's thread.
  */
 export function forRows(sql: string, rows: readonly unknown[]): Statement[] {
-  const statements: Statement[] = [];
-  for (let start = 0; start < rows.length; start += ROWS_TO_A_STATEMENT) {
-    statements.push([sql, [JSON.stringify(rows.slice(start, start + ROWS_TO_A_STATEMENT))]]);
-  }
-  return statements;
+  return slicesOf(rows, ROWS_TO_A_STATEMENT).map((slice) => [sql, [JSON.stringify(slice)]]);
 }
 
 async function inTransaction(database: Database, work: () => Promise<void>): Promise<void> {

@@ -35,7 +35,7 @@ export async function setPinInSettings(page: Page): Promise<void> {
   await button(page, 'Change PIN').waitFor();
 }
 
-export async function setVisibility(page: Page, value: DocumentVisibilityState): Promise<void> {
+async function setVisibility(page: Page, value: DocumentVisibilityState): Promise<void> {
   await page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
