@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command, CommanderError, InvalidArgumentError, Option } from 'commander';
+import { CHOOSABLE_ROLES, type Column } from '@/formats/lists/list';
 import { description, version } from '../package.json';
 
 const DEFAULT_PORT = 8437;
@@ -22,6 +23,13 @@ function portNumber(text: string): number {
   const port = wholeNumber(text);
   if (port > 65535) throw new InvalidArgumentError('It must be at most 65535.');
   return port;
+}
+
+function addColumn(text: string, columns: Column[] = []): Column[] {
+  const [, name, field] = /^(.+)=(\w+)$/.exec(text) ?? [];
+  const role = CHOOSABLE_ROLES.find((each) => each === field);
+  if (name && role) return [...columns, { name, role }];
+  throw new InvalidArgumentError(`After "=" comes one of: ${CHOOSABLE_ROLES.join(', ')}.`);
 }
 
 const program = new Command('expiry-vault')
@@ -78,10 +86,19 @@ program
 
 program
   .command('pack')
-  .description('make a backup from files and folders, ready to merge in the app')
+  .description(
+    'make a backup from files, folders, spreadsheets and exports, ready to merge in the app',
+  )
   .argument('<source...>')
   .option('--out <backup>', 'the file to write')
   .option('--no-read', "don't read dates from the pages")
+  .addOption(
+    new Option('--date-order <order>', "for a list whose dates don't show it").choices([
+      'day-first',
+      'month-first',
+    ]),
+  )
+  .option('--column <name=field>', 'what a column holds, as in "Ends=expiryDate"', addColumn)
   .option('--dry-run', 'only show the documents')
   .option('--json', 'print the documents as one JSON array')
   .action(lazily(() => import('./commands/pack')));

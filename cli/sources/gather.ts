@@ -1,9 +1,12 @@
+import type { Column } from '@/formats/lists';
+import { placeOfSkipped } from '@/language/contents';
 import type { Collection } from '@/model/collection';
+import type { DateOrder } from '@/model/dateSpelling';
 import { everyPage, type Document } from '@/model/document';
 import { matchCategories } from '@/model/matchCategories';
 import type { Page } from '@/model/page';
 import { tools } from '../backupFile';
-import { warn } from '../terminal';
+import { describeFailure, warn } from '../terminal';
 import { findFiles } from './findFiles';
 import { looseFiles } from './looseFiles';
 import type { Source } from './source';
@@ -11,15 +14,30 @@ import type { Source } from './source';
 export interface GatherOptions {
   /** Whether dates are read from the pages. */
   read: boolean;
+  dateOrder?: DateOrder;
+  column?: Column[];
 }
+
+const MANIFEST = /(^|[/\\])manifest\.json$/;
+const LIST = /\.(csv|tsv|tab|txt|xls[xm]?|ods|numbers|zip|json)$/i;
 
 /** Turns what `pack` was given into one collection, and names all that it could not take. */
 export async function gather(paths: string[], options: GatherOptions): Promise<Collection> {
-  const files = (await Promise.all(paths.map(findFiles))).flat();
-  const sources: Source[] = [await looseFiles(files, options.read)];
+  const files = new Set((await Promise.all(paths.map(findFiles))).flat());
+  const sources: Source[] = [];
+  for (const kind of [MANIFEST, LIST]) {
+    for (const file of files) {
+      if (!kind.test(file.path)) continue;
+      const source = await (await import('./listFile')).listFile(file, options);
+      sources.push(source);
+      for (const other of files)
+        if (other === file || source.claims(other.path)) files.delete(other);
+    }
+  }
+  sources.push(await looseFiles([...files], options.read));
 
-  for (const { place, reason } of sources.flatMap((source) => source.skipped)) {
-    warn(`Skipped ${place}: ${reason}`);
+  for (const skipped of sources.flatMap((source) => source.skipped)) {
+    warn(`Skipped ${placeOfSkipped(skipped)}: ${describeFailure(skipped.reason)}`);
   }
   const collection = joinCollections(sources);
   if (collection.documents.length === 0) throw new Error('Found no documents to pack.');
@@ -34,7 +52,9 @@ function joinCollections(collections: Collection[]): Collection {
     const matched = matchCategories(categories, collection.categories, tools.crypto.randomId);
     categories = matched.categories;
     for (const document of collection.documents) {
-      documents.set(document.id, { ...document, categoryId: matched.idFor(document.categoryId) });
+      if (documents.has(document.id)) warn(`Skipped a repeat of ${document.title}.`);
+      else
+        documents.set(document.id, { ...document, categoryId: matched.idFor(document.categoryId) });
       for (const page of everyPage(document)) owners.set(page, collection);
     }
   }

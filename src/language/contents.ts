@@ -1,3 +1,4 @@
+import type { Skipped } from '@/formats/lists';
 import { totalBytes, type Collection } from '@/model/collection';
 import { everyPage } from '@/model/document';
 import { formatFileSize } from './numbers';
@@ -12,4 +13,9 @@ export function describeContents({ documents }: Pick<Collection, 'documents'>): 
     t('common.pages', { count: pages.length }),
     formatFileSize(totalBytes(pages)),
   );
+}
+
+/** "papers.csv, row 12" */
+export function placeOfSkipped({ name, row }: Skipped): string {
+  return row === undefined ? name : t('lists.place', { name, row });
 }

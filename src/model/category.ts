@@ -1,4 +1,5 @@
 import type { LeadTimes } from './document';
+import { LIMITS, shortened } from './limits';
 
 /** Stored under these names and translated for display, so they match across languages. */
 export const DEFAULT_CATEGORIES = [
@@ -47,4 +48,30 @@ export function otherCategory(categories: readonly Category[]): Category {
 /** A document whose category can't be read shows under Other. */
 export function categoryWithId(categories: readonly Category[], id: string): Category {
   return categories.find((category) => category.id === id) ?? otherCategory(categories);
+}
+
+interface CategoryMaker {
+  /** Without a name, Other. */
+  named(name?: string): Category;
+  used(): Category[];
+}
+
+/** For documents that arrive with only the name of their category. */
+export function categoryMaker(present: readonly Category[], newId: () => string): CategoryMaker {
+  const used = new Map<string, Category>();
+  return {
+    named(wished = '') {
+      const own = shortened(wished.normalize('NFC'), LIMITS.categoryName) || 'Other';
+      const key = categoryKey(own);
+      const category = used.get(key) ??
+        categoryNamed(present, own) ?? {
+          id: newId(),
+          name: DEFAULT_CATEGORIES.find((name) => categoryKey(name) === key) ?? own,
+          isSystem: false,
+        };
+      used.set(key, category);
+      return category;
+    },
+    used: () => [...used.values()],
+  };
 }

@@ -11,3 +11,12 @@ export const LIMITS = {
   periodYears: 150,
   earliestDate: '1900-01-01',
 } as const;
+
+export function shortened(text: string, longest: number): string {
+  // The cut may fall inside a character that takes two units.
+  return text
+    .trim()
+    .slice(0, longest)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}

@@ -42,8 +42,37 @@ const instant = Joi.string().isoDate();
 const wholeNumber = Joi.number().integer();
 const point = Joi.object({ x: Joi.number().required(), y: Joi.number().required() });
 
-const fileSchema = Joi.object({
+// The export in the clear holds these keys too.
+
+export const pageKeys = {
   id: id.required(),
+  crop: Joi.array().items(point).length(4),
+  rotation: Joi.valid(0, 90, 180, 270),
+  password: Joi.string().empty(''),
+};
+
+export const versionKeys = {
+  id: id.required(),
+  replacedAt: instant.required(),
+  number: documentFieldsSchema.extract('number'),
+  issuer: documentFieldsSchema.extract('issuer'),
+  startDate: calendarDateSchema,
+  expiryDate: calendarDateSchema,
+};
+
+export const documentKeys = {
+  id: id.required(),
+  createdAt: instant.required(),
+  updatedAt: instant.required(),
+  pinned: Joi.boolean(),
+  snoozedUntil: calendarDateSchema,
+  archivedAt: instant,
+  dateUnchecked: Joi.boolean(),
+  sample: Joi.boolean(),
+};
+
+const fileSchema = Joi.object({
+  ...pageKeys,
   kind: Joi.valid('image', 'pdf').required(),
   filePath: Joi.string().required(),
   // No "+", which keeps out SVG: a picture that can carry a script.
@@ -54,20 +83,12 @@ const fileSchema = Joi.object({
   sizeBytes: wholeNumber.min(0).required(),
   crc32: wholeNumber,
   sha256: Joi.string().pattern(/^[\da-f]{64}$/, 'SHA-256'),
-  crop: Joi.array().items(point).length(4),
-  rotation: Joi.valid(0, 90, 180, 270),
-  password: Joi.string().empty(''),
 });
 
 const pageSchema = fileSchema.keys({ documentId: id.required(), order: wholeNumber.required() });
 
 const versionSchema = Joi.object({
-  id: id.required(),
-  replacedAt: instant.required(),
-  number: documentFieldsSchema.extract('number'),
-  issuer: documentFieldsSchema.extract('issuer'),
-  startDate: calendarDateSchema,
-  expiryDate: calendarDateSchema,
+  ...versionKeys,
   pages: Joi.array().items(fileSchema).required(),
 });
 
@@ -75,17 +96,7 @@ const documentSchema = (documentFieldsSchema as Joi.ObjectSchema)
   .fork('reminderOffsets', (offsets) =>
     offsets.optional().default(STANDARD_LEAD_TIMES.reminderOffsets),
   )
-  .keys({
-    id: id.required(),
-    createdAt: instant.required(),
-    updatedAt: instant.required(),
-    versions: Joi.array().items(versionSchema),
-    pinned: Joi.boolean(),
-    snoozedUntil: calendarDateSchema,
-    archivedAt: instant,
-    dateUnchecked: Joi.boolean(),
-    sample: Joi.boolean(),
-  });
+  .keys({ ...documentKeys, versions: Joi.array().items(versionSchema) });
 
 const categorySchema = Joi.object({
   id: id.required(),

@@ -1,26 +1,15 @@
 import Papa from 'papaparse';
 import { categoryWithId, type Category } from '@/model/category';
-import type { Document, DocumentFields, EarlierVersion } from '@/model/document';
+import type { DocumentFields } from '@/model/document';
 import { createFileNamer, extensionOf, type FileNamer } from '@/model/fileName';
 import { leadPeriods } from '@/model/leadTimes';
 import type { Page } from '@/model/page';
 import { guardFormula, writeDetails, writePeriods } from './cells';
+import type { VaultRecord, WithPages } from './vaultRecord';
 
 export const INDEX_NAME = 'index.csv';
 
 type ExportedPage = Pick<Page, 'id' | 'mime' | 'crop' | 'rotation' | 'password'>;
-
-/** A document whose pages are of any sort that the caller can read. */
-type WithPages<P> = Omit<Document, 'pages' | 'versions'> & {
-  pages: P[];
-  versions?: (Omit<EarlierVersion, 'pages'> & { pages: P[] })[];
-};
-
-/** The last column, as JSON: all that has no column of its own, so that nothing is lost. */
-export type VaultRecord = Omit<
-  WithPages<Omit<ExportedPage, 'mime'> & { file: string }>,
-  keyof DocumentFields
->;
 
 export interface ExportPlan<P> {
   /** Paths are `Category/Title.ext`, safe on every system and different on each. */

@@ -6,7 +6,7 @@ import { detail, sharingErrors } from './detail';
 import { editor, intakeErrors } from './editor';
 import { engineErrors } from './engine';
 import { home } from './home';
-import { lists } from './lists';
+import { listErrors, lists } from './lists';
 import { lock, lockErrors } from './lock';
 import { maintenance } from './maintenance';
 import { platform, storageErrors } from './platform';
@@ -19,6 +19,7 @@ const errors: Record<ErrorCode, string> = {
   ...backupErrors,
   ...engineErrors,
   ...intakeErrors,
+  ...listErrors,
   ...lockErrors,
   ...recordErrors,
   ...sharingErrors,

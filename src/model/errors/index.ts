@@ -1,6 +1,7 @@
 import type { BackupErrorCode } from './backup';
 import type { EngineErrorCode } from './engine';
 import type { IntakeErrorCode } from './intake';
+import type { ListErrorCode } from './lists';
 import type { LockErrorCode } from './lock';
 import type { SharingErrorCode } from './sharing';
 import type { StorageErrorCode } from './storage';
@@ -19,6 +20,7 @@ export type ErrorCode =
   | BackupErrorCode
   | EngineErrorCode
   | IntakeErrorCode
+  | ListErrorCode
   | LockErrorCode
   | SharingErrorCode
   | StorageErrorCode;

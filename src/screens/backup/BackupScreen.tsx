@@ -11,7 +11,7 @@ import { AutomaticCard } from './AutomaticCard';
 import { AutomaticFailure } from './AutomaticFailure';
 import { CreateCard } from './CreateCard';
 import { LastBackup } from './LastBackup';
-import { useKept, type Picked } from './useKept';
+import { useKept } from './useKept';
 import { useStartImport } from './useStartImport';
 
 export function BackupScreen(): ReactNode {
@@ -37,7 +37,7 @@ export function BackupScreen(): ReactNode {
   );
 }
 
-function OpenRow({ purpose, icon }: { purpose: Picked['purpose']; icon: Glyph }): ReactNode {
+function OpenRow({ purpose, icon }: { purpose: 'import' | 'check'; icon: Glyph }): ReactNode {
   const start = useStartImport(purpose);
   const busy = useStore(useKept().job, (job) => job.making !== undefined);
   return (

@@ -4,6 +4,7 @@ import { formatFileSize, joinFacts, t } from '@/language';
 import { Button, Card, Notice, Sheet, space, Text } from '@/ui';
 import { recordBackup } from '@/vault/backup/lastBackup';
 import { useConfirmOwner } from '../gate/useConfirmOwner';
+import { OfferCard } from '../shared/OfferCard';
 import { useVault } from '../shared/vaultContext';
 import { MakingCard } from './MakingCard';
 import { NewPasswordForm } from './NewPasswordForm';
@@ -47,13 +48,7 @@ export function CreateCard(): ReactNode {
     );
   }
   return (
-    <Card>
-      <Text variant="heading" level={2}>
-        {t('backup.intro')}
-      </Text>
-      <Text color="muted" style={styles.aboveButtons}>
-        {t('backup.introText')}
-      </Text>
+    <OfferCard title={t('backup.intro')} text={t('backup.introText')}>
       {failed}
       <Button
         kind="accent"
@@ -65,7 +60,7 @@ export function CreateCard(): ReactNode {
           <NewPasswordForm explanation={t('backup.keepPassword')} onChosen={begin} />
         </Sheet>
       )}
-    </Card>
+    </OfferCard>
   );
 }
 

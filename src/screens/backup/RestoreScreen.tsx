@@ -1,19 +1,18 @@
-import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { formatNumber, t } from '@/language';
-import { Button, Card, Emblem, EmptyState, goBack, ListRow, Notice, Screen } from '@/ui';
+import { t } from '@/language';
+import { Button, Emblem, EmptyState, goBack, Notice, Screen } from '@/ui';
 import { restoreBackup, type RestoredBackup } from '@/vault/backup/restoreBackup';
 import type { ImportMode, ImportSummary } from '@/vault/import/planImport';
 import { useVault } from '../shared/vaultContext';
 import { BackupContents } from './BackupContents';
 import { ImportChoice } from './ImportChoice';
+import { Imported } from './Imported';
 import { OpenBackup } from './OpenBackup';
 import { ProgressCard } from './ProgressCard';
-import { StageHeading } from './StageHeading';
 import { dropPicked, useKept } from './useKept';
-import { usePickBackup } from './useStartImport';
+import { usePickFile } from './useStartImport';
 import { useWatchedWork } from './useWatchedWork';
 
 /** Imports a backup, or only checks one. */
@@ -21,7 +20,7 @@ export function RestoreScreen(): ReactNode {
   const { closed } = useVault();
   const { picked } = useKept();
   const { file, purpose } = useStore(picked);
-  const pick = usePickBackup();
+  const pick = usePickFile();
   const [opened, setOpened] = useState<Omit<RestoredBackup, 'sizeBytes'>>();
 
   // After a lock the file is still there, and only its password is asked again.
@@ -73,23 +72,7 @@ function Import(restored: RestoredBackup): ReactNode {
     void run(async (watch) => setSummary(await restoreBackup(vault, restored, mode, watch)));
   }
 
-  if (summary) {
-    return (
-      <>
-        <StageHeading title={t('backup.restore.imported')} />
-        <Card rows>
-          {(['added', 'updated', 'unchanged', 'removed'] as const).map((kind) => (
-            <ListRow
-              key={kind}
-              title={t(`backup.restore.${kind}`)}
-              value={formatNumber(summary[kind])}
-            />
-          ))}
-        </Card>
-        <Button kind="accent" label={t('common.done')} onPress={() => router.dismissTo('/')} />
-      </>
-    );
-  }
+  if (summary) return <Imported title={t('backup.restore.imported')} summary={summary} />;
   if (progress) {
     return (
       <ProgressCard title={t('backup.progress.importing')} progress={progress} onCancel={cancel} />

@@ -6,7 +6,7 @@ import { createJobStore, endJob, type Job } from './useBackupJob';
 
 export interface Picked {
   file?: LargeFile;
-  purpose: 'import' | 'check';
+  purpose: 'import' | 'check' | 'list';
 }
 
 interface Kept {

@@ -4,8 +4,11 @@ import { useGrace } from '../gate/useGrace';
 import { useDevice, useVault } from '../shared/vaultContext';
 import { dropPicked, useKept, type Picked } from './useKept';
 
-/** Opens the picker and keeps the file for the Restore screen. Says whether one was picked. */
-export function usePickBackup(): (purpose: Picked['purpose']) => Promise<boolean> {
+const screenFor = (purpose: Picked['purpose']): string =>
+  purpose === 'list' ? '/import-export' : '/restore';
+
+/** Opens the picker and keeps the file for its screen. Says whether one was picked. */
+export function usePickFile(): (purpose: Picked['purpose']) => Promise<boolean> {
   const device = useDevice();
   const withGrace = useGrace();
   const { picked } = useKept();
@@ -18,12 +21,12 @@ export function usePickBackup(): (purpose: Picked['purpose']) => Promise<boolean
   };
 }
 
-/** The picker, then the Restore screen. */
+/** The picker, then the screen that takes the file. */
 export function useStartImport(purpose: Picked['purpose'] = 'import'): () => Promise<void> {
-  const pick = usePickBackup();
+  const pick = usePickFile();
   const { closed } = useVault();
   return async () => {
-    if ((await pick(purpose)) && !closed.aborted) router.push('/restore');
+    if ((await pick(purpose)) && !closed.aborted) router.push(screenFor(purpose));
   };
 }
 
@@ -31,6 +34,7 @@ export function useStartImport(purpose: Picked['purpose'] = 'import'): () => Pro
 export function useResumeImport(): void {
   const { picked } = useKept();
   useEffect(() => {
-    if (picked.getState().file) router.navigate('/restore');
+    const { file, purpose } = picked.getState();
+    if (file) router.navigate(screenFor(purpose));
   }, [picked]);
 }

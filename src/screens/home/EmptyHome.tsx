@@ -16,6 +16,7 @@ import { Shelves } from './Shelves';
 export function EmptyHome(): ReactNode {
   const vault = useVault();
   const startImport = useStartImport();
+  const importList = useStartImport('list');
   const layout = useLayout();
   return (
     <Screen large title={t('home.title')} actions={layout !== 'panes' && <LockNowButton />}>
@@ -33,6 +34,7 @@ export function EmptyHome(): ReactNode {
         />
         <View>
           <Button kind="text" label={t('home.empty.restore')} onPress={startImport} />
+          <Button kind="text" label={t('lists.choose')} onPress={importList} />
           <Button
             kind="text"
             label={t('home.samples.add')}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Bell from 'lucide-react-native/icons/bell';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
@@ -27,6 +28,7 @@ export function Settings(): ReactNode {
 
       <SectionHeading title={t('settings.data')} />
       <Card rows>
+        <RouteRow icon={ArrowDownUp} title={t('lists.title')} route="/import-export" />
         <RouteRow icon={History} title={t('settings.deleted')} route="/deleted" />
         <RouteRow icon={ScanSearch} title={t('maintenance.title')} route="/check-vault" />
         <RouteRow icon={Stethoscope} title={t('platform.selfCheck.title')} route="/self-check" />

@@ -32,6 +32,14 @@ export async function tourSettings(page: Page, visit: Visit): Promise<void> {
   await at('Kept on this device');
   await open('Accept', 'Choose a PIN');
   await open('Skip', 'No documents yet');
+  const bytes = Buffer.from('Title,Valid until,Shelf\nPermit,03/04/2028,A\nLease,soon,B');
+  await pickFiles(page, 'Import a list', { name: 'papers.csv', bytes });
+  await page.getByRole('radio', { name: '3 April 2028' }).click();
+  await at('Found 1 document');
+  await open('Shelf');
+  await page.keyboard.press('Escape');
+  await open('Back', 'Import & export');
+  await leave();
   await tab(page, 'Categories').click();
   await at('Categories');
   await open('Identity');

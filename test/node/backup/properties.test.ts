@@ -1,9 +1,19 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { everyPage } from '@/model/document';
 import { contentOf, mergeDocuments } from '@/model/merge';
 import { defaultLeadTimes } from '@/vault/defaultLeadTimes';
-import { backupBytes, documentsIn, importBytes, withQuickKeys } from '../../support/backups';
+import { exportEverything } from '@/vault/sharing/exportEverything';
+import {
+  backupBytes,
+  documentsIn,
+  importBytes,
+  nodeTransfer,
+  withQuickKeys,
+} from '../../support/backups';
+import { importListInto } from '../../support/lists';
+import { tinyPdf } from '../../support/paperless';
 import { openTestVault, storeBytes, testDevice } from '../../support/testVault';
 
 const seed = 4821;
@@ -87,7 +97,7 @@ async function fill(vault, wanted, categoryLeadTimes = undefined) {
   for (const each of stored) {
     each.categoryId = categories[names.indexOf(each.categoryId)].id;
     for (const page of everyPage(each))
-      Object.assign(page, await storeBytes(vault, page.id), { id: page.id });
+      Object.assign(page, await storeBytes(vault, tinyPdf(page.id)), { id: page.id });
   }
   await vault.commit((before) => ({
     erase: [...before.byId.keys()],
@@ -112,6 +122,23 @@ test('any vault survives the round trip, over whatever was there', async () => {
       expect(target.snapshot.getState().categories).toEqual(source.snapshot.getState().categories);
       expect(defaultLeadTimes.read(target.snapshot.getState())).toEqual(defaults);
       expect(await target.device.files.list()).toHaveLength(wanted.flatMap(everyPage).length);
+    }),
+    { seed, numRuns: 25 },
+  );
+});
+
+test('any documents survive the export in the clear, and a second import changes nothing', async () => {
+  const [source, target] = await twoVaults();
+  await fc.assert(
+    fc.asyncProperty(documents, async (wanted) => {
+      fc.pre(wanted.length > 0);
+      await Promise.all([fill(source, wanted), fill(target, [])]);
+      const { file } = await exportEverything(source, nodeTransfer(source.device.folder));
+
+      await importListInto(target, readFileSync(file.path));
+
+      expect(await documentsIn(target)).toEqual(await documentsIn(source));
+      expect((await importListInto(source, readFileSync(file.path))).unchanged).toBe(wanted.length);
     }),
     { seed, numRuns: 25 },
   );
