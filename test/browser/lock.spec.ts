@@ -48,6 +48,7 @@ test('check 7: Auto-lock, and Unlock returns to the draft', async ({ page }) => 
   await button(page, 'Add document').click();
   const files = [{ name: 'lease.pdf', bytes: await makePdf({ lines: ['Lease'] }) }];
   await fillForm(page, { files, category: 'Contracts' });
+  await page.getByText('Page 1 of 1').waitFor();
   await leaveFor(page, 1);
   await field(page, 'Title').fill('Flat lease');
 

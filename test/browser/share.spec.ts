@@ -91,6 +91,7 @@ test('an earlier version leaves by itself, and selected documents together', asy
   await button(app, 'Share').click();
   expect(await confirmAndReceive(app, 'Share original')).toEqual({ 'Visa.pdf': Buffer.from(old) });
 
+  await app.waitForURL(/\/version\//);
   await app.goto('/');
   await button(app, 'Filter and select').click();
   await app.getByRole('button', { name: 'Select several' }).click();

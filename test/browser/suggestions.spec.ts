@@ -27,7 +27,7 @@ test('offline, a passport photo is saved with its date in five taps and no typin
   await button(page, 'Camera').click();
   await button(page, 'Take photo').click();
   await expect(expiry(page)).toHaveValue('15 Apr 2035', { timeout: 120_000 });
-  await expect(page.getByRole('img', { name: '15 April 2035' }).locator('img')).toBeVisible();
+  await expect(page.getByRole('img', { name: '15 April 2035' })).toBeVisible();
   await page.getByRole('radio', { name: 'Identity' }).click();
   await expect(page.getByRole('checkbox', { name: '6 months' })).not.toBeChecked();
   await saveForm(page);

@@ -18,7 +18,7 @@ export function AdWindow({ children }: { children: ReactNode }): ReactNode {
     <View
       style={styles.fills}
       onStartShouldSetResponderCapture={noticeTouch}
-      onFocus={openAd.forgo}
+      {...{ onKeyDownCapture: openAd.forgo }}
     >
       {children}
     </View>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 
@@ -9,7 +8,7 @@ import type { Browser, BrowserOffers } from '@/model/ports/system';
 import { Button, Notice, Sheet, Text } from '@/ui';
 import { sealedValue } from '@/vault/sealedValue';
 
-import { useDevice, useSnapshot, useToday, useVault } from '../shared/vaultContext';
+import { useSnapshot, useToday, useVault } from '../shared/vaultContext';
 
 const QUIET_DAYS = 30;
 const warningDismissedOn = sealedValue<CalendarDate | undefined>(
@@ -17,16 +16,11 @@ const warningDismissedOn = sealedValue<CalendarDate | undefined>(
   undefined,
 );
 
-/** Home's lines about the browser that the app runs in. A phone shows none. */
-export function BrowserNotices(): ReactNode {
-  const { browser } = useDevice();
-  return browser && <Notices browser={browser} />;
-}
-
-function Notices({ browser }: { browser: Browser }): ReactNode {
+/** Home's line where the browser may clear the vault. */
+export function StorageNotice({ browser }: { browser: Browser }): ReactNode {
   const vault = useVault();
   const today = useToday();
-  const { install, update } = useSyncExternalStore(browser.onOffers, browser.offers);
+  const { install } = useSyncExternalStore(browser.onOffers, browser.offers);
   const holdsDocuments = useSnapshot((snapshot) => snapshot.documents.length > 0);
   const dismissedOn = useSnapshot(warningDismissedOn.read);
   const [kept, setKept] = useState(true);
@@ -41,13 +35,6 @@ function Notices({ browser }: { browser: Browser }): ReactNode {
 
   return (
     <>
-      {update && (
-        <Notice
-          icon={RefreshCw}
-          message={t('platform.update.ready')}
-          action={{ label: t('platform.update.restart'), onPress: update }}
-        />
-      )}
       {holdsDocuments && !kept && !quiet && (
         <Notice
           icon={ShieldAlert}
