@@ -16,9 +16,9 @@ async function backupOf(entries) {
   const pagesOf = (pages = []) =>
     Promise.all(
       pages.map(async (page) => {
-        const { bytes, ...more } = page instanceof Uint8Array ? { bytes: page } : page;
+        const { bytes, derived, ...more } = page instanceof Uint8Array ? { bytes: page } : page;
         const id = randomUUID();
-        files.set(id, bytes);
+        files.set(id, { bytes, derived });
         return { id, filePath: id, ...(await pageFacts(tools, id, bytes)), ...more };
       }),
     );
@@ -49,7 +49,12 @@ async function backupOf(entries) {
   const chunks = [];
   await writeBackup(
     tools,
-    { documents, categories, readPage: async ({ id }) => files.get(id) },
+    {
+      documents,
+      categories,
+      readPage: async ({ id }) => files.get(id).bytes,
+      readDerived: async ({ id }) => files.get(id).derived,
+    },
     PASSWORD,
     { write: async (bytes) => void chunks.push(Buffer.from(bytes)) },
   );
