@@ -17,16 +17,24 @@ function project(platform) {
     displayName: platform,
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: ['<rootDir>/test/phone/support/useStandIns.ts'],
+    setupFilesAfterEnv: ['likeHermes', 'useStandIns'].map(
+      (name) => `<rootDir>/test/phone/support/${name}.ts`,
+    ),
     transform: {
       ...preset.transform,
       // Metro gives `import()` its meaning in the app, and jest has none for it.
       [SCRIPTS]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
     },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
-    ),
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
+      ),
+      // Hundreds of files that are compiled already.
+      '/node_modules/expo-router/build/',
+    ],
     moduleNameMapper: {
+      // These two are exported to `import` alone, and jest asks with `require`.
+      '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       ...preset.moduleNameMapper,

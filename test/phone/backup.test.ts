@@ -21,16 +21,15 @@ import { shareSheet } from './support/shareSheet';
 const pages = [randomBytes(1_300_000), randomBytes(90)];
 const vault = createVault(device, vaultWords);
 const open = () => vault.state.getState().open;
-const cached = () =>
-  readdirSync(disk.cache, { recursive: true, withFileTypes: true }).filter((entry) =>
-    entry.isFile(),
-  );
+const cached = () => [disk.cache, disk.temporary].flatMap(disk.filesIn);
 const holdsThePages = (path) =>
   Buffer.concat(readFromOutside(path).pagesOf('Passport')).equals(Buffer.concat(pages));
 
 async function pickAndImport(bytes) {
   chooseFiles.mockResolvedValueOnce([{ name: 'My vault [1].vaultbackup', bytes }]);
+  const before = cached().length;
   const file = await device.pickLargeFile();
+  expect(cached()).toHaveLength(before + 1);
   // As at a lock between picking the file and typing its password.
   await device.removePlainCopies();
   await device.sweepTransfers();
@@ -43,11 +42,6 @@ async function shareBackup() {
   await file.offer();
   return shareSheet.offers.at(-1).files[0];
 }
-
-beforeAll(() => {
-  // Hermes has none, so deflated entries must go through zip.js's own code.
-  globalThis.DecompressionStream = undefined;
-});
 
 beforeEach(async () => {
   await vault.deleteAllData();

@@ -1,10 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
-import { redirectSystemPath } from '@/app/+native-intent';
 import { device } from '@/device';
 
 import { pickDay } from './standIns/@react-native-community/datetimepicker';
@@ -12,7 +10,7 @@ import { lens } from './standIns/expo-camera';
 import { chooseFiles } from './standIns/expo-document-picker';
 import { choosePhotos } from './standIns/react-native-image-picker';
 import { disk } from './support/disk';
-import { launchApp, press } from './support/launchApp';
+import { become, launchApp, press, shareIn } from './support/launchApp';
 import { sharedIn } from './support/sharedIn';
 
 const MARKER = 'plain to see';
@@ -20,12 +18,8 @@ const file = (name, text) => ({ name, bytes: new Uint8Array(Buffer.from(text, 'l
 const photo = (name) => file(name, `\xff\xd8\xff\xda ${MARKER} ${name} \xff\xd9`);
 const pdf = (name) => file(name, `%PDF-1.7 ${MARKER} %%EOF`);
 
-function plainCopies() {
-  return readdirSync(disk.root, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name))
-    .filter((path) => readFileSync(path).includes(MARKER));
-}
+const plainCopies = () =>
+  disk.filesIn(disk.root).filter((path) => readFileSync(path).includes(MARKER));
 
 test('pages come in from every source, and no plain copy stays behind', async () => {
   await launchApp();
@@ -56,8 +50,8 @@ test('pages come in from every source, and no plain copy stays behind', async ()
   await press('Discard');
   await screen.findByRole('button', { name: 'Add document' });
 
-  sharedIn.payloads = [pdf('Boiler warranty.pdf')];
-  act(() => router.push(redirectSystemPath({ path: 'expiryvault://expo-sharing' })));
+  await become('background');
+  await shareIn(pdf('Boiler warranty.pdf'));
   await screen.findByDisplayValue('Boiler warranty');
   await waitFor(() => expect(plainCopies()).toEqual([]));
 });

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 
 import { removePlainCopies } from '@/device/lock/plainCopies';
 import { sharingPorts } from '@/device/sharing';
@@ -16,8 +16,7 @@ const outgoing = (name: string, ...bytes: number[]) => ({
   read: async () => new Uint8Array(bytes),
 });
 
-const filesInCache = () =>
-  readdirSync(disk.cache, { recursive: true, withFileTypes: true }).filter((each) => each.isFile());
+const filesInCache = () => disk.filesIn(disk.cache);
 
 jest.useFakeTimers();
 

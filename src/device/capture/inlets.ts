@@ -1,19 +1,18 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths, type Directory } from 'expo-file-system';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
 } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { VaultError } from '@/model/errors';
 import type { IncomingFile } from '@/model/page';
 import type { CapturePorts } from '@/model/ports/capture';
 
-import { leftInIosTmp, newPlainFolder } from '../lock/plainCopies';
+import { newPlainFolder } from '../lock/plainCopies';
 import { phoneFile } from './phoneFile';
+import { pickDocuments } from './pickDocuments';
 
 function androidPhotoCopies(): (Directory | File)[] {
   return Paths.cache.list().filter(({ name }) => name.startsWith('rn_image_picker_lib_temp_'));
@@ -44,15 +43,8 @@ async function pickPhotos(limit: number): Promise<IncomingFile[]> {
 
 async function pickFiles(mimes: string[]): Promise<IncomingFile[]> {
   try {
-    // Without the copy, a file that another app streams can be read as empty.
-    const options = { type: mimes, multiple: true, copyToCacheDirectory: true };
-    const { assets } = await getDocumentAsync(options);
-    // The library copied from an inbox, which iOS had filled with copies of its own.
-    const inboxes = Platform.OS === 'ios' ? leftInIosTmp() : [];
-    for (const inbox of inboxes) {
-      if (inbox instanceof Directory) inbox.list().forEach((copy) => copy.delete());
-    }
-    return (assets ?? []).map(({ uri, name }) => phoneFile(new File(uri), name));
+    const copies = await pickDocuments({ type: mimes, multiple: true });
+    return copies.map(({ uri, name }) => phoneFile(new File(uri), name));
   } catch (error) {
     throw new VaultError('picker-failed', {}, error);
   }

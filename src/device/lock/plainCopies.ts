@@ -20,6 +20,7 @@ export function newPlainFolder(): Directory {
 
 /** The photo picker writes loose files there, and the system's document picker an inbox. */
 export function leftInIosTmp(): (Directory | File)[] {
+  if (Platform.OS !== 'ios') return [];
   const tmp = new Directory(Paths.document.parentDirectory, 'tmp');
   if (!tmp.exists) return [];
   return tmp.list().filter((entry) => entry instanceof File || entry.name.endsWith('-Inbox'));
@@ -28,7 +29,7 @@ export function leftInIosTmp(): (Directory | File)[] {
 export async function removePlainCopies(): Promise<void> {
   const copies = [
     ...Paths.cache.list().filter((entry) => LEFT_IN_CACHE.test(entry.name)),
-    ...(Platform.OS === 'ios' ? leftInIosTmp() : []),
+    ...leftInIosTmp(),
   ];
   // One that can't be removed must not shelter the rest.
   await Promise.allSettled(copies.map(async (copy) => copy.delete()));

@@ -80,7 +80,12 @@ export const notifications: Notifications = {
     }
     await System.setNotificationCategoryAsync(
       ONE_DOCUMENT,
-      BUTTONS.map((button) => ({ identifier: button, buttonTitle: labels[button] })),
+      BUTTONS.map((button) => ({
+        identifier: button,
+        buttonTitle: labels[button],
+        // Documented as the default, but on iOS the library leaves the app shut unless told.
+        options: { opensAppToForeground: true },
+      })),
     );
   },
   async permission() {

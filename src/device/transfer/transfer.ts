@@ -1,10 +1,10 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { VaultError } from '@/model/errors';
 import type { TransferPorts } from '@/model/ports/transfer';
+import { pickDocuments } from '../capture/pickDocuments';
 import { deviceCrypto } from '../storage/crypto';
 import { reportingDiskFull } from '../storage/diskFull';
 import { androidFolders } from './androidFolders';
@@ -14,10 +14,7 @@ export const transferPorts: TransferPorts = {
   ...cache.ports,
 
   async pickLargeFile() {
-    // A cloud drive may hand over a pipe, which has no size and can't be read at an offset. Only
-    // the picker's own copy reads one to its end.
-    const picked = await reportingDiskFull(() => getDocumentAsync({ copyToCacheDirectory: true }));
-    const [asset] = picked.assets ?? [];
+    const [asset] = await reportingDiskFull(pickDocuments);
     // Moved out of the picker's folder, which is swept when the vault locks.
     return asset && openCopy(asset.name, (to) => new File(asset.uri).move(to));
   },

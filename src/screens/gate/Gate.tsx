@@ -8,6 +8,7 @@ import { OpenVaultContext, useDevice, useLockableVault, useSettings } from '../s
 import { AdWindow } from './AdWindow';
 import { Cover } from './Cover';
 import { FirstLaunch } from './FirstLaunch';
+import { useLinksPassing } from './heldLinks';
 import { OwnerPrompt } from './OwnerPrompt';
 import { StartFailure } from './StartFailure';
 import { useLockKind } from './useLockKind';
@@ -25,6 +26,7 @@ export function Gate({ children }: { children: ReactNode }): ReactNode {
   const admitted = state.status === 'open' && adConsent !== 'unset' && lockOffered;
   const restoreNext = useRef(false);
   useRoutesKept(admitted, state.status);
+  useLinksPassing(admitted && inFront);
 
   useEffect(() => {
     // If the system refuses, our own cover is still drawn.

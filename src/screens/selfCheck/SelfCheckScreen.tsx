@@ -13,6 +13,7 @@ import {
   type PartResult,
 } from '@/vault/selfCheck/runSelfCheck';
 
+import { useGrace } from '../gate/useGrace';
 import { useDevice } from '../shared/vaultContext';
 
 const MARKS = {
@@ -35,6 +36,7 @@ function outcomeText({ outcome, milliseconds }: PartResult): string {
 
 export function SelfCheckScreen(): ReactNode {
   const device = useDevice();
+  const withGrace = useGrace();
   const toast = useToast();
   const [results, setResults] = useState<PartResult[]>();
   const verdict = results?.length === PARTS.length ? verdictOf(results) : undefined;
@@ -43,9 +45,9 @@ export function SelfCheckScreen(): ReactNode {
   function run(): Promise<void> {
     setResults([]);
     const notice = { title: t('platform.selfCheck.title'), body: t('platform.selfCheck.notice') };
-    return runSelfCheck(device, notice, (result) =>
-      setResults((earlier = []) => [...earlier, result]),
-    );
+    const add = (result: PartResult): void => setResults((earlier = []) => [...earlier, result]);
+    // Android reports its permission dialog as time in the background.
+    return withGrace(() => runSelfCheck(device, notice, add));
   }
 
   async function copyReport(): Promise<void> {

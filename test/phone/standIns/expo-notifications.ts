@@ -1,4 +1,8 @@
-import type { NotificationContentInput, NotificationHandler } from 'expo-notifications';
+import type {
+  NotificationAction,
+  NotificationContentInput,
+  NotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 type Trigger =
@@ -32,7 +36,7 @@ function freshInstall() {
     pending: [] as Request[],
     onShow: [] as Request[],
     channels: new Map<string, { name: string; importance: number }>(),
-    categories: new Map<string, { identifier: string; buttonTitle: string }[]>(),
+    categories: new Map<string, NotificationAction[]>(),
     handler: null as NotificationHandler | null,
     lastResponse: null as Response | null,
   };
@@ -51,6 +55,10 @@ export const system = {
     system.onShow.push(...due);
   },
   tap(request: Request, actionIdentifier = DEFAULT_ACTION) {
+    const buttons = system.categories.get(request.content.categoryIdentifier);
+    const button = buttons?.find(({ identifier }) => identifier === actionIdentifier);
+    // The documented default of `true` holds on Android alone.
+    if (button && !(button.options?.opensAppToForeground ?? onAndroid)) return;
     const response = { actionIdentifier, notification: { date: +request.firesAt, request } };
     system.lastResponse = response;
     if (!onAndroid || actionIdentifier === DEFAULT_ACTION) {

@@ -2,8 +2,12 @@ import { Platform } from 'react-native';
 
 export const switcher = { blanked: false };
 
-export async function preventScreenCaptureAsync() {
-  if (Platform.OS === 'android') switcher.blanked = true;
+const usedKeys = new Set<string>();
+
+/** The library passes on only the first call with each key. */
+export async function preventScreenCaptureAsync(key = 'default') {
+  if (Platform.OS === 'android' && !usedKeys.has(key)) switcher.blanked = true;
+  usedKeys.add(key);
 }
 
 export async function enableAppSwitcherProtectionAsync() {

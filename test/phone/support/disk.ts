@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -15,6 +15,10 @@ export const disk = {
   /** A write of more than this fails. At 0, so does a write to the database. */
   freeBytes: ROOM,
   excludedFromBackup: [] as string[],
+  filesIn: (folder: string) =>
+    readdirSync(folder, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map((entry) => join(entry.parentPath, entry.name)),
   remove: () => rmSync(root, { recursive: true, force: true }),
   /** As after a fresh install. */
   wipe() {
