@@ -20,11 +20,13 @@ export interface Context {
   sheets: SheetFacts[];
   kind: DocumentKind | undefined;
   order: DateOrder | undefined;
+  today: CalendarDate;
 }
 
 export const STRENGTH = {
-  zone: 12,
-  namedPeriod: 9,
+  zone: 16,
+  extended: 12,
+  namedPeriod: 10,
   named: 8,
   likely: 6,
   implied: 5,
@@ -32,7 +34,10 @@ export const STRENGTH = {
   possible: 2,
 };
 
-export function passesOf({ file, sheet, isOcr }: SheetFacts, { sheets }: Context): SheetFacts[] {
+export function passesOf(
+  { file, sheet, isOcr }: SheetFacts,
+  { sheets }: Pick<Context, 'sheets'>,
+): SheetFacts[] {
   return sheets.filter(
     (other) => other.file === file && other.sheet === sheet && other.isOcr === isOcr,
   );

@@ -25,15 +25,20 @@ const CUES: DateCue[] = [
   'issue',
   'birth',
   'other',
+  'due',
   'until',
   'from',
 ];
 const MOST_WORDS_AFTER_CUE = 6;
 
-export const findDateCues = languageFinder(CUES, ({ dateCues }, cue) => dateCues[cue]);
+export const findDateCues = languageFinder(
+  CUES,
+  ({ dateCues }, cue) => dateCues[cue],
+  ({ dateCues }, cue) => dateCues[cue],
+);
 
 function wordsPattern(words: string[]): string {
-  return `${WORD_START}${anyOf(words).replaceAll('.', '\\.')}${WORD_END}`;
+  return `${WORD_START}${anyOf(words)}${WORD_END}`;
 }
 
 const CLOCK_WORD = wordsPattern(inEveryLanguage(({ clockWords }) => clockWords));
@@ -55,6 +60,19 @@ export function withoutTimes(plain: string): string {
   return plain.replace(TIME_OF_DAY, (time) => ' '.repeat(time.length));
 }
 
+/** The "AB" of "77-AB-1209" is not the German for "from". */
+function isInIdentifier(text: string, { start, end }: Span): boolean {
+  return (
+    end - start <= 3 && /\d[-/]$/.test(text.slice(0, start)) && /^[-/]\d{3}/.test(text.slice(end))
+  );
+}
+
+function whatIsDue(text: string, due: Span, before: Found<DateCue> | undefined): DateCue {
+  return before?.tag === 'renewal' && wordCount(text.slice(before.end, due.start)) <= 1
+    ? 'renewal'
+    : 'other';
+}
+
 export function cuesIn({ plain }: Passage, { start, end }: Span): Found<DateCue>[] {
   const text = plain.slice(start, end);
   const timeless = withoutTimes(text);
@@ -65,7 +83,12 @@ export function cuesIn({ plain }: Passage, { start, end }: Span): Found<DateCue>
         cue.end - cue.start > 1 ||
         /^[ :]*$/.test(text.charAt(cue.start - 1) + text.charAt(cue.end)),
     )
-    .map((cue) => ({ ...cue, start: start + cue.start, end: start + cue.end }));
+    .filter((cue) => !isInIdentifier(text, cue))
+    .map((cue, at, all) => ({
+      tag: cue.tag === 'due' ? whatIsDue(text, cue, all[at - 1]) : cue.tag,
+      start: start + cue.start,
+      end: start + cue.end,
+    }));
 }
 
 export function wordsBetween({ plain }: Passage, start: number, end: number): number {
@@ -94,6 +117,12 @@ export function nameBefore(
   return cue && wordsBetween(passage, cue.end, span.end) <= mostWords
     ? labelFrom(passage, cue, span)
     : undefined;
+}
+
+/** Contracts name a date after giving it: 1 May 2030 (the "Expiry Date"). */
+export function bracketAfter({ plain }: Passage, { end }: Span): Span {
+  const [bracket = ''] = /^ \([a-zа-я ,"“”«»']{3,50}\)/.exec(plain.slice(end, end + 60)) ?? [];
+  return { start: end, end: end + bracket.length };
 }
 
 export function labelBefore(passage: Passage, span: Span): Label | undefined {

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@/model/calendar';
 import type { DateOrder } from '@/model/dateSpelling';
 import { dateFromParts } from '@/model/dateSpelling/dates';
 import { anyOf } from '@/model/dateSpelling/patterns';
-import { inEveryLanguage, LANGUAGES, listOf } from '@/model/languages';
+import { inEveryLanguage, LANGUAGES, listOf, onEveryCard, type Phrases } from '@/model/languages';
 import {
   DAY_FIRST_SIGNS,
   MONTH_FIRST_PATTERNS,
@@ -50,18 +50,24 @@ const findPhraseSigns = phraseFinder<OrderSign>([
   ['britishSpelling', 'licence, authorised, organisation, centre, programme'],
 ]);
 
-const findLanguageWords = phraseFinder(
-  Object.values(LANGUAGES).map(({ alwaysDayFirst, commonWords, dateCues, kinds }) => [
-    alwaysDayFirst,
-    [
-      commonWords,
-      dateCues.expiry,
-      dateCues.validity,
-      dateCues.issue,
-      ...Object.values(kinds).map(([names]) => names),
-    ].join(),
-  ]),
-);
+const findLanguageWords = phraseFinder<boolean>([
+  [
+    true,
+    onEveryCard(({ dateCues, kinds }) => Object.values({ ...dateCues, ...kinds }).join()).join(),
+  ],
+  ...Object.values(LANGUAGES).map(
+    ({ alwaysDayFirst, commonWords, dateCues, kinds }): [boolean, Phrases] => [
+      alwaysDayFirst,
+      [
+        commonWords,
+        dateCues.expiry,
+        dateCues.validity,
+        dateCues.issue,
+        ...Object.values(kinds).map(([names]) => names),
+      ].join(),
+    ],
+  ),
+]);
 
 function isInDayFirstLanguage(plain: string): boolean {
   const found = findLanguageWords(plain.slice(0, ENOUGH_TO_TELL_LANGUAGE));
@@ -94,18 +100,24 @@ export function exactMonths(from: CalendarDate, to: CalendarDate): number {
   return first === 1 && endsMonth ? Math.max(months + 1, 0) : 0;
 }
 
+function isFullDate({ monthOnly, needsLabel, label }: PrintedDate): boolean {
+  return !monthOnly && (!needsLabel || !!label);
+}
+
+/** A day over 12 leaves one order only. */
+export function signOfHighDay(date: PrintedDate): OrderSign[] {
+  if (!isFullDate(date) || date.readings.length > 1) return [];
+  const { order } = date.readings[0]!;
+  if (order === 'unambiguous') return [];
+  return [order === 'day-first' ? 'dayFirstDate' : 'monthFirstDate'];
+}
+
 function signsOfDate(date: PrintedDate, previous: PrintedDate | undefined): OrderSign[] {
-  if (date.monthOnly || (date.needsLabel && !date.label)) return [];
+  if (!isFullDate(date)) return [];
   const text = date.passage.plain.slice(date.start, date.end);
   if (/[a-z]/.test(text)) return [/^\d/.test(text) ? 'dayBeforeMonthName' : 'dayAfterMonthName'];
 
   const signs: OrderSign[] = /^\d\d?[. ]/.test(text) ? ['dottedDate'] : [];
-  const only =
-    date.readings.length === 1 &&
-    date.tokens.every(({ confidence }) => confidence > 0.6) &&
-    date.readings[0]!.order;
-  if (only === 'day-first') signs.push('dayFirstDate');
-  if (only === 'month-first') signs.push('monthFirstDate');
 
   const isUsualPeriod = (order: DateOrder): boolean => {
     const months = previous

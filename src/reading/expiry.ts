@@ -1,9 +1,11 @@
 import { addPeriod, type CalendarDate, daysBetween } from '@/model/calendar';
+import type { DateOrder } from '@/model/dateSpelling';
 import type { DocumentKind } from '@/model/languages';
 import type { SuggestedDate, Suggestions } from '@/model/suggestions';
-import { type Claim, type Context, STRENGTH } from './claims';
-import { likeliestOrder, readingIn } from './dayOrder';
-import { KINDS, surelyNeverExpires } from './kinds';
+import { type Claim, type Context, passesOf, STRENGTH } from './claims';
+import { likeliestOrder, readingIn, signOfHighDay } from './dayOrder';
+import { hintedKind, KINDS, surelyNeverExpires } from './kinds';
+import { isCredible } from './legibility';
 import { printedClaims } from './printedClaims';
 import type { SheetFacts } from './sheetFacts';
 import { STARTING_CUES } from './statedTerms';
@@ -75,6 +77,17 @@ function precedesEveryStart({ date, strength }: Claim, { sheets, order }: Contex
   return strength < STRENGTH.zone && starts.length > 0 && starts.every((start) => start >= date);
 }
 
+/** One misread digit must not turn every date on the sheet round. */
+function orderOf(sheets: SheetFacts[]): DateOrder | undefined {
+  return likeliestOrder(
+    sheets.flatMap((sheet) => {
+      const passes = passesOf(sheet, { sheets });
+      const credible = sheet.dates.filter((date) => isCredible(date, passes));
+      return [...sheet.orderSigns, ...credible.flatMap(signOfHighDay)];
+    }),
+  );
+}
+
 function suggested({ date, place, startDate, term }: Claim): SuggestedDate {
   return term ? { date, place, startDate, term } : { date, place };
 }
@@ -89,11 +102,7 @@ export function chooseExpiry(
   kind: DocumentKind | undefined,
   today: CalendarDate,
 ): Verdict {
-  const context = {
-    sheets,
-    kind,
-    order: likeliestOrder(sheets.flatMap(({ orderSigns }) => orderSigns)),
-  };
+  const context = { sheets, kind, today, order: orderOf(sheets) };
   const latest = addPeriod(today, { count: YEARS_AHEAD, unit: 'year' });
   const claims = ranked(
     sheets
@@ -114,9 +123,10 @@ export function chooseExpiry(
     return choiceOf(claims.filter(({ strength }) => isPurchase && strength >= STRENGTH.workedOut));
   }
 
-  const isUnlikely = kind && KINDS[kind].expires === 'never';
+  const hint = kind ?? hintedKind(sheets.flatMap(({ kindSigns }) => kindSigns));
+  const isUnlikely = hint && KINDS[hint].expires === 'never';
   const least = isUnlikely
-    ? STRENGTH.named - 1
+    ? STRENGTH.named
     : sheets.some(({ deniesExpiry }) => deniesExpiry)
       ? STRENGTH.likely
       : STRENGTH.workedOut;

@@ -1,6 +1,6 @@
 import { boundsAround } from '@/model/bounds';
 import type { Span } from '@/model/dateSpelling/patterns';
-import type { Language } from '@/model/languages';
+import type { DocumentKind, Language } from '@/model/languages';
 import {
   type Line,
   lineAt,
@@ -16,6 +16,10 @@ import { languageFinder, type PhraseFinder } from './phrases';
 export interface Guess {
   text: string;
   weight: number;
+  /** It is labelled as a passport's or an ID card's, which other documents only cite. */
+  isOfIdentity?: boolean;
+  /** The kinds of document that its label speaks of. */
+  kinds?: DocumentKind[];
 }
 
 const LONGEST_VALUE = 60;

@@ -14,12 +14,14 @@ interface Traits {
   isBroad?: boolean;
   /** Its typical words are seen on nothing else, while it names other kinds in passing. */
   hasOwnWords?: boolean;
+  /** It is often headed with the name of this other kind. */
+  goesBy?: DocumentKind;
 }
 
 export const KINDS: Record<DocumentKind, Traits> = {
   passport: { category: 'Identity', expires: 'usually', isPersonal: true },
   identityCard: { category: 'Identity', expires: 'usually', isPersonal: true },
-  visa: { category: 'Identity', expires: 'usually', isPersonal: true },
+  visa: { category: 'Identity', expires: 'usually', isPersonal: true, isBroad: true },
   residencePermit: { category: 'Identity', expires: 'usually', isPersonal: true },
   civilRecord: { category: 'Identity', expires: 'sometimes', isPersonal: true },
   drivingLicence: { category: 'Vehicle', expires: 'usually', isPersonal: true },
@@ -36,7 +38,7 @@ export const KINDS: Record<DocumentKind, Traits> = {
   paymentCard: { category: 'Finance', expires: 'usually' },
   payslip: { category: 'Work', expires: 'never', hasOwnWords: true },
   employmentContract: { category: 'Work', expires: 'usually' },
-  badge: { category: 'Work', expires: 'usually', isPersonal: true },
+  badge: { category: 'Work', expires: 'usually', isPersonal: true, goesBy: 'identityCard' },
   professionalLicence: { category: 'Work', expires: 'usually', isPersonal: true },
   certificate: { category: 'Work', expires: 'sometimes', isPersonal: true, isBroad: true },
   membership: { category: 'Other', expires: 'usually' },
@@ -53,6 +55,9 @@ export interface KindSign {
 }
 
 const LEAST_SCORE = 2;
+const LEAST_HINT = 1;
+/** A PDF's text has one after each letter of a widely set heading. */
+const SPACE_AFTER_LETTER = /(?<=(?:^| )\S) /g;
 export const CARD_NUMBER = /^\W{0,2}\d{4} ?(?:\d{4} ?\d{4} \d{4}|\d{6} \d{5})\W{0,2}$/;
 
 export const MOST_LINES_ON_A_CARD = 70;
@@ -71,8 +76,16 @@ const CARD_SHAPES: [shape: RegExp, kind: DocumentKind, weight: number][] = [
 ];
 
 const ALL_KINDS = Object.keys(KINDS) as DocumentKind[];
-export const findKindNames = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][0]);
+export const findKindNames = languageFinder(
+  ALL_KINDS,
+  ({ kinds }, kind) => kinds[kind][0],
+  ({ kinds }, kind) => kinds[kind],
+);
 const findTypicalWords = languageFinder(ALL_KINDS, ({ kinds }, kind) => kinds[kind][1]);
+
+export function kindsSpokenOf(plain: string): DocumentKind[] {
+  return [...findKindNames(plain), ...findTypicalWords(plain)].map(({ tag }) => tag);
+}
 
 /** Rows that start with a date and go on to an amount. */
 function isLedger(lines: Line[]): boolean {
@@ -88,16 +101,17 @@ function isLedger(lines: Line[]): boolean {
 export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindSign[] {
   const lines = passages.flatMap((passage) => passage.lines);
   const usualHeight = median(lines.map(({ letterHeight }) => letterHeight));
-  const topLines = lines.filter((line) => /[a-zа-я]{4}/.test(plainOf(line))).slice(0, 8);
+  const topLines = lines.filter((line) => /(?:[a-zа-я] ?){4}/.test(plainOf(line))).slice(0, 8);
 
   const signs = passages.flatMap((passage): KindSign[] => {
     const { plain } = passage;
     const names = findKindNames(plain).map(({ tag: kind, start, end }) => {
-      const phrase = plain.slice(start, end);
+      const phrase = plain.slice(start, end).replace(SPACE_AFTER_LETTER, '');
       const line = lineAt(passage, start);
       const isHeading =
-        wordCount(plainOf(line)) <= wordCount(phrase) + 4 &&
-        !/:|\d[.,]\d\d(?![.\d])|\*\*|xxxx|\d\/\d\d\/\d/.test(plainOf(line));
+        (line === topLines[0] && start === line.start && wordCount(phrase) > 1) ||
+        (wordCount(plainOf(line)) <= wordCount(phrase) + 4 &&
+          !/:|\d[.,]\d\d(?![.\d])|[*%]|xxxx|\d\/\d\d\/\d/.test(plainOf(line)));
       const size = Math.min(Math.max(line.letterHeight / usualHeight - 1.1, 0) * 6, 3.5);
       const place = topLines.includes(line) ? 3.2 - topLines.indexOf(line) * 0.3 : 0;
       const prominence =
@@ -121,22 +135,33 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
   return isLedger(lines) ? [...signs, { kind: 'statement', phrase: '0.00', weight: 4 }] : signs;
 }
 
+/** The strongest first. */
+function weightsFor(kind: DocumentKind | undefined, signs: KindSign[]): number[] {
+  const own = signs.filter((sign) => sign.kind === kind).sort((a, b) => a.weight - b.weight);
+  return [...new Map(own.map(({ phrase, weight }) => [phrase, weight])).values()].sort(
+    (a, b) => b - a,
+  );
+}
+
 function ranking(signs: KindSign[]): { kind: DocumentKind; score: number }[] {
   return ALL_KINDS.map((kind) => {
-    const own = signs.filter((sign) => sign.kind === kind).sort((a, b) => a.weight - b.weight);
-    const weights = [...new Map(own.map(({ phrase, weight }) => [phrase, weight])).values()];
     // Each further sign adds less, or a long text's passing words would outweigh its heading.
-    return {
-      kind,
-      score: weights
-        .sort((a, b) => b - a)
-        .reduce((sum, weight, at) => sum + weight * 0.88 ** Math.max(0, at - 1), 0),
-    };
+    const own = weightsFor(kind, signs).reduce(
+      (sum, weight, at) => sum + weight * 0.88 ** Math.max(0, at - 1),
+      0,
+    );
+    const [heading = 0] = own >= LEAST_SCORE ? weightsFor(KINDS[kind].goesBy, signs) : [];
+    return { kind, score: own + Math.max(heading - 1, 0) };
   }).sort((a, b) => b.score - a.score);
 }
 
 export function likeliestKind(signs: KindSign[]): DocumentKind | undefined {
   return ranking(signs).find(({ score }) => score >= LEAST_SCORE)?.kind;
+}
+
+/** The kind that a single word may point to. That is enough for a category, but not for a title. */
+export function hintedKind(signs: KindSign[]): DocumentKind | undefined {
+  return ranking(signs).find(({ score }) => score >= LEAST_HINT)?.kind;
 }
 
 /** Whether it is beyond doubt a statement, a receipt or another kind that has no expiry. */

@@ -142,8 +142,10 @@ function captionBelow(bounds: Bounds, around: Surroundings): Label | undefined {
 /** The label of a date that has none in its own sentence. */
 export function labelAround(date: PrintedDate, around: Surroundings): Label | undefined {
   const line = lineAt(date.passage, date.start);
-  const lead = date.passage.plain.slice(line.start, date.start);
-  if (wordCount(lead) > 3) return undefined;
+  // Contracts say a day twice: "quince (15) de mayo".
+  const lead = date.passage.plain.slice(line.start, date.start).replace(/[a-z ]+\($/, '');
+  // Words before a colon are the date's own label, though not one that is known.
+  if (wordCount(lead) > (lead.endsWith(': ') ? 1 : 3)) return undefined;
   const others = {
     ...around,
     lines: around.lines.filter(
@@ -166,24 +168,26 @@ export function labelAround(date: PrintedDate, around: Surroundings): Label | un
     return above && ['until', 'from', 'start', 'end'].includes(above.cue) ? above : left;
   // A lone letter is more likely a row's mark than a word.
   if (left && !(above && left.tokens[0]!.plain.length === 1)) return left;
-  return above && !above.isDistant ? above : (captionBelow(date.bounds, others) ?? above);
+  if (above && !above.isDistant) return above;
+  return captionBelow(date.bounds, others) ?? (wordCount(lead) <= 1 ? above : undefined);
 }
 
-export function inLightOfLineAbove(label: Label, line: Line, { lines }: Surroundings): Label {
-  const [above] =
-    wordCount(plainOf(line)) > 3
-      ? []
-      : linesInColumn(lines, { ...line, top: label.tokens[0]!.top }, 'above');
-  if (!above || line.top - above.bottom > line.letterHeight) return label;
-  const plain = plainOf(above);
+export function inLightOfNeighbours(label: Label, line: Line, around: Surroundings): Label {
+  const { lines } = around;
+  if (wordCount(plainOf(line)) > 3) return label;
+  const above = linesInColumn(lines, { ...line, top: label.tokens[0]!.top }, 'above')
+    .slice(0, 1)
+    .find(({ bottom }) => line.top - bottom <= line.letterHeight * 2.5);
   if (
+    above &&
     label.cue === 'until' &&
-    !/\d/.test(plain) &&
+    !/\d/.test(plainOf(above)) &&
     nameBefore(above.passage, above, 0)?.cue === 'validity'
   )
     return { ...label, cue: 'expiry' };
-  // A form's own approval and a notary's stamp expire too, and say so under their names.
-  return label.cue === 'expiry' && wordCount(plain) <= 4 && findSideMatters(plain)[0]?.start === 0
-    ? { ...label, cue: 'other' }
-    : label;
+  // A form's own approval and a notary's stamp expire too, and say so next to their names.
+  const isOfSideMatter = [above, linesBeside(lines, line, 'left')[0]]
+    .flatMap((other) => (other && datesOn(other, around).length === 0 ? plainOf(other) : []))
+    .some((plain) => wordCount(plain) <= 4 && findSideMatters(plain)[0]?.start === 0);
+  return label.cue === 'expiry' && isOfSideMatter ? { ...label, cue: 'other' } : label;
 }

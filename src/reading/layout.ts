@@ -7,12 +7,13 @@ import {
   heightOf,
   widthOf,
 } from '@/model/bounds';
-import { anyOf } from '@/model/dateSpelling/patterns';
+import { anyOf, WORD_START } from '@/model/dateSpelling/patterns';
 import { inEveryLanguage, plainText } from '@/model/languages';
 import { median } from '@/model/median';
 import type { SheetText, Word } from '@/model/sheetText';
-import { levelness, type Line, type Passage, plainOf, type Token } from './lines';
+import { type Line, type Passage, plainOf, type Token } from './lines';
 import { mended } from './misreadings';
+import { isBlank, rowsOf } from './rows';
 
 /** No real page has more, and the search for neighbours slows with their number. */
 const MOST_WORDS = 4000;
@@ -25,13 +26,14 @@ const LINKS = new Set(
     [dateCues.from, dateCues.until, dateFillers, clockWords].join(),
   ),
 );
-/** In letter heights. */
-const WIDEST_GAP_IN_DATE = 4.5;
-const DATE_PART = new RegExp(
-  `^/?(?:\\d\\d?(?:[a-z]{2})?|,|${anyOf(inEveryLanguage(({ months, dateFillers }) => `${months},${dateFillers}`))})\\W?$`,
-);
 /** A narrow cell breaks a period after its "to" or its dash. */
 const BROKEN_PERIOD = /\d\d (?:-|[a-zа-я]{1,7})\n(?:\d|[a-z]{3,9}$)/;
+const MONTH = `${WORD_START}${anyOf(inEveryLanguage(({ months }) => months.join()))}\\.?`;
+const FILLER = anyOf(inEveryLanguage(({ dateFillers }) => dateFillers));
+/** It also breaks a date, before its month or its year. */
+const BROKEN_DATE = new RegExp(
+  `(?:${MONTH}(?: \\d\\d?[a-z]{0,2},?| ${FILLER}|,|-)?|\\d\\d?-\\d\\d?-)\\n(?:19|20)\\d\\d\\W?$|\\d[a-z]{0,2}(?: ${FILLER}){1,3}\\n${MONTH}$`,
+);
 
 function tokensOf(word: Word, { origin, aspect, part }: SheetText, isBankCard: boolean): Token[] {
   const { box, uprightBox = { ...box, x: box.x * aspect, width: box.width * aspect } } = word;
@@ -58,9 +60,6 @@ function tokensOf(word: Word, { origin, aspect, part }: SheetText, isBankCard: b
   });
 }
 
-/** A form's underscores, over which a value may be typed. They hold a line together. */
-const isBlank = ({ text }: Token): boolean => text.startsWith('_');
-
 /** OCR makes short words of specks, borders and patterns. */
 function isSpeck({ text, confidence }: Token): boolean {
   return (
@@ -68,50 +67,6 @@ function isSpeck({ text, confidence }: Token): boolean {
     !/[\d<]|^[-–/:#&]$/.test(text) &&
     (!/[a-z]/i.test(text) || (text.length <= 2 && confidence < 0.6))
   );
-}
-
-interface Row {
-  tokens: Token[];
-  last: Token;
-  right: number;
-}
-
-function continues({ last, right }: Row, token: Token, widestGap: number): boolean {
-  const height = Math.max(heightOf(last), heightOf(token));
-  // Passports and forms set a date's parts well apart.
-  const isWithinDate =
-    DATE_PART.test(last.plain) &&
-    (DATE_PART.test(token.plain) || /^(?:19|20)\d\d\W?$/.test(token.plain));
-  return (
-    (isBlank(last) || isBlank(token) || token.left > last.right - height) &&
-    token.left - right < height * (isWithinDate ? WIDEST_GAP_IN_DATE : widestGap) &&
-    levelness(last, token) > 0.5
-  );
-}
-
-function rowsOf(tokens: Token[], widestGap: number): Token[][] {
-  const rows: Row[] = [];
-  let open: Row[] = [];
-  for (const token of [...tokens].sort((a, b) => a.left - b.left)) {
-    let best: Row | undefined;
-    let leastOffset = Infinity;
-    for (const row of open) {
-      if (row.last.bottom < token.top || row.last.top > token.bottom) continue;
-      const offset = Math.abs(centreY(row.last) - centreY(token));
-      if (offset < leastOffset && continues(row, token, widestGap))
-        [best, leastOffset] = [row, offset];
-    }
-    if (!best) {
-      best = { tokens: [], last: token, right: token.right };
-      rows.push(best);
-      open = [...open.filter(({ last, right }) => token.left - right < heightOf(last) * 12), best];
-    }
-    best.tokens.push(token);
-    best.right = Math.max(best.right, token.right);
-    // A dash's box is too low to tell the level of the line.
-    if (token.plain !== '-') best.last = token;
-  }
-  return rows.map((row) => row.tokens).sort((a, b) => centreY(a[0]!) - centreY(b[0]!));
 }
 
 /** In a tight table, the headings run together like a sentence, and so do the values under them. */
@@ -136,6 +91,8 @@ function wrapsInto(line: Line, next: Bounds, row: Token[]): boolean {
     Math.abs(centreX(next) - centreX(line)) < slack / 4 ||
     Math.abs(next.right - line.right) < slack / 8;
   const plain = plainOf(line);
+  const both = `${plain.slice(-40)}\n${firstWord.plain}`;
+  if (isAligned && BROKEN_DATE.test(both)) return true;
   return (
     isAligned &&
     !headsRow(plain, row) &&
@@ -143,7 +100,7 @@ function wrapsInto(line: Line, next: Bounds, row: Token[]): boolean {
       Math.max(next.right, (line.passage.lines.at(-2)?.right ?? -Infinity) - slack) &&
     heightOf(next) > heightOf(line) * 0.6 &&
     (plain.split(' ').filter((word) => !/^\d[a-d]?$/.test(word)).length >= FEWEST_WORDS_IN_PROSE ||
-      BROKEN_PERIOD.test(`${plain}\n${firstWord.plain}`))
+      BROKEN_PERIOD.test(both))
   );
 }
 
@@ -174,17 +131,16 @@ function isPartOfWord(
 export function layOut(sheet: SheetText): Passage[] {
   const isBankCard =
     sheet.words.length <= MOST_WORDS_ON_A_CARD &&
-    /(?:^| )\d{4}(?: \d\S{3}){3}(?: |$)/.test(sheet.words.map(({ text }) => text).join(' '));
+    /(?:^| )\d[\db%]{3}(?: \d\S{3,4}){3}(?: |$)/.test(
+      sheet.words.map(({ text }) => text).join(' '),
+    );
   const tokens = sheet.words
     .slice(0, MOST_WORDS)
     .flatMap((word) => tokensOf(word, sheet, isBankCard))
     .filter((token) => !isSpeck(token))
     .slice(0, MOST_WORDS);
   const passages: Passage[] = [];
-  for (const withBlanks of rowsOf(tokens, sheet.origin === 'ocr' ? 1.5 : 1.1).slice(
-    0,
-    MOST_LINES,
-  )) {
+  for (const withBlanks of rowsOf(tokens, sheet.origin).slice(0, MOST_LINES)) {
     const row = withBlanks.filter((token) => !isBlank(token));
     if (row.length === 0) continue;
     const bounds = boundsAround(withBlanks);

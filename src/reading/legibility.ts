@@ -6,6 +6,7 @@ import type { PrintedDate } from './printedDates';
 import type { SheetFacts } from './sheetFacts';
 
 const ENOUGH_VOTES = 1.95;
+const CREDIBLE_VOTES = 0.85;
 const LONGEST_VALIDITY_IN_YEARS = 20;
 
 /** What each pass over a sheet read at a date's place. */
@@ -53,14 +54,9 @@ function votesOf(date: PrintedDate, passes: SheetFacts[]): number {
   return confidence >= 0.93 ? 2 : confidence >= 0.85 ? 1.2 : confidence >= 0.6 ? 0.9 : 0.6;
 }
 
-/** OCR is believed where it is very confident or its passes agree. Those that differ count against. */
-export function isLegible(
-  date: PrintedDate,
-  passes: SheetFacts[],
-  order: DateOrder | undefined,
-): boolean {
-  if (!passes[0]?.isOcr) return true;
-  const votes = readsOf(date, passes)
+/** Passes that read it otherwise count against it. */
+function netVotes(date: PrintedDate, passes: SheetFacts[]): number {
+  return readsOf(date, passes)
     .filter((other) => date.monthOnly || !other.monthOnly)
     .reduce(
       (sum, other) =>
@@ -68,6 +64,21 @@ export function isLegible(
         votesOf(other, passes) * (other.readings[0]!.date === date.readings[0]!.date ? 1 : -1),
       0,
     );
+}
+
+/** Whether OCR more likely read it right than wrong. */
+export function isCredible(date: PrintedDate, passes: SheetFacts[]): boolean {
+  return !passes[0]?.isOcr || netVotes(date, passes) >= CREDIBLE_VOTES;
+}
+
+/** OCR is believed where it is very confident or its passes agree. */
+export function isLegible(
+  date: PrintedDate,
+  passes: SheetFacts[],
+  order: DateOrder | undefined,
+): boolean {
+  if (!passes[0]?.isOcr) return true;
+  const votes = netVotes(date, passes);
   // A month and year may be what is left of a full date, so one read of it is never enough.
   const doubt = date.monthOnly ? 0.5 : 0;
   // An anniversary vouches for the day and the month, but not for the year.

@@ -121,7 +121,7 @@ function findExpiry(
 /** The likeliest repairs alone: with many tries, one would agree with the check digit by chance. */
 function repairsOf(read: string): string[] {
   const zeros = read.replace(/O/g, '0');
-  const moreZeros = zeros.replace(/(?<=\d)[DQ]|(?<=..)[DQ](?=\d)/g, '0');
+  const moreZeros = zeros.replace(/(?<=\d)[DQ]|(?<=..)D(?=\d)|Q(?=Q\d)|(?<=Q)Q(?=\d)/g, '0');
   const digitsFrom = (at: number): string => read.slice(0, at) + asDigits(read.slice(at));
   const letterAt = (at: number): string[] =>
     [...(AS_LETTERS[zeros[at]!] ?? '')].map(

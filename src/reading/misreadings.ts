@@ -2,6 +2,9 @@ import { LANGUAGES, plainText } from '@/model/languages';
 
 const SHORTEST_TO_MEND = 5;
 const TRUSTED_CONFIDENCE = 0.88;
+const DOUBTFUL_CONFIDENCE = 0.5;
+const SLASH_AS_DIGIT = /^([0-3]\d)[17/]([0-3]\d)[17/]((?:19|20)\d\d)$/;
+const LABEL_RUN_INTO_DATE = /^(\w{1,6}\d|3)(?=\d\d([./])\d\d\2(?:19|20)\d\d$)/;
 
 /** What an OCR model for English makes of letters that it doesn't have. */
 const FOREIGN_LETTERS: Record<string, string[]> = {
@@ -63,14 +66,21 @@ let index: ReturnType<typeof buildIndex> | undefined;
 
 /** An OCR word's plain text, with the usual slips undone where that gives a date or a known word. */
 export function mended(plain: string, confidence: number, isOnBankCard: boolean): string {
-  // In the typeface of embossed cards, the model takes 6 for "b" and the short slash for a comma.
-  if (isOnBankCard && /^(?=.*\d)[\db]{2}[/,.71]?[\db]{2}$/.test(plain))
-    return plain.replace(/b/g, '6').replace(/^(..).(..)$/, '$1/$2');
+  // In the typeface of embossed cards, the model takes 6 for "b", 4 for "%" and a slash for a comma.
+  if (isOnBankCard && /^(?=.*\d)[\db%]{2}[/,.71]?[\db%]{2}$/.test(plain))
+    return plain
+      .replace(/b/g, '6')
+      .replace(/%/g, '4')
+      .replace(/^(..).(..)$/, '$1/$2');
+  if (LABEL_RUN_INTO_DATE.test(plain)) return plain.replace(LABEL_RUN_INTO_DATE, '$1 ');
   if (
     /^[\dolis|]{1,4}([./-])[\dolis|]{1,2}\1[\dolis|]{2,4}\W?$|^(?:o\d|\do|2o\d\d)\W?$/.test(plain)
   ) {
     return plain.replace(/o/g, '0').replace(/[li|]/g, '1').replace(/s/g, '5');
   }
+  const [, first, second, year] = SLASH_AS_DIGIT.exec(plain) ?? [];
+  if (year && (plain.includes('/') || confidence < DOUBTFUL_CONFIDENCE))
+    return `${first}/${second}/${year}`;
 
   const { exact, near } = (index ??= buildIndex());
   return plain

@@ -1,14 +1,15 @@
-import { inEveryLanguage } from '@/model/languages';
+import type { Span } from '@/model/dateSpelling/patterns';
 import { type Guess, labelFinder, leastConfidence, valuesOf } from './fieldValues';
-import { CARD_NUMBER, findKindNames, MOST_LINES_ON_A_CARD } from './kinds';
+import { CARD_NUMBER, findKindNames, kindsSpokenOf, MOST_LINES_ON_A_CARD } from './kinds';
 import { type Line, lineAt, type Passage, plainOf, textOf, type Token, tokensIn } from './lines';
 import { isZoneLine } from './machineZone';
-import { phraseFinder } from './phrases';
+import { languageFinder } from './phrases';
 import type { Surroundings } from './printedDates';
 import { wordCount } from './sentences';
 
 const WEIGHTS = {
   ownNumber: 6,
+  identityNumber: 6,
   licenceField: 5,
   relatedNumber: 3.5,
   number: 3,
@@ -18,20 +19,18 @@ const WEIGHTS = {
 const MOST_LABELS = 80;
 const PHONE_NUMBER = /^(?:1-)?\d{3}[-.]\d{3}[-.]\d{4}$/;
 
-const SUBJECTS = ['ownNumber', 'relatedNumber', 'foreignNumber'] as const;
+const SUBJECTS = ['ownNumber', 'identityNumber', 'relatedNumber', 'foreignNumber'] as const;
 const findNumberWords = labelFinder('number');
 const findSubjects = labelFinder(...SUBJECTS);
 /** German joins the two into one word: "Vertragsnummer". */
-const findCompounds = phraseFinder(
-  SUBJECTS.map((tag) => [
-    tag,
-    inEveryLanguage(({ labels }) =>
-      labels[tag]
-        .split(',')
-        .flatMap((subject) => labels.number.split(',', 2).map((word) => subject + word))
-        .join(),
-    ).join(),
-  ]),
+const findCompounds = languageFinder(
+  SUBJECTS,
+  ({ labels }, tag) =>
+    labels[tag]
+      .split(',')
+      .flatMap((subject) => labels.number.split(',', 2).map((word) => subject + word))
+      .join(),
+  ({ ownNumber }, tag) => (tag === 'ownNumber' ? ownNumber : undefined),
 );
 
 /** A driving licence's number is its field 5 in Europe, and 4d in North America. */
@@ -42,14 +41,15 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
   const groups: Token[] = [];
   for (const token of tokens.slice(0, 8)) {
     const isGroup =
-      /^[(]?[\dA-ZА-Я][\dA-Za-zА-Я./-]*[,;)]*$/.test(token.text) &&
-      (/\d/.test(token.text) || /^[A-ZА-Я-]{1,4}$/.test(token.text));
+      (token.text === '-' && groups.length > 0) ||
+      (/^[(]?[\dA-ZА-Я][\dA-Za-zА-Я./-]*[,;)]*$/.test(token.text) &&
+        (/\d/.test(token.text) || /^[A-ZА-Я-]{1,4}$/.test(token.text)));
     const isDate = dates.some(
       (date) => !date.needsLabel && date.tokens.includes(token) && token.start >= date.start,
     );
     const last = groups.at(-1);
     const isCheckLetter =
-      token === tokens.at(-1) && token.text.length === 1 && token.confidence > 0.9;
+      token === tokens.at(-1) && /^.\.?$/.test(token.text) && token.confidence > 0.9;
     const isMisread = token.confidence < 0.9 && /[a-z].*[a-z]|\d\/\d\d\/\d{4}$/.test(token.text);
     const isLabel =
       token.text.length > 2 && findSubjects(token.plain)[0]?.end === token.plain.length;
@@ -58,15 +58,17 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
     groups.push(token);
     if (/[,;.)]$/.test(token.text)) break;
   }
-  while (groups.length > 0 && /^\D{2,}$/.test(groups.at(-1)!.text)) groups.pop();
-  const text = textOf(groups).replace(/^\(|[,;.)/-]+$/g, '');
+  while (groups.length > 0 && /^(?:[^\d.]{2,}\.?|-)$/.test(groups.at(-1)!.text)) groups.pop();
+  const text = textOf(groups)
+    .replaceAll(' - ', '-')
+    .replace(/^\(|[,;.)/-]+$/g, '');
   const isAmount = /^\d{1,6}[.,]\d\d$/.test(text);
   return /\d.*\d/.test(text) && text.length >= 3 && text.length <= 34 && !isAmount
     ? { text, weight: (0.6 + 0.4 * leastConfidence(groups)) * (text.length < 5 ? 0.7 : 1) }
     : undefined;
 }
 
-function labelsIn(passage: Passage): { start: number; end: number; weight: number }[] {
+function labelsIn(passage: Passage): (Span & { weight: number; tag: string | undefined })[] {
   const { plain } = passage;
   const subjects = findSubjects(plain);
   const named = findNumberWords(plain)
@@ -87,13 +89,14 @@ function labelsIn(passage: Passage): { start: number; end: number; weight: numbe
           ? WEIGHTS.licenceField
           : wordCount(lead) === 0
             ? WEIGHTS.number
-            : wordCount(lead) <= 3
+            : wordCount(lead) <= 3 && findSubjects(lead)[0]?.tag !== 'foreignNumber'
               ? WEIGHTS.unlabelled
               : 0;
       return {
         start: before?.start ?? word.start,
         end: before || !after ? word.end : after.end,
         weight: subject ? WEIGHTS[subject.tag] : bare,
+        tag: subject?.tag,
       };
     });
   return [
@@ -140,13 +143,15 @@ export function findNumbers(passages: Passage[], around: Surroundings): Guess[] 
       const isLabel =
         rest.length === 0 || /^[/(]/.test(passage.plain.slice(label.end).replace(/^[ .]+/, ''));
       const guess = [
-        rest,
+        rest.length > 0 ? rest : tokensIn(passage, { start: label.end + 1, end: label.end + 40 }),
         ...(isLabel ||
         (rest.length < 5 && wordCount(passage.plain) < 8 && !/\d\d/.test(passage.plain))
           ? elsewhere
           : []),
       ].flatMap((tokens) => identifierIn(tokens, around) ?? [])[0];
-      return guess ? { ...guess, weight: guess.weight * weight } : [];
+      const isOfIdentity = label.tag === 'identityNumber';
+      const kinds = kindsSpokenOf(passage.plain.slice(label.start, label.end));
+      return guess ? { ...guess, weight: guess.weight * weight, isOfIdentity, kinds } : [];
     });
   return [
     ...labelled,

@@ -1,5 +1,13 @@
 import type { Span } from '@/model/dateSpelling/patterns';
-import { inEveryLanguage, type Language, listOf, type Phrases, plainText } from '@/model/languages';
+import {
+  type CardWords,
+  inEveryLanguage,
+  type Language,
+  listOf,
+  onEveryCard,
+  type Phrases,
+  plainText,
+} from '@/model/languages';
 
 export interface Found<Tag> extends Span {
   tag: Tag;
@@ -84,8 +92,12 @@ export function phraseFinder<Tag>(entries: (readonly [Tag, Phrases])[]): PhraseF
 export function languageFinder<Tag extends string>(
   tags: readonly Tag[],
   entry: (language: Language, tag: Tag) => Phrases | undefined,
+  cardEntry: (words: CardWords, tag: Tag) => Phrases | undefined = () => undefined,
 ): PhraseFinder<Tag> {
   return phraseFinder(
-    tags.map((tag) => [tag, inEveryLanguage((language) => entry(language, tag)).join()]),
+    tags.flatMap((tag) => [
+      [tag, inEveryLanguage((language) => entry(language, tag)).join()] as const,
+      [tag, onEveryCard((words) => cardEntry(words, tag)).join()] as const,
+    ]),
   );
 }

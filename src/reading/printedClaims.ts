@@ -1,32 +1,26 @@
 import { daysBetween } from '@/model/calendar';
 import { type Claim, type Context, dayOf, passesOf, STRENGTH } from './claims';
 import { findDateCues, type Label, wordsBetween } from './dateLabels';
-import { readingIn } from './dayOrder';
+import { closesUsualTerm, isLatest, unlabelledStrength, usuallyExpires } from './datePatterns';
+import { exactMonths, readingIn } from './dayOrder';
 import { KINDS } from './kinds';
 import { labelAround } from './labelsByPlace';
-import { isAnniversary, isLegible, readsOf } from './legibility';
+import { isLegible, readsOf } from './legibility';
+import { languageFinder } from './phrases';
 import type { PrintedDate } from './printedDates';
-import { findTermCues, sentenceAround, wordCount } from './sentences';
+import {
+  findSideMatters,
+  findTermCues,
+  isMereLength,
+  sentenceAround,
+  wordCount,
+} from './sentences';
 import { placeOn, type SheetFacts } from './sheetFacts';
 import { STARTING_CUES } from './statedTerms';
 
-const SHORTEST_UNNAMED_PERIOD_IN_DAYS = 150;
+const LONGEST_PASSING_PERIOD_IN_DAYS = 150;
 
-function usuallyExpires({ kind }: Context): boolean {
-  return kind !== undefined && KINDS[kind].expires === 'usually';
-}
-
-function isLatest(date: PrintedDate, passes: SheetFacts[], context: Context): boolean {
-  const own = readsOf(date, passes);
-  return passes
-    .flatMap(({ dates }) => dates)
-    .every(
-      (other) =>
-        own.includes(other) ||
-        (other.needsLabel && !date.needsLabel) ||
-        dayOf(other, context) <= dayOf(date, context),
-    );
-}
+const findExtensions = languageFinder(['extension'], ({ extensions }) => extensions);
 
 /** A lease gives the expiry of its tenant's ID card, and a policy that of the card that pays it. */
 function isOfAnotherDocument({ subject }: Label, { kind }: Context): boolean {
@@ -44,27 +38,33 @@ function isOfAnotherDocument({ subject }: Label, { kind }: Context): boolean {
   );
 }
 
-/** A card's labels are small and may be in any language, but its dates keep to a pattern. */
-function unlabelledStrength(date: PrintedDate, passes: SheetFacts[], context: Context): number {
-  const { kind, order } = context;
-  if (kind === 'paymentCard')
-    return date.monthOnly && isLatest(date, passes, context) ? STRENGTH.workedOut : 0;
-  const isCard = kind
-    ? usuallyExpires(context) && KINDS[kind].isPersonal
-    : passes[0]!.lines.length < 50;
-  if (!isCard || date.needsLabel || !isLatest(date, passes, context)) return 0;
-  if (!isAnniversary(date, passes, order)) return kind ? STRENGTH.possible : 0;
-  const showsBirth = passes.some(({ dates }) =>
-    dates.some(
-      (other) => Math.abs(daysBetween(dayOf(other, context), dayOf(date, context))) > 21 * 365,
-    ),
+function unnamedPeriodStrength(
+  date: PrintedDate,
+  opening: PrintedDate,
+  passes: SheetFacts[],
+  context: Context,
+): number {
+  if (!usuallyExpires(context)) return STRENGTH.possible;
+  const [first, last] = [dayOf(opening, context), dayOf(date, context)];
+  if (daysBetween(first, last) > LONGEST_PASSING_PERIOD_IN_DAYS || context.kind === 'visa')
+    return STRENGTH.implied;
+  // Bills and wages are for a month or a quarter.
+  if ([1, 3].includes(exactMonths(first, last))) return STRENGTH.possible;
+  // Another short one may be a trip or a sublet, where the document opens with it and names no other.
+  const own = readsOf(date, passes);
+  const isAlone = context.sheets.every(({ dates }) =>
+    dates.every((other) => !other.period || own.includes(other)),
   );
-  return kind || showsBirth ? STRENGTH.workedOut : STRENGTH.possible;
+  const hasOwnStart = passes.some(({ dates }) => dates.some(({ label }) => label?.cue === 'start'));
+  return isAlone && !hasOwnStart && passes[0]!.sheet === 0 && isLatest(date, passes, context)
+    ? STRENGTH.workedOut
+    : STRENGTH.possible;
 }
 
 function periodStrength(
   date: PrintedDate,
   { opening, label }: NonNullable<PrintedDate['period']>,
+  passes: SheetFacts[],
   context: Context,
 ): number {
   const days = Math.max(
@@ -73,6 +73,12 @@ function periodStrength(
     ),
   );
   if (days <= 0 || opening.label?.cue === 'other' || date.label?.cue === 'other') return 0;
+  if (
+    context.kind === 'certificate' &&
+    label &&
+    isMereLength(label.tokens.map(({ plain }) => plain).join(' '))
+  )
+    return STRENGTH.possible;
   switch (label?.cue) {
     case 'other':
     case 'birth':
@@ -84,10 +90,7 @@ function periodStrength(
       return STRENGTH.likely;
     default:
       if (date.needsLabel && opening.needsLabel !== date.needsLabel) return 0;
-      return usuallyExpires(context) &&
-        (days > SHORTEST_UNNAMED_PERIOD_IN_DAYS || context.kind === 'visa')
-        ? STRENGTH.implied
-        : STRENGTH.possible;
+      return unnamedPeriodStrength(date, opening, passes, context);
   }
 }
 
@@ -112,14 +115,14 @@ function labelledStrength(
   if (date.monthOnly && hidesDay) return STRENGTH.possible;
   switch (label.cue) {
     case 'expiry':
-      return STRENGTH.named;
+      return STRENGTH.named + Number(closesUsualTerm(date, passes, context));
     case 'end':
       // A course or a project that the document speaks of has an end too.
-      if (speaksOfTerm) return STRENGTH.likely;
+      if (speaksOfTerm) return STRENGTH.likely + Number(usuallyExpires(context));
       if (context.kind)
         return usuallyExpires(context) && (wordCount(lead) <= 3 || label.subject || hasStart)
           ? STRENGTH.likely
-          : STRENGTH.possible;
+          : Math.max(STRENGTH.possible, unlabelledStrength(date, passes, context));
       return wordCount(lead) <= 3 ? STRENGTH.likely : STRENGTH.possible;
     case 'renewal':
       return STRENGTH.implied;
@@ -146,6 +149,22 @@ function labelledStrength(
   }
 }
 
+/** A renewal names the old end as plainly as the new one. */
+function withExtension(
+  date: PrintedDate,
+  strength: number,
+  passes: SheetFacts[],
+  context: Context,
+): number {
+  const lead = date.passage.plain.slice(sentenceAround(date.passage, date).start, date.start);
+  const isNewEnd =
+    strength >= STRENGTH.workedOut &&
+    findExtensions(lead).length > 0 &&
+    findSideMatters(lead).length === 0 &&
+    isLatest(date, passes, context);
+  return isNewEnd ? STRENGTH.extended : strength;
+}
+
 /** One pass may get the label right, and another the date. */
 function labelOf(date: PrintedDate, passes: SheetFacts[]): Label | undefined {
   if (date.label && !date.label.isDistant) return date.label;
@@ -169,18 +188,26 @@ function strengthOf(
   )
     return 0;
   if (label && isOfAnotherDocument(label, context)) return 0;
-  if (date.period) return periodStrength(date, date.period, context);
+  if (date.period)
+    return withExtension(date, periodStrength(date, date.period, passes, context), passes, context);
   if (!label) return unlabelledStrength(date, passes, context);
-  const strength = labelledStrength(date, label, passes, context);
+  const strength = withExtension(
+    date,
+    labelledStrength(date, label, passes, context),
+    passes,
+    context,
+  );
   const isDisputed = reads.some(
     (other) =>
       other.label &&
       !other.label.isDistant &&
-      [...STARTING_CUES, 'birth'].includes(other.label.cue),
+      [...STARTING_CUES, 'birth', 'other'].includes(other.label.cue),
   );
   if (isDisputed) return Math.min(strength, STRENGTH.possible);
-  if (!label.isDistant) return date.needsLabel ? strength - 1 : strength;
-  return Math.max(date.needsLabel ? 0 : strength - 2, unlabelledStrength(date, passes, context));
+  const byPattern =
+    label.isDistant || label.cue === 'until' ? unlabelledStrength(date, passes, context) : 0;
+  if (!label.isDistant) return Math.max(date.needsLabel ? strength - 1 : strength, byPattern);
+  return Math.max(date.needsLabel ? 0 : strength - 2, byPattern);
 }
 
 export function printedClaims(source: SheetFacts, context: Context): Claim[] {

@@ -1,9 +1,16 @@
-import { type Bounds, boundsAround, heightOf } from '@/model/bounds';
+import { type Bounds, boundsAround, heightOf, widthOf } from '@/model/bounds';
 import type { CalendarDate } from '@/model/calendar';
 import { findDates, type SpelledDate } from '@/model/dateSpelling/dates';
 import type { Span } from '@/model/dateSpelling/patterns';
-import { type Label, labelBefore, nameBefore, withoutTimes, wordsBetween } from './dateLabels';
-import { datesOn, inLightOfLineAbove, isLabelledInRow, labelAround } from './labelsByPlace';
+import {
+  bracketAfter,
+  type Label,
+  labelBefore,
+  nameBefore,
+  withoutTimes,
+  wordsBetween,
+} from './dateLabels';
+import { datesOn, inLightOfNeighbours, isLabelledInRow, labelAround } from './labelsByPlace';
 import {
   type Line,
   lineAt,
@@ -29,7 +36,10 @@ export interface PrintedDate extends SpelledDate {
 function leadOf(date: PrintedDate, previous: PrintedDate | undefined): Span {
   const { start } = sentenceAround(date.passage, date);
   return {
-    start: Math.max(start, previous?.passage === date.passage ? previous.end : 0),
+    start: Math.max(
+      start,
+      previous?.passage === date.passage ? bracketAfter(date.passage, previous).end : 0,
+    ),
     end: date.start,
   };
 }
@@ -101,8 +111,17 @@ function periodLabel(
   ].filter((other) => datesOn(other, around).length === 0);
   return (
     nameBefore(passage, lead, 16) ??
-    neighbours.flatMap((other) => nameBefore(other.passage, other) ?? [])[0]
+    neighbours.flatMap((other) => nameBefore(other.passage, other) ?? [])[0] ??
+    [opening.label].find((own) => own && !own.isDistant && ['validity', 'start'].includes(own.cue))
   );
+}
+
+/** One word may hold two dates, as in "01/05/2029-01/05/2030", and each gets its share of it. */
+function boundsOnFirstLine(passage: Passage, { start, end }: Span): Bounds {
+  const tokens = tokensIn(passage, { start, end: Math.min(end, lineAt(passage, start).end) });
+  const xAt = (token: Token, offset: number): number =>
+    token.left + widthOf(token) * Math.min((offset - token.start) / (token.end - token.start), 1);
+  return { ...boundsAround(tokens), left: xAt(tokens[0]!, start), right: xAt(tokens.at(-1)!, end) };
 }
 
 /** More than this on a sheet is a table of transactions, whose further rows say nothing new. */
@@ -113,20 +132,17 @@ export function findPrintedDates(passages: Passage[], today: CalendarDate): Prin
   const dates = passages
     .flatMap((passage) => findDates(passage.plain, today).map((date) => ({ ...date, passage })))
     .slice(0, MOST_DATES)
-    .map((date): PrintedDate => {
-      const tokens = tokensIn(date.passage, date);
-      return {
-        ...date,
-        tokens,
-        bounds: boundsAround(
-          tokens.filter(({ start }) => start < lineAt(date.passage, date.start).end),
-        ),
-      };
-    });
+    .map((date): PrintedDate => ({
+      ...date,
+      tokens: tokensIn(date.passage, date),
+      bounds: boundsOnFirstLine(date.passage, date),
+    }));
   const around = { lines: passages.flatMap(({ lines }) => lines), dates };
   dates.forEach((date, at) => {
-    const label = labelBefore(date.passage, leadOf(date, dates[at - 1]));
-    date.label = label && inLightOfLineAbove(label, lineAt(date.passage, date.start), around);
+    const label =
+      labelBefore(date.passage, leadOf(date, dates[at - 1])) ??
+      nameBefore(date.passage, bracketAfter(date.passage, date), 1);
+    date.label = label && inLightOfNeighbours(label, lineAt(date.passage, date.start), around);
   });
   dates.forEach((date, at) => {
     let opening = openingOf(date, dates[at - 1], around);
@@ -134,7 +150,8 @@ export function findPrintedDates(passages: Passage[], today: CalendarDate): Prin
       date.label = labelAround(date, around);
       opening = openingOf(date, dates[at - 1], around);
     }
-    if (opening) date.period = { opening, label: periodLabel(opening, date, around) };
+    if (opening && opening.readings[0]!.date !== date.readings[0]!.date)
+      date.period = { opening, label: periodLabel(opening, date, around) };
     // Outside a period, the Spanish "a" is the "on" of "Madrid, a 1 de marzo".
     else if (date.label?.cue === 'until' && date.label.tokens[0]!.plain.length === 1)
       date.label = undefined;

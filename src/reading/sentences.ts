@@ -12,6 +12,13 @@ export const findTermCues = languageFinder(
   (language, entry) => language[entry],
 );
 
+const findLengthWords = languageFinder(['length'], ({ lengthWords }) => lengthWords);
+
+/** On a certificate, such a cue tells how long a course or a job took. */
+export function isMereLength(cue: string): boolean {
+  return findLengthWords(cue).length > 0;
+}
+
 /** The sentence around a span. A list's next "Label: value" line starts a new one too. */
 export function sentenceAround(passage: Passage, span: Span): Span {
   const tokens = tokensIn(passage, {

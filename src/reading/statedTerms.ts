@@ -1,19 +1,23 @@
 import type { Period } from '@/model/calendar';
-import { findTerms } from '@/model/dateSpelling/terms';
+import { findTerms, findUnitLabels, type SpelledTerm } from '@/model/dateSpelling/terms';
 import type { DateCue } from '@/model/languages';
 import { findDateCues } from './dateLabels';
+import { exactMonths } from './dayOrder';
+import { valuesOf } from './fieldValues';
 import {
+  type Line,
   lineAt,
   linesBeside,
   linesInColumn,
   type Passage,
   plainOf,
+  textOf,
   type Token,
   tokensIn,
 } from './lines';
 import { languageFinder } from './phrases';
 import type { PrintedDate, Surroundings } from './printedDates';
-import { findTermCues, sentenceAround, wordCount } from './sentences';
+import { findTermCues, isMereLength, sentenceAround, wordCount } from './sentences';
 
 /** A length of time for which a document says that it holds. */
 export interface StatedTerm {
@@ -26,6 +30,7 @@ export interface StatedTerm {
   /** It is a field's value, and not a part of the small print. */
   isField: boolean;
   isOfWarranty: boolean;
+  isMereLength: boolean;
 }
 
 const MOST_TERMS = 40;
@@ -38,9 +43,39 @@ const findSideTerms = languageFinder(
   (language, entry) => language[entry],
 );
 
+/** Two dates that lie a term apart are its start and its end, whatever verbs stand with them. */
+function spans(
+  { count, unit }: Period,
+  first: PrintedDate,
+  last: PrintedDate | undefined,
+): boolean {
+  const months = unit === 'year' ? count * 12 : unit === 'month' ? count : undefined;
+  return first.readings.some((from) =>
+    last?.readings.some((to) => exactMonths(from.date, to.date) === months),
+  );
+}
+
+/** A form may put the unit in the label, and the count alone in the field: "Term (months) 36". */
+function termsByLabel(passage: Passage, lines: Line[]): SpelledTerm[] {
+  return findUnitLabels(passage.plain)
+    .slice(0, MOST_TERMS)
+    .flatMap(({ unit, ...label }) => {
+      const value = valuesOf(passage, label, lines)
+        .map(textOf)
+        .find((text) => /^[1-9]\d{0,2}$/.test(text));
+      const { start } = lineAt(passage, label.start);
+      return value ? { start, end: label.end, term: { count: Number(value), unit } } : [];
+    });
+}
+
 export function findStatedTerms(passages: Passage[], { lines, dates }: Surroundings): StatedTerm[] {
   return passages
-    .flatMap((passage) => findTerms(passage.plain).map((found) => ({ ...found, passage })))
+    .flatMap((passage) =>
+      [...findTerms(passage.plain), ...termsByLabel(passage, lines)].map((found) => ({
+        ...found,
+        passage,
+      })),
+    )
     .filter(({ term }) => term.count <= LONGEST[term.unit])
     .slice(0, MOST_TERMS)
     .flatMap(({ passage, term, ...span }) => {
@@ -60,24 +95,26 @@ export function findStatedTerms(passages: Passage[], { lines, dates }: Surroundi
       const before = label ? `${plainOf(label)} ${lead}` : lead;
       const after = passage.plain.slice(span.end, sentence.end).split(/[,;]/)[0]!;
 
-      const cues = findTermCues(`${before} ; ${after.slice(0, 36)}`);
+      const around = `${before} ; ${passage.plain.slice(span.start, span.end)}${after.slice(0, 36)}`;
+      const cues = findTermCues(around);
       const closeBy = `${before.slice(-60)} ; ${after.split(' ').slice(0, 4).join(' ')}`;
       if (cues.length === 0 || findSideTerms(closeBy).length > 0) return [];
       return {
         term,
         tokens: tokensIn(passage, span),
         start: own
+          .filter(({ start }) => start >= sentence.start && start < sentence.end)
           .filter(
-            ({ start, label }) =>
-              start >= sentence.start &&
-              start < sentence.end &&
-              ['start', 'purchase', 'from'].includes(label?.cue ?? ''),
+            (date, at, all) =>
+              ['start', 'purchase', 'from'].includes(date.label?.cue ?? '') ||
+              spans(term, date, all[at + 1]),
           )
           .sort((a, b) => Math.abs(a.start - span.end) - Math.abs(b.start - span.end))[0],
         countsFrom: findDateCues(after.slice(0, 70)).findLast(({ tag }) =>
           STARTING_CUES.includes(tag),
         )?.tag,
         isOfWarranty: cues.some(({ tag }) => tag === 'warrantyCues'),
+        isMereLength: cues.every(({ start, end }) => isMereLength(around.slice(start, end))),
         isField: wordCount(before) <= 4 && (before.includes(':') || wordCount(lead) === 0),
       };
     });

@@ -4,11 +4,12 @@ import { en } from '@/model/languages/en';
 import type { Suggestions } from '@/model/suggestions';
 import { chooseExpiry } from './expiry';
 import { bestGuess, type Guess } from './fieldValues';
-import { KINDS, likeliestKind } from './kinds';
+import { hintedKind, KINDS, likeliestKind } from './kinds';
 import { asName, countryOf } from './parties';
 import type { SheetFacts } from './sheetFacts';
 
 const ZONE_WEIGHT = { checked: 10, repaired: 5, name: 3.9, unchecked: 2.4 };
+const OWN_KIND_BONUS = 1.3;
 const LONGEST_NAME = 60;
 
 function kindOf(sheets: SheetFacts[]): DocumentKind | undefined {
@@ -24,11 +25,28 @@ function guessesOf(
   return sheets.flatMap((facts) =>
     facts[field]
       .filter(({ text }) => text.length <= LONGEST_NAME)
-      .map(({ text, weight }) => ({
-        text,
-        weight: weight * Math.max(0.5, 1 - facts.sheet * 0.15),
+      .map((guess) => ({
+        ...guess,
+        weight: guess.weight * Math.max(0.5, 1 - facts.sheet * 0.15),
       })),
   );
+}
+
+function numberOf(sheets: SheetFacts[], kind: DocumentKind | undefined): string | undefined {
+  const mayBeIdentity = !kind || (KINDS[kind].category === 'Identity' && kind !== 'visa');
+  return bestGuess([
+    ...sheets
+      .flatMap(({ zones }) => zones)
+      .flatMap(({ number }) =>
+        number ? { text: number.text, weight: ZONE_WEIGHT[number.trust] } : [],
+      ),
+    ...guessesOf(sheets, 'numbers')
+      .filter(({ isOfIdentity }) => mayBeIdentity || !isOfIdentity)
+      .map(({ text, weight, kinds }) => ({
+        text,
+        weight: kind && kinds?.includes(kind) ? weight * OWN_KIND_BONUS : weight,
+      })),
+  ]);
 }
 
 /** Weighs all that has been read so far. `language` is the title's, as a tag such as "de-AT". */
@@ -37,12 +55,7 @@ export function suggest(sheets: SheetFacts[], today: CalendarDate, language = 'e
   const traits = kind && KINDS[kind];
   const zones = sheets.flatMap((facts) => facts.zones);
 
-  const number = bestGuess([
-    ...zones.flatMap(({ number }) =>
-      number ? { text: number.text, weight: ZONE_WEIGHT[number.trust] } : [],
-    ),
-    ...guessesOf(sheets, 'numbers'),
-  ]);
+  const number = numberOf(sheets, kind);
   const belongsTo = bestGuess([
     ...zones.flatMap(({ holder }) =>
       holder ? { text: asName(holder), weight: ZONE_WEIGHT.name } : [],
@@ -70,7 +83,10 @@ export function suggest(sheets: SheetFacts[], today: CalendarDate, language = 'e
   const whose = traits?.isPersonal ? (belongsTo ?? issuer) : (issuer ?? belongsTo);
   const title = name && whose ? `${name} – ${whose}` : name;
 
-  const fields = Object.entries({ number, issuer, category: traits?.category, belongsTo, title });
+  const hint = kind ?? hintedKind(sheets.flatMap(({ kindSigns }) => kindSigns));
+  const category = hint && KINDS[hint].category;
+
+  const fields = Object.entries({ number, issuer, category, belongsTo, title });
   return {
     ...chooseExpiry(sheets, kind, today),
     ...Object.fromEntries(fields.filter(([, value]) => value)),

@@ -3,6 +3,7 @@ import type { DateCue, DocumentKind } from '@/model/languages';
 import { type Claim, type Context, dayOf, passesOf, STRENGTH } from './claims';
 import { readingIn } from './dayOrder';
 import { isLegible } from './legibility';
+import { lineAt } from './lines';
 import type { PrintedDate } from './printedDates';
 import { placeOn, type SheetFacts } from './sheetFacts';
 import { STARTING_CUES, type StatedTerm } from './statedTerms';
@@ -14,6 +15,10 @@ const MOST_TERMS = 6;
 interface Start {
   date: PrintedDate;
   source: SheetFacts;
+}
+
+function isFilledIn({ passage, start }: PrintedDate): boolean {
+  return /^[a-zа-я]+ ?: $/.test(passage.plain.slice(lineAt(passage, start).start, start));
 }
 
 /** The dates that a term may count from, and whether they are of the sort that it asks for. */
@@ -35,7 +40,7 @@ function startsOf(
     const fits =
       cue === wanted ||
       (wanted !== 'purchase' && kind !== 'warranty') ||
-      (isField && cue !== undefined);
+      (cue ? isField : starts.every(({ date }) => isFilledIn(date)));
     if (starts.length > 0) return { starts, fits };
   }
   return { starts: [], fits: false };
@@ -53,8 +58,9 @@ export function termClaims(source: SheetFacts, context: Context): Claim[] {
     const isSmallPrint = stated.isOfWarranty
       ? !GOODS.includes(context.kind)
       : context.kind === 'insurance' && !own && !isField && !stated.countsFrom;
+    const isOfCourse = stated.isMereLength && context.kind === 'certificate';
     const strength =
-      !fits || isDeadline || isSmallPrint
+      !fits || isDeadline || isSmallPrint || isOfCourse
         ? STRENGTH.possible
         : own || isField
           ? STRENGTH.implied

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendar';
-import { inEveryLanguage, LANGUAGES, listOf, plainText } from '../languages';
+import { inEveryLanguage, LANGUAGES, listOf, onEveryCard, plainText } from '../languages';
 import { anyOf, LETTERS, type Span, WORD_END, WORD_START } from './patterns';
 
 export type DateOrder = 'day-first' | 'month-first';
@@ -32,13 +32,18 @@ const LONGEST_VALUE = 80;
 
 const MONTH_NUMBERS = new Map(
   Array.from({ length: 12 }, (_, index) =>
-    inEveryLanguage(({ months }) => months[index]).map((name) => [name, index + 1] as const),
+    [
+      ...inEveryLanguage(({ months }) => months[index]),
+      ...onEveryCard(({ months = '' }) => listOf(months)[index]?.replaceAll('/', ',')),
+    ].map((name) => [name, index + 1] as const),
   ).flat(),
 );
 
 const DAY_NUMBERS = new Map(
   Object.values(LANGUAGES).flatMap(({ dayNames }) =>
-    listOf(plainText(dayNames)).map((name, index) => [name, String(index + 1)] as const),
+    listOf(plainText(dayNames)).flatMap((names, index) =>
+      names.split('/').map((name) => [name, String(index + 1)] as const),
+    ),
   ),
 );
 
@@ -101,7 +106,7 @@ const SPELLINGS = [
   spelling(`${START}(\\d\\d)[ .]?(\\d\\d)[ .]?(${YEAR})${END}`, eitherOrder, true),
   spelling(
     `${WORD_START}(${anyOf(DAY_NUMBERS.keys())})${GAP}(${NAME})${GAP}(${YEAR})(?!\\d)`,
-    (day, month, year) => [[year, month, DAY_NUMBERS.get(day.replace('-', ' '))]],
+    (day, month, year) => [[year, month, DAY_NUMBERS.get(day.replaceAll('-', ' '))]],
   ),
   spelling(`(${NAME})${GAP}(${YEAR})(?!\\d)`, monthAndYear),
   spelling(`${START}(?<!\\d-)(\\d\\d?) ?[-./] ?(${YEAR})${END}`, monthAndYear, true),

@@ -7,7 +7,7 @@ export const WORD_END = `(?![${LETTERS}])`;
 /** Matches any of these words. The longest come first, so that none is cut short. */
 export function anyOf(words: Iterable<string>): string {
   const longestFirst = [...words].sort((a, b) => b.length - a.length);
-  return `(?:${longestFirst.join('|').replaceAll(' ', '[ -]')})`;
+  return `(?:${longestFirst.join('|').replaceAll(' ', '[ -]').replaceAll('.', '\\.')})`;
 }
 
 /** Where something stands in a text. */

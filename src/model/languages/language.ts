@@ -22,7 +22,9 @@ export type DateCue =
   | 'purchase'
   | 'issue'
   | 'birth'
-  /** Any other date or period: "payment due", "pay period". */
+  /** A deadline. It is the document's own only after a `renewal`: "next inspection due". */
+  | 'due'
+  /** Any other date or period: "printed on", "pay period". */
   | 'other';
 
 export type DocumentKind =
@@ -62,7 +64,7 @@ export interface Language {
   /** From January to December, with their short forms. */
   months: Phrases[];
   weekdays: Phrases;
-  /** The days of the month that get written in words, from the first on. */
+  /** The days of the month that get written in words, from the first on. A slash parts two names. */
   dayNames: Phrases;
   /** What may follow a day's number, as in "1st". */
   ordinalEndings: Phrases;
@@ -74,11 +76,17 @@ export interface Language {
   dayFirstPatterns: Phrases;
   numbers: Record<number, Phrases>;
   units: Record<Period['unit'], Phrases>;
+  /** Lengths of time without a number, by their months: "second anniversary". */
+  namedTerms: Record<number, Phrases>;
   dateCues: Record<DateCue, Phrases>;
+  /** In a sentence, these say that its date takes the place of an earlier end. */
+  extensions: Phrases;
   /** Near a length of time, these say that it is the document's own. */
   termCues: Phrases;
   /** The same, where the document is a warranty. */
   warrantyCues: Phrases;
+  /** The cues, of these and of `validity`, that only say how long something lasts: "duration". */
+  lengthWords: Phrases;
   /** In a sentence, these say that its dates and lengths of time are about something else. */
   sideMatters: Phrases;
   /** The same, of its lengths of time alone. */
@@ -94,6 +102,8 @@ export interface Language {
     number: Phrases;
     /** Beside one of those, what the document's own number is of. */
     ownNumber: Phrases;
+    /** The same, of an identity document. Other documents cite such a number too. */
+    identityNumber: Phrases;
     /** The same, where the document has no number of its own. */
     relatedNumber: Phrases;
     /** The same, for numbers that never identify a document. */
@@ -108,4 +118,14 @@ export interface Language {
   honorifics: Phrases;
   /** Words in the name of a company or an authority. */
   organisations: Phrases;
+}
+
+/** Enough of a language to read a card or a form in it, though not its prose. */
+export interface CardWords {
+  /** From January to December, with a slash before each short form. */
+  months?: Phrases;
+  dateCues: Partial<Language['dateCues']>;
+  kinds: Partial<Record<DocumentKind, Phrases>>;
+  /** The whole label of the document's number. */
+  ownNumber?: Phrases;
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { SheetText } from '@/model/sheetText';
 import { factsOf } from '@/reading/sheetFacts';
 import { suggest } from '@/reading/suggest';
@@ -31,4 +32,28 @@ export function suggestFrom(...passes: (string | SheetText)[]) {
     texts.map((text) => factsOf(text, { file: 0, sheet: 0 }, TODAY)),
     TODAY,
   );
+}
+
+/** The date, or the choices in a list. */
+export function answer(...passes: Parameters<typeof suggestFrom>) {
+  const { expiry, alternatives } = suggestFrom(...passes);
+  return expiry?.date ?? alternatives.map(({ date }) => date).sort();
+}
+
+/** Each sheet starts with "== name ; expiry ; category ; number", where "-" is none and "?" is any. */
+export function wordingsIn(file: string) {
+  return readFileSync(file, 'utf8')
+    .split(/^== /m)
+    .slice(1)
+    .map((sheet) => {
+      const [heading = '', ...lines] = sheet.split('\n');
+      const [name = '', ...expected] = heading.split(' ; ');
+      const read = () => {
+        const { expiry, category, number } = suggestFrom(lines.join('\n'));
+        return [expiry?.date, category, number].map((value, at) =>
+          expected[at] === '?' ? '?' : (value ?? '-'),
+        );
+      };
+      return { name, expected, read };
+    });
 }
