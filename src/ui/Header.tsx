@@ -42,6 +42,8 @@ export function Header({ title, large, leave, onLeave = goBack, actions }: Heade
             variant={large ? 'title' : 'row'}
             align={large ? undefined : 'center'}
             numberOfLines={2}
+            // It is large already, and at twice its size would break inside a word.
+            maxFontSizeMultiplier={large ? 1.15 : undefined}
           >
             {title}
           </Text>

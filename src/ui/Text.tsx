@@ -3,13 +3,22 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 import { useColors, type ColorName } from './theme';
 import { fontSize, fontWeight } from './typeface';
 
+const SIZES = {
+  title: { fontSize: 30, lineHeight: 36 },
+  heading: { fontSize: 22, lineHeight: 28 },
+  row: { fontSize: 17, lineHeight: 22 },
+  value: { fontSize: 17, lineHeight: 22 },
+  body: { fontSize: 15, lineHeight: 21 },
+  label: { fontSize: 13, lineHeight: 18 },
+};
+
 export const textStyles = StyleSheet.create({
-  title: { ...fontSize(30, 36), ...fontWeight(700), letterSpacing: -0.8 },
-  heading: { ...fontSize(22, 28), ...fontWeight(700), letterSpacing: -0.4 },
-  row: { ...fontSize(17, 22), ...fontWeight(600), letterSpacing: -0.2 },
-  value: { ...fontSize(17, 22), ...fontWeight(400), letterSpacing: -0.1 },
-  body: { ...fontSize(15, 21), ...fontWeight(400) },
-  label: { ...fontSize(13, 18), ...fontWeight(400) },
+  title: { ...fontSize(SIZES.title), ...fontWeight(700), letterSpacing: -0.8 },
+  heading: { ...fontSize(SIZES.heading), ...fontWeight(700), letterSpacing: -0.4 },
+  row: { ...fontSize(SIZES.row), ...fontWeight(600), letterSpacing: -0.2 },
+  value: { ...fontSize(SIZES.value), ...fontWeight(400), letterSpacing: -0.1 },
+  body: { ...fontSize(SIZES.body), ...fontWeight(400) },
+  label: { ...fontSize(SIZES.label), ...fontWeight(400) },
 });
 
 const weights = StyleSheet.create({
@@ -43,6 +52,7 @@ export function Text({
       {...text}
       style={[
         textStyles[variant],
+        !!text.maxFontSizeMultiplier && fontSize(SIZES[variant], text.maxFontSizeMultiplier),
         weight && weights[weight],
         { color: colors[color], textAlign: align },
         style,

@@ -17,6 +17,5 @@ export function fontWeight(weight: 400 | 600 | 700): TextStyle {
   return { fontFamily: `Inter${weight}` };
 }
 
-export function fontSize(size: number, lineHeight: number): TextStyle {
-  return { fontSize: size, lineHeight };
-}
+/** A phone scales text by itself, up to the `maxFontSizeMultiplier` of each. */
+export const fontSize: (size: TextStyle, maxMultiplier?: number) => TextStyle = (size) => size;

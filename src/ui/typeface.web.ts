@@ -32,6 +32,11 @@ export function fontWeight(weight: 400 | 600 | 700): CSSProperties {
 }
 
 /** In rem, so that text follows the size set in the browser as it does on a phone. */
-export function fontSize(size: number, lineHeight: number): CSSProperties {
-  return { fontSize: `${size / 16}rem`, lineHeight: `${lineHeight / 16}rem` };
+export function fontSize(
+  size: { fontSize: number; lineHeight: number },
+  maxMultiplier?: number,
+): CSSProperties {
+  const scaled = (points: number): string =>
+    maxMultiplier ? `min(${points / 16}rem, ${points * maxMultiplier}px)` : `${points / 16}rem`;
+  return { fontSize: scaled(size.fontSize), lineHeight: scaled(size.lineHeight) };
 }

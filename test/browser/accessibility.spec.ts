@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { openRow } from './support/stock';
-import { tourDocuments, tourSettings } from './support/tour';
+import { byKeyboard, byPointer, tourDocuments, tourSettings } from './support/tour';
 
 async function audit(page: Page, screen: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -25,11 +25,29 @@ async function audit(page: Page, screen: string): Promise<void> {
   }
 }
 
-test('axe finds nothing from first launch through Settings, light or dark', ({ page }) =>
-  tourSettings(page, (screen) => audit(page, screen)));
+test('keys alone lead from first launch through Settings, and axe finds nothing', ({ page }) =>
+  tourSettings(page, byKeyboard, (screen) => audit(page, screen)));
 
-test("axe finds nothing on a document's screens, light or dark", ({ app }) =>
-  tourDocuments(app, (screen) => audit(app, screen)));
+test("keys alone lead through a document's screens, and axe finds nothing", ({ app }) =>
+  tourDocuments(app, byKeyboard, (screen) => audit(app, screen)));
+
+test.describe('at 320 px with 200% text', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+  test.beforeEach(({ page }) =>
+    page.addInitScript(() =>
+      addEventListener(
+        'DOMContentLoaded',
+        () => (document.documentElement.style.fontSize = '200%'),
+      ),
+    ),
+  );
+  const fits = (page) => async (screen) =>
+    expect(await page.evaluate(() => document.body.scrollWidth), screen).toBe(320);
+
+  test('every setting can be reached', ({ page }) => tourSettings(page, byPointer, fits(page)));
+
+  test('all can be done with a document', ({ app }) => tourDocuments(app, byPointer, fits(app)));
+});
 
 test('axe finds nothing beside the rail or in three panes, light or dark', async ({ app }) => {
   await app.setViewportSize({ width: 800, height: 800 });

@@ -6,7 +6,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { categoryName, t } from '@/language';
 import type { Category } from '@/model/category';
 import {
@@ -105,7 +105,7 @@ export function SelectionBar(): ReactNode {
         </Text>
         <Button kind="text" label={t('home.select.all')} onPress={selectAll} />
       </View>
-      <View style={styles.tools}>
+      <ScrollView horizontal contentContainerStyle={styles.tools}>
         {tool(FolderInput, t('home.select.move'), () => setMoving(true))}
         {archiving
           ? tool(Archive, t('home.select.archive'), archive)
@@ -113,7 +113,7 @@ export function SelectionBar(): ReactNode {
         {tool(Share, t('common.share'), share)}
         {tool(FileLock, t('backup.send.title'), () => setSending(true))}
         {tool(Trash, t('common.delete'), remove)}
-      </View>
+      </ScrollView>
       {sending && <SendEncrypted ids={ids} onClose={() => setSending(false)} />}
       {moving && <MoveSheet onChoose={move} onClose={() => setMoving(false)} />}
     </Card>
@@ -153,7 +153,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: space.m,
   },
-  tools: { flexDirection: 'row', flexWrap: 'wrap' },
+  // With large text they scroll. In several rows they would leave the list no room.
+  tools: { flexGrow: 1 },
   tool: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET,

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { makePdf, makePhoto } from '../../support/files';
 import { button, field, pickFiles } from './editor';
@@ -8,12 +8,25 @@ import { openRow, stockVault } from './stock';
 /** Is called on each screen once it is drawn. */
 export type Visit = (name: string) => Promise<void>;
 
-function guide(page: Page, visit: Visit) {
+/** How the owner works a control. */
+type Use = (control: Locator) => Promise<void>;
+
+export const byPointer: Use = (control) => control.click();
+
+const MOST_TABS = 120;
+
+export const byKeyboard: Use = async (control) => {
+  const { keyboard } = control.page();
+  for (let tabs = 0; !(await control.evaluate((each) => each === document.activeElement)); tabs++) {
+    if (tabs === MOST_TABS) throw new Error(`Tab never reaches ${control}`);
+    await keyboard.press('Tab');
+  }
+  await keyboard.press('Enter');
+};
+
+function guide(page: Page, work: Use, visit: Visit) {
   const press = (name: string) =>
-    page
-      .getByRole('button', { name: new RegExp(`^${name}`) })
-      .first()
-      .click();
+    work(page.getByRole('button', { name: new RegExp(`^${name}`) }).first());
   async function at(name: string) {
     await page.getByRole('heading', { name, exact: true }).waitFor();
     await visit(name);
@@ -26,27 +39,27 @@ function guide(page: Page, visit: Visit) {
 }
 
 /** From first launch through Settings to Unlock. */
-export async function tourSettings(page: Page, visit: Visit): Promise<void> {
-  const { press, at, open, leave } = guide(page, visit);
+export async function tourSettings(page: Page, work: Use, visit: Visit): Promise<void> {
+  const { press, at, open, leave } = guide(page, work, visit);
   await page.goto('/');
   await at('Kept on this device');
   await open('Accept', 'Choose a PIN');
   await open('Skip', 'No documents yet');
   const bytes = Buffer.from('Title,Valid until,Shelf\nPermit,03/04/2028,A\nLease,soon,B');
   await pickFiles(page, 'Import a list', { name: 'papers.csv', bytes });
-  await page.getByRole('radio', { name: '3 April 2028' }).click();
+  await work(page.getByRole('radio', { name: '3 April 2028' }));
   await at('Found 1 document');
   await open('Shelf');
   await page.keyboard.press('Escape');
   await open('Back', 'Import & export');
   await leave();
-  await tab(page, 'Categories').click();
+  await work(tab(page, 'Categories'));
   await at('Categories');
   await open('Identity');
   await open('Rename', 'Edit category');
   await press('Cancel');
 
-  await tab(page, 'Settings').click();
+  await work(tab(page, 'Settings'));
   for (const name of ['Reminders', 'Backup & restore', 'Check vault', 'Self-check']) {
     await open(name);
     await leave();
@@ -65,8 +78,8 @@ export async function tourSettings(page: Page, visit: Visit): Promise<void> {
 }
 
 /** From an empty Home through all that is done with documents. */
-export async function tourDocuments(page: Page, visit: Visit): Promise<void> {
-  const { press, at, open, leave } = guide(page, visit);
+export async function tourDocuments(page: Page, work: Use, visit: Visit): Promise<void> {
+  const { press, at, open, leave } = guide(page, work, visit);
   const pages = [await makePdf({ lines: ['Certificate of motor insurance', 'EM-5062-1147'] })];
   await page.clock.setSystemTime('2027-01-07T10:24Z');
   await stockVault(
@@ -104,7 +117,7 @@ export async function tourDocuments(page: Page, visit: Visit): Promise<void> {
   await visit('Full screen');
   await leave();
   await open('Share', 'Share Car insurance');
-  await page.getByRole('radio', { name: 'Safe copy' }).click();
+  await work(page.getByRole('radio', { name: 'Safe copy' }));
   await press('Black out');
   await visit('Safe copy');
   await leave();
@@ -133,12 +146,12 @@ export async function tourDocuments(page: Page, visit: Visit): Promise<void> {
 
   await open('Filter and select');
   await press('Select several');
-  await page.getByRole('checkbox', { name: 'Passport' }).first().click();
+  await work(page.getByRole('checkbox', { name: 'Passport' }).first());
   await visit('Selection');
   await open('Send encrypted');
   await leave();
   await press('Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await work(page.getByRole('dialog').getByRole('button', { name: 'Delete' }));
   await open('Recently deleted');
   await page.goto('/add-many');
   await at('Add many files');
