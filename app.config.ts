@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { description, version } from './package.json';
+import blockedPermissions from './plugins/blockedPermissions.json';
 import permissionTexts from './plugins/permissionTexts.json';
 
 const APP_ID = process.env.VAULT_APP_ID ?? 'app.documentexpiryvault';
@@ -8,19 +9,6 @@ const ACCENT = '#2450C8';
 const CANVAS = { light: '#F6F5F1', dark: '#101216' };
 const SHARED_IN_TYPES = ['application/pdf', 'image/*'];
 const SHARED_IN_COUNT = 20;
-
-// Libraries and Expo's template ask for these. The system's pickers need none of them.
-const UNWANTED_PERMISSIONS = [
-  'android.permission.ACCESS_COARSE_LOCATION',
-  'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.ACCESS_WIFI_STATE',
-  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'com.google.android.gms.permission.AD_ID',
-];
 
 const config: ExpoConfig = {
   name: 'Expiry Vault',
@@ -48,7 +36,7 @@ const config: ExpoConfig = {
       backgroundColor: ACCENT,
     },
     allowBackup: false,
-    blockedPermissions: UNWANTED_PERMISSIONS,
+    blockedPermissions: Object.values(blockedPermissions).flat(),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -66,7 +54,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: CANVAS.dark },
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    // A mirrored layout would draw covers and crop handles on the wrong side of a page.
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
     [
       'expo-camera',

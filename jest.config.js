@@ -1,6 +1,8 @@
 // Packages that ship only ES modules, beside those that jest-expo already compiles.
 const ES_MODULES = [
+  '@exodus',
   '@zip.js',
+  'saxen',
   'p-limit',
   'yocto-queue',
   'mrz',

@@ -32,7 +32,8 @@ export function Screen({
   const column = !wide && styles.column;
   return (
     // Padding on Android too: drawn edge to edge, its window no longer shrinks for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the bottom inset, which would otherwise stand empty above it.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <View
         ref={root}
         style={[

@@ -64,6 +64,8 @@ export function TextField({
             // A browser would otherwise keep what is typed in its own, unsealed, form history.
             autoComplete="off"
             placeholderTextColor={colors.muted}
+            // iOS keeps the caret above the keyboard only in a field that does not scroll by itself.
+            scrollEnabled={!field.multiline}
             {...described}
             {...field}
             ref={input}

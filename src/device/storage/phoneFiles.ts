@@ -1,4 +1,5 @@
 import { File, Paths, type Directory } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { Bytes } from '@/model/bytes';
 import { VaultError } from '@/model/errors';
@@ -31,7 +32,8 @@ export function phoneFiles(folder: () => Promise<Directory>): Files {
       const file = await fileNamed(name);
       if (file.exists) file.delete();
     },
-    list: async () => (await folder()).list().map((entry) => entry.name),
+    // `Directory.list` would hold the JavaScript thread while it makes a native object for each page.
+    list: async () => readDirectoryAsync((await folder()).uri),
     freeBytes: async () => Paths.availableDiskSpace,
   };
 }

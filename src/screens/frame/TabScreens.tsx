@@ -21,10 +21,13 @@ export function TabScreens(): ReactNode {
 
 function TabBar(): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { right, bottom, left } = useSafeAreaInsets();
   if (useLayout() !== 'tabs') return null;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}
+    >
       <TabList />
     </View>
   );

@@ -14,13 +14,14 @@ interface PanelProps {
 /** The ground of a dialog or a sheet, over a scrim that closes it. */
 export function Panel({ width, onClose, children }: PanelProps): ReactNode {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const place = width
     ? [styles.floating, { maxWidth: width, marginBottom: bottom + space.l }]
-    : [styles.standing, { paddingBottom: bottom }];
+    : [styles.standing, { paddingRight: right, paddingBottom: bottom, paddingLeft: left }];
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-bottom}
       style={[styles.window, { justifyContent: width ? 'center' : 'flex-end' }]}
     >
       <Entrance aria-hidden style={StyleSheet.absoluteFill}>

@@ -18,6 +18,7 @@ export const cryptoContract: Contract<Pick<StoragePorts, 'crypto' | 'encoding'>>
     const bytes = encoding.encodeUtf8('--Ид 🛂?>').subarray(2);
     expectSame(encoding.toBase64(bytes), '0JjQtCDwn5uCPz4=');
     expectSame(encoding.decodeUtf8(encoding.fromBase64('0JjQtCDwn5uCPz4=')), 'Ид 🛂?>');
+    expectSame(encoding.decodeUtf8(encoding.encodeUtf8('-\ufeffИд-').subarray(1, -1)), 'Ид');
   },
   async 'AES-256-GCM matches a known result'({ crypto, encoding }) {
     const cipher = await crypto.cipher(KEY);

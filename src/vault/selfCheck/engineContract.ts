@@ -1,12 +1,13 @@
 import type { Bytes } from '@/model/bytes';
+import type { VaultError } from '@/model/errors';
 import type { VaultDevice } from '@/model/ports/device';
 import type { PageSource } from '@/model/ports/engine';
 
-import { expectFailure, expectSame, type Contract } from './contract';
+import { expectSame, type Contract } from './contract';
 
 type Ports = Pick<VaultDevice, 'engine' | 'encoding' | 'crypto'>;
 
-const LINE = 'Valid until 2031';
+const LINE = 'Valid until 14 May 2031';
 const DRAWING = `BT /F 28 Tf 40 90 Td (${LINE}) Tj ET`;
 const PDF = `%PDF-1.4
 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
@@ -34,6 +35,11 @@ async function expectLine({ engine }: Ports, page: PageSource, pass: number): Pr
 
 export const engineContract: Contract<Ports> = {
   "a PDF's text is read": (ports) => expectLine(ports, pdf(ports), 0),
+  async 'its expiry date is found'(ports) {
+    const { readDocument } = await import('@/reading');
+    const { expiry } = await readDocument(ports.engine, [pdf(ports)], { today: '2030-01-01' });
+    expectSame(expiry?.date, '2031-05-14');
+  },
   async 'a PDF is drawn, and OCR reads the picture'(ports) {
     const picture = await ports.engine.render(pdf(ports), { sheet: 0, longSide: 800 });
     expectSame([picture.width, picture.height], [800, 400]);
@@ -44,6 +50,8 @@ export const engineContract: Contract<Ports> = {
     const { width, height } = await ports.engine.thumbnail(source(ports, 'image/jpeg', bytes));
     expectSame(width / height, 2);
   },
-  'a damaged PDF is refused': (ports) =>
-    expectFailure(ports.engine.sheetSizes(pdf(ports, PDF.slice(0, 20)))),
+  async 'a damaged PDF is refused'(ports) {
+    const opening = ports.engine.sheetSizes(pdf(ports, PDF.slice(0, 20)));
+    expectSame(await opening.catch((error: VaultError) => error.code), 'page-undrawable');
+  },
 };

@@ -2,6 +2,7 @@ import type { Device } from '@/model/ports/device';
 import type { NotificationContent } from '@/model/ports/notifications';
 import type { StoragePorts } from '@/model/ports/storage';
 
+import { backupContract } from './backupContract';
 import type { Contract } from './contract';
 import { cryptoContract } from './cryptoContracts';
 import { engineContract } from './engineContract';
@@ -36,6 +37,12 @@ function onScratchStorage(contract: Contract<StoragePorts>): Contract<Device> {
   return Object.fromEntries(checks);
 }
 
+/** A `VaultError` is only a code. What the system said is in its cause. */
+function withCauses(error: unknown): string {
+  const cause = error instanceof Error && error.cause;
+  return cause ? `${error}, from ${withCauses(cause)}` : String(error);
+}
+
 async function runPart(
   device: Device,
   part: Part,
@@ -44,7 +51,7 @@ async function runPart(
   const checks: CheckResult[] = [];
   for (const [promise, check] of Object.entries(contract)) {
     const start = device.clock.now().getTime();
-    const failure = await check(device).then(() => undefined, String);
+    const failure = await check(device).then(() => undefined, withCauses);
     checks.push({ promise, failure, milliseconds: device.clock.now().getTime() - start });
   }
   const verdict = checks.some((check) => check.failure) ? 'failed' : 'passed';
@@ -66,7 +73,7 @@ export async function runSelfCheck(
   const contracts: Record<Part, Contract<Device>> = {
     crypto: cryptoContract,
     database: onScratchStorage(databaseContract),
-    files: onScratchStorage(filesContract),
+    files: { ...onScratchStorage(filesContract), ...backupContract },
     secrets: secretsContract,
     notifications: mayNotify ? notificationsContract({ ...notice, id: 'self-check' }) : {},
     engine: engineContract,

@@ -90,6 +90,13 @@ test('Android neither backs the vault up nor transfers it', () => {
   });
 });
 
+test('a phone set to Arabic or Hebrew does not mirror the layout', () => {
+  expect(android.strings.resources.string).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});
+
 test("iOS's permissions and entitlements are these alone", () => {
   const grantsAccess =
     /UsageDescription|BackgroundModes|FileSharing|DocumentsInPlace|DocumentBrowser/;

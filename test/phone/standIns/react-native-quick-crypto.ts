@@ -8,3 +8,6 @@ export {
   randomFillSync,
   randomUUID,
 } from 'node:crypto';
+
+export const bufferToString = (buffer, encoding, start, end) =>
+  Buffer.from(buffer).toString(encoding, start, end);
