@@ -22,6 +22,8 @@ export function App({ app, views }: AppProps): ReactNode {
   const { device, vault } = app;
   const [ready, setReady] = useState(false);
 
+  // Android can drop the screens and keep the process, so that none hears of the owner's return.
+  useEffect(() => vault.noticePresence('active'), [vault]);
   useEffect(() => {
     // Settled either way: the system's typeface is better than a vault that stays shut.
     void Promise.allSettled([startLanguage(device.locales()), loadTypeface()]).then(() => {

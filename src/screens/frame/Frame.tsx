@@ -26,7 +26,12 @@ export function Frame(): ReactNode {
           {layout === 'panes' && <ListPane />}
           <View style={styles.stack}>
             <Stack
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: canvas } }}
+              screenOptions={{
+                headerShown: false,
+                contentStyle: { backgroundColor: canvas },
+                // From iOS 26 a drag anywhere would go back, also one that draws a cover on a page.
+                fullScreenGestureEnabled: false,
+              }}
             >
               <Stack.Screen name="(tabs)" />
             </Stack>

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDevice, useLockableVault } from '../shared/vaultContext';
 
 interface OwnersPresence {
@@ -13,8 +13,6 @@ export function usePresence(): OwnersPresence {
   const { onPresence } = useDevice();
   const [presence, setPresence] = useState<OwnersPresence>({ inFront: true, arrived: true });
 
-  // Android can drop the screens and keep the process, so that nothing here hears of the return.
-  useLayoutEffect(() => vault.noticePresence('active'), [vault]);
   useEffect(
     () =>
       onPresence((now) => {
