@@ -24,6 +24,7 @@ export function DeleteButton({ document: { id, title } }: { document: Document }
   }
 
   async function erase(): Promise<void> {
+    close();
     const sure = await confirm({
       title: t('home.deleted.eraseTitle', { title }),
       message: t('home.deleted.eraseMessage'),

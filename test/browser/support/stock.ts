@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { nodeCrypto } from '../../../src/device/storage/crypto.node';
@@ -66,20 +69,18 @@ async function backupOf(entries) {
  * An entry has a document's fields, a `category` name, and `pages` as bytes or `{ bytes, crop }`.
  */
 export async function stockVault(page: Page, ...entries) {
-  const buffer = await backupOf(entries);
+  const path = join(tmpdir(), `${randomUUID()}.vaultbackup`);
+  await writeFile(path, await backupOf(entries));
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     page.getByRole('button', { name: 'Restore a backup' }).click(),
   ]);
-  await chooser.setFiles({
-    name: 'stock.vaultbackup',
-    mimeType: 'application/octet-stream',
-    buffer,
-  });
+  await chooser.setFiles(path);
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   for (const name of ['Continue', 'Merge', 'Done']) {
     await page.getByRole('button', { name, exact: true }).click();
   }
+  await rm(path);
 }
 
 export async function openRow(page: Page, title: string) {
