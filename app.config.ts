@@ -44,7 +44,7 @@ const config: ExpoConfig = {
     './plugins/withoutPush',
     './plugins/withoutAndroidBackup',
     './plugins/withAds',
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -1,1 +1,3 @@
-export { AddManyScreen as default } from '@/screens/editor/many/AddManyScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('AddManyScreen', () => import('@/screens/editor/many/AddManyScreen'));

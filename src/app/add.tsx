@@ -1,1 +1,3 @@
-export { AddScreen as default } from '@/screens/editor/AddScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('AddScreen', () => import('@/screens/editor/AddScreen'));

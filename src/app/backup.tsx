@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/screens/backup/BackupScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('BackupScreen', () => import('@/screens/backup/BackupScreen'));

@@ -1,1 +1,6 @@
-export { CheckVaultScreen as default } from '@/screens/checkVault/CheckVaultScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit(
+  'CheckVaultScreen',
+  () => import('@/screens/checkVault/CheckVaultScreen'),
+);

@@ -1,1 +1,3 @@
-export { DeletedScreen as default } from '@/screens/deleted/DeletedScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('DeletedScreen', () => import('@/screens/deleted/DeletedScreen'));

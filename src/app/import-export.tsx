@@ -1,1 +1,6 @@
-export { ImportExportScreen as default } from '@/screens/lists/ImportExportScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit(
+  'ImportExportScreen',
+  () => import('@/screens/lists/ImportExportScreen'),
+);

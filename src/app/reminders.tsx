@@ -1,1 +1,6 @@
-export { RemindersScreen as default } from '@/screens/reminders/RemindersScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit(
+  'RemindersScreen',
+  () => import('@/screens/reminders/RemindersScreen'),
+);

@@ -1,1 +1,3 @@
-export { RestoreScreen as default } from '@/screens/backup/RestoreScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('RestoreScreen', () => import('@/screens/backup/RestoreScreen'));

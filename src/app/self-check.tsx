@@ -1,1 +1,6 @@
-export { SelfCheckScreen as default } from '@/screens/selfCheck/SelfCheckScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit(
+  'SelfCheckScreen',
+  () => import('@/screens/selfCheck/SelfCheckScreen'),
+);

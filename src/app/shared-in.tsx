@@ -1,1 +1,3 @@
-export { SharedInScreen as default } from '@/screens/editor/SharedInScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('SharedInScreen', () => import('@/screens/editor/SharedInScreen'));

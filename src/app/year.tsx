@@ -1,1 +1,3 @@
-export { YearScreen as default } from '@/screens/year/YearScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('YearScreen', () => import('@/screens/year/YearScreen'));

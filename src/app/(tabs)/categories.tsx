@@ -1,1 +1,6 @@
-export { CategoriesScreen as default } from '@/screens/categories/CategoriesScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit(
+  'CategoriesScreen',
+  () => import('@/screens/categories/CategoriesScreen'),
+);

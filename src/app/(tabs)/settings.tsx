@@ -1,1 +1,3 @@
-export { Settings as default } from '@/screens/settings/Settings';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('Settings', () => import('@/screens/settings/Settings'));

@@ -1,1 +1,3 @@
-export { DocumentDetail as default } from '@/screens/detail/DocumentDetail';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('DocumentDetail', () => import('@/screens/detail/DocumentDetail'));

@@ -1,1 +1,3 @@
-export { EditScreen as default } from '@/screens/editor/EditScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('EditScreen', () => import('@/screens/editor/EditScreen'));

@@ -1,1 +1,3 @@
-export { RenewScreen as default } from '@/screens/editor/EditScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('RenewScreen', () => import('@/screens/editor/EditScreen'));

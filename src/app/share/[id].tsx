@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/screens/share/ShareScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('ShareScreen', () => import('@/screens/share/ShareScreen'));

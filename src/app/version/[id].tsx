@@ -1,1 +1,3 @@
-export { VersionScreen as default } from '@/screens/detail/VersionScreen';
+import { loadedOnVisit } from '@/screens/frame/loadedOnVisit';
+
+export default loadedOnVisit('VersionScreen', () => import('@/screens/detail/VersionScreen'));
