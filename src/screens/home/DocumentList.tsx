@@ -13,14 +13,11 @@ import { Shelves } from './Shelves';
 import { useHomeSections } from './useHomeSections';
 
 export function DocumentList({ openId }: { openId?: string }): ReactNode {
-  const { sections, narrowed, nothingFound, reasonAt, excerptOf } = useHomeSections();
-  const filters = useHome(({ query, categoryId, belongsTo, subset }) =>
-    [query, categoryId, belongsTo, subset].join(''),
-  );
+  const { sections, subject, narrowed, nothingFound, reasonAt, excerptOf } = useHomeSections();
   return (
     <CardList
       sections={sections}
-      subject={filters}
+      subject={subject}
       renderRow={(document, sectionKey, index) => (
         <HomeRow
           document={document}
@@ -33,7 +30,7 @@ export function DocumentList({ openId }: { openId?: string }): ReactNode {
       header={narrowed ? undefined : <HomeNotices />}
       footer={
         <View style={styles.clearOfAddButton}>
-          {nothingFound && filters !== '' ? <NothingFound /> : !narrowed && <Shelves />}
+          {nothingFound && subject !== '' ? <NothingFound /> : !narrowed && <Shelves />}
         </View>
       }
     />

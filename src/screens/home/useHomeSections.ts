@@ -14,6 +14,8 @@ interface HomeSections {
   listed: readonly Document[];
   /** A search or a subset is listed, in place of Home's usual sections. */
   narrowed: boolean;
+  /** Changes with the search and the filters, and is empty without any. */
+  subject: string;
   nothingFound: boolean;
   reasonAt(sectionKey: string, index: number): string | undefined;
   excerptOf(documentId: string): string | undefined;
@@ -25,9 +27,8 @@ export function useHomeSections(): HomeSections {
   const category = useHome((home) => categories.find(({ id }) => id === home.categoryId));
   const belongsTo = useHome((home) => home.belongsTo);
   const subset = useHome((home) => home.subset);
-  const query = useHome((home) => home.query.trim());
-  const found = useSearch(query);
-  const searching = query !== '';
+  const found = useSearch(useHome((home) => home.query.trim()));
+  const searching = found.query !== '';
   const narrowed = searching || subset !== undefined;
 
   const { listed, pinned, soon } = useMemo(() => {
@@ -57,6 +58,7 @@ export function useHomeSections(): HomeSections {
     ],
     listed,
     narrowed,
+    subject: [found.query, category?.id, belongsTo, subset].join(''),
     nothingFound: listed.length === 0 && !found.searching,
     reasonAt: (sectionKey, index) => {
       const attention = sectionKey === 'soon' ? soon[index] : undefined;

@@ -33,8 +33,10 @@ export function CardList<Item extends { id: string }>({
 }: CardListProps<Item>): ReactNode {
   const styles = useStyles();
   const list = useRef<SectionList<Item, CardSection<Item>>>(null);
+  const scrolled = useRef(false);
   useEffect(() => {
-    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    // Scrolling makes a browser lay the new rows out at once, in the same task that made them.
+    if (scrolled.current) list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [subject]);
 
   return (
@@ -59,6 +61,7 @@ export function CardList<Item extends { id: string }>({
           {renderRow(item, section.key, index)}
         </View>
       )}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       initialNumToRender={12}

@@ -1,12 +1,14 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Document } from '@/model/document';
 import { pageTextsOf } from '@/vault/derived/pageText';
-import { searchFields } from '@/vault/search/fields';
+import { prepareSearch, searchFields } from '@/vault/search/fields';
 import { searchPages, type PageMatch } from '@/vault/search/pages';
 import { useSnapshot, useVault } from './vaultContext';
 
 export interface SearchResult {
+  /** What these are the results of. It follows what is typed, which never waits for them. */
+  query: string;
   /** Matches in fields, then matches inside pages. An empty query gives every document. */
   documents: readonly Document[];
   /** The matching line, for a document that was found by its pages. */
@@ -15,35 +17,50 @@ export interface SearchResult {
   searching: boolean;
 }
 
+interface Found {
+  query: string;
+  inFields: readonly Document[];
+  inPages?: PageMatch[];
+}
+
 export function useSearch(query: string): SearchResult {
   const vault = useVault();
   const all = useSnapshot((snapshot) => snapshot.documents);
   const textRevision = useStore(pageTextsOf(vault).revision, (revision) => query && revision);
-  const inFields = useMemo(() => (query ? searchFields(vault, query) : all), [vault, query, all]);
-  const [inPages, setInPages] = useState<{ beside: unknown; matches: PageMatch[] }>();
+  const [found, setFound] = useState<Found | undefined>(() =>
+    query ? { query, inFields: searchFields(vault, query) } : undefined,
+  );
 
   useEffect(() => {
-    if (!query) return undefined;
     const stale = new AbortController();
-    // A timer, so that the matches in fields are drawn first.
-    const timer = setTimeout(() => {
-      void searchPages(vault, query, stale.signal).then((matches) => {
-        if (!stale.signal.aborted) setInPages({ beside: inFields, matches });
-      });
-    });
-    return () => {
-      clearTimeout(timer);
-      stale.abort();
+    // As a transition, React draws the rows in slices, and drops them for a further keystroke.
+    const show: typeof setFound = (next) => {
+      if (!stale.signal.aborted) startTransition(() => setFound(next));
     };
-  }, [vault, query, inFields, textRevision]);
+    async function search(): Promise<void> {
+      await prepareSearch(vault);
+      const inFields = searchFields(vault, query);
+      // Where the pages take longer than one slice, the matches in fields are drawn first.
+      const meanwhile = setTimeout(() =>
+        show((last) => (last?.query === query ? last : { query, inFields })),
+      );
+      const inPages = await searchPages(vault, query, stale.signal);
+      clearTimeout(meanwhile);
+      show({ query, inFields, inPages });
+    }
+    if (query) void search();
+    else show(undefined);
+    return () => stale.abort();
+  }, [vault, query, all, textRevision]);
 
   return useMemo(() => {
-    const matches = inPages?.beside === inFields ? inPages.matches : undefined;
-    const byId = new Map(matches?.map((match) => [match.document.id, match]));
+    const { query = '', inFields = all, inPages } = found ?? {};
+    const byId = new Map(inPages?.map((match) => [match.document.id, match]));
     return {
-      documents: matches?.length ? inFields.concat(matches.map((each) => each.document)) : inFields,
+      query,
+      documents: inPages?.length ? inFields.concat(inPages.map((each) => each.document)) : inFields,
       lineOf: (documentId) => byId.get(documentId)?.line(),
-      searching: query !== '' && !matches,
+      searching: query !== '' && !inPages,
     };
-  }, [query, inFields, inPages]);
+  }, [all, found]);
 }

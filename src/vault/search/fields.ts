@@ -37,8 +37,7 @@ export function searchFields(vault: OpenVault, query: string): readonly Document
   let unchecked = words;
   const index = indexOf(vault);
   const { last } = index;
-  // One more letter can only narrow the last result.
-  if (last?.words.every((word, place) => words[place]?.includes(word))) {
+  if (last && narrows(words, last.words)) {
     found = last.found;
     unchecked = words.filter((word) => !last.words.includes(word));
   }
@@ -47,11 +46,16 @@ export function searchFields(vault: OpenVault, query: string): readonly Document
   return found.map((entry) => entry.document);
 }
 
+/** One more letter can only narrow the last result. */
+export function narrows(words: string[], lastWords: string[]): boolean {
+  return lastWords.every((word, place) => words[place]?.includes(word));
+}
+
 /** Folds every document ahead of the first keystroke. */
 export async function prepareSearch(vault: OpenVault): Promise<void> {
-  await mapInSlices(vault.snapshot.getState().documents, (document) =>
-    entryFor(vault, currentIndex(vault), document),
-  );
+  const { documents } = vault.snapshot.getState();
+  if (currentIndex(vault).documents === documents) return;
+  await mapInSlices(documents, (document) => entryFor(vault, currentIndex(vault), document));
 }
 
 export function everyEntry(vault: OpenVault): Entry[] {

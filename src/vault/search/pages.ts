@@ -1,9 +1,10 @@
 import type { Document } from '@/model/document';
 import { fold, searchWords } from '@/model/fold';
+import { pauseIfDue, slicesOf } from '@/model/slices';
 import { pageTextsOf } from '../derived/pageText';
-import { pause } from '@/model/slices';
+import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
-import { everyEntry } from './fields';
+import { everyEntry, narrows, type Entry } from './fields';
 
 export interface PageMatch {
   document: Document;
@@ -13,8 +14,15 @@ export interface PageMatch {
 
 /** One or two letters stand on every page. */
 const SHORTEST_QUERY = 3;
-const CHARACTERS_TO_A_SLICE = 2_000_000;
+const DOCUMENTS_AT_ONCE = 500;
 const CHARACTERS_BEFORE_MATCH = 24;
+
+/** The last search, with what it found in fields or pages, and what it was a search of. */
+const memoryOf = perVault(
+  (): {
+    last?: { words: string[]; found: Entry[]; entries: Entry[]; textRevision: number };
+  } => ({}),
+);
 
 /** The documents that match only with the help of their pages' text, newest first. */
 export async function searchPages(
@@ -23,30 +31,46 @@ export async function searchPages(
   signal?: AbortSignal,
 ): Promise<PageMatch[]> {
   const words = searchWords(query);
-  const { texts } = pageTextsOf(vault);
+  const { texts, revision } = pageTextsOf(vault);
   if (words.join('').length < SHORTEST_QUERY || texts.size === 0) return [];
 
+  const entries = everyEntry(vault);
+  const textRevision = revision.getState();
+  const memory = memoryOf(vault);
+  const { last } = memory;
+  const isNarrower =
+    last?.entries === entries && last.textRevision === textRevision && narrows(words, last.words);
+
+  const found: Entry[] = [];
   const matches: PageMatch[] = [];
-  let scanned = 0;
-  for (const { document, text: fields } of everyEntry(vault)) {
-    let missing = words.filter((word) => !fields.includes(word));
+  function look(entry: Entry): void {
+    const { document, text: fields } = entry;
     let line: PageMatch['line'] | undefined;
-    for (const page of document.pages) {
-      const pageText = texts.get(page.filePath);
-      if (!pageText || missing.length === 0) continue;
-      scanned += pageText.folded.length;
-      const here = missing.filter((word) => pageText.folded.includes(word));
-      if (here.length === 0) continue;
-      line ??= () => bestLine(pageText.text, here);
-      missing = missing.filter((word) => !here.includes(word));
+    for (const word of words) {
+      if (fields.includes(word)) continue;
+      const page = document.pages.find(({ filePath }) =>
+        texts.get(filePath)?.folded.includes(word),
+      );
+      if (!page) return;
+      line ??= () =>
+        bestLine(
+          texts.get(page.filePath)?.text ?? '',
+          words.filter((each) => !fields.includes(each)),
+        );
     }
-    if (line && missing.length === 0) matches.push({ document, line });
-    if (scanned > CHARACTERS_TO_A_SLICE) {
-      scanned = 0;
-      await pause();
-      if (signal?.aborted) break;
-    }
+    found.push(entry);
+    if (line) matches.push({ document, line });
   }
+
+  for (const [index, slice] of slicesOf(
+    isNarrower ? last.found : entries,
+    DOCUMENTS_AT_ONCE,
+  ).entries()) {
+    if (index > 0) await pauseIfDue();
+    if (signal?.aborted) return matches;
+    slice.forEach(look);
+  }
+  memory.last = { words, entries, textRevision, found };
   return matches;
 }
 
