@@ -40,9 +40,12 @@ type AppPorts = AdPorts & Partial<Pick<TransferPorts, 'sweepTransfers' | 'eraseT
 
 export function createVault(device: VaultDevice & AppPorts, words: VaultWords): Vault {
   const state = createStore<VaultState>(() => ({ status: 'starting' }));
-  const base = createBase(device, words, titleOf);
+  const parts = createBase(device, words, titleOf);
+  const { noticePresence, withGrace, endGrace } = createAutoLock(parts, lockNow);
+  // Android reports its permission dialog as time in the background.
+  const askPermission = (): Promise<void> => withGrace(parts.reminders.askPermission);
+  const base: VaultBase = { ...parts, reminders: { ...parts.reminders, askPermission } };
   const { lock, ...keys } = createKeys(base);
-  const { noticePresence, withGrace, endGrace } = createAutoLock(base, lockNow);
   const openAd = createOpenAd(base, device.ads, withGrace);
   // Starting, opening and deleting never overlap.
   const inTurn = pLimit(1);

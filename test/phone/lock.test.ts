@@ -75,6 +75,12 @@ test('Unlock prompts once, and leads back to the form', async () => {
 
   await press('Identity', 'radio');
   fireEvent.changeText(screen.getByLabelText('Expiry date'), '2099-05-14');
+  // Android reports its permission dialog as time in the background.
+  system.duringPrompt = async () => {
+    await become(onAndroid ? 'background' : 'inactive');
+    hoursSlept += 2 / 60;
+    await become('active');
+  };
   await press('Save');
   await waitFor(() => expect(system.pending).not.toEqual([]));
   expect(JSON.stringify(system.pending)).not.toContain(TITLE);

@@ -33,6 +33,7 @@ function freshInstall() {
     /** What the owner answers to the system's prompt. */
     answer: 'granted' as 'granted' | 'denied',
     prompts: 0,
+    duringPrompt: async () => {},
     pending: [] as Request[],
     onShow: [] as Request[],
     channels: new Map<string, { name: string; importance: number }>(),
@@ -111,6 +112,7 @@ export async function requestPermissionsAsync() {
   const { granted, canAskAgain } = await getPermissionsAsync();
   if (!granted && canAskAgain && (!onAndroid || system.channels.size > 0)) {
     system.prompts += 1;
+    await system.duringPrompt();
     system.permission = system.answer;
   }
   return getPermissionsAsync();
