@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useAnnouncement } from './focus';
 import { useColors, type ColorName } from './theme';
 import { fontSize, fontWeight } from './typeface';
 
@@ -59,4 +60,10 @@ export function Text({
       ]}
     />
   );
+}
+
+/** A screen reader speaks it as it changes. */
+export function LiveText(text: TextProps & { children: string }): ReactNode {
+  useAnnouncement(text.children);
+  return <Text {...text} aria-live="polite" />;
 }

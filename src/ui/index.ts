@@ -19,7 +19,7 @@ export { useConfirm } from './overlay/useConfirm';
 export { ProgressBar, Spinner } from './ProgressBar';
 export { Screen } from './Screen';
 export { Segmented } from './Segmented';
-export { Text, textStyles } from './Text';
+export { LiveText, Text, textStyles } from './Text';
 export { FieldError, TextField, type TextFieldProps } from './TextField';
 export {
   makeStyles,

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
 import type { Document } from '@/model/document';
-import { Button, Emblem, EmptyState } from '@/ui';
+import { Button, Emblem, EmptyState, useAnnouncement } from '@/ui';
 import { CardList } from '../shared/CardList';
 import { DocumentRow } from '../shared/DocumentRow';
 import { openDocument } from '../shared/openDocument';
@@ -72,11 +72,13 @@ const HomeRow = memo(function HomeRow({ replace, ...row }: HomeRowProps): ReactN
 function NothingFound(): ReactNode {
   const searching = useHome((home) => home.query.trim() !== '');
   const changeHome = useChangeHome();
+  const title = t(searching ? 'home.search.nothing' : 'home.filter.nothing');
+  useAnnouncement(title);
   return (
     <View aria-live="polite">
       <EmptyState
         picture={<Emblem icon={SearchX} tone="neutral" />}
-        title={t(searching ? 'home.search.nothing' : 'home.filter.nothing')}
+        title={title}
         message={t(searching ? 'home.search.nothingHint' : 'home.filter.nothingHint')}
       >
         <Button label={t('home.filter.showAll')} onPress={() => changeHome(UNFILTERED)} />

@@ -17,6 +17,7 @@ import {
   radius,
   Sheet,
   space,
+  LiveText,
   Text,
   TOUCH_TARGET,
   Touchable,
@@ -100,9 +101,7 @@ export function SelectionBar(): ReactNode {
   return (
     <Card style={styles.bar}>
       <View style={styles.summary}>
-        <Text aria-live="polite" weight="semibold">
-          {t('home.select.count', { count })}
-        </Text>
+        <LiveText weight="semibold">{t('home.select.count', { count })}</LiveText>
         <Button kind="text" label={t('home.select.all')} onPress={selectAll} />
       </View>
       <ScrollView horizontal contentContainerStyle={styles.tools}>

@@ -3,7 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
-import { Button, Dialog, IconButton, radius, Text, TextField, TOUCH_TARGET, Touchable } from '@/ui';
+import {
+  Button,
+  Dialog,
+  IconButton,
+  radius,
+  LiveText,
+  TextField,
+  TOUCH_TARGET,
+  Touchable,
+} from '@/ui';
 import type { Leafing } from './useLeafing';
 
 /** Up to this many sheets, leafing is quicker than typing a number. */
@@ -15,9 +24,9 @@ type Place = Pick<Leafing, 'sheets' | 'index' | 'counted' | 'goTo'>;
 export function SheetCount({ sheets, index, counted }: Place): ReactNode {
   const place = { number: index + 1, total: sheets.length };
   return (
-    <Text variant="label" weight="semibold" color="muted" aria-live="polite" style={styles.count}>
+    <LiveText variant="label" weight="semibold" color="muted" style={styles.count}>
       {t(counted ? 'detail.viewer.place' : 'detail.viewer.placeSoFar', place)}
-    </Text>
+    </LiveText>
   );
 }
 

@@ -7,7 +7,17 @@ import { View } from 'react-native';
 import { formatDate, formatNearDate, t } from '@/language';
 import { offsetFor, renewalDay, type TripCheck } from '@/model/trip';
 import type { Expiring } from '@/model/yearAhead';
-import { Button, Icon, makeStyles, radius, space, Text, type ColorName, type Glyph } from '@/ui';
+import {
+  Button,
+  Icon,
+  makeStyles,
+  radius,
+  space,
+  Text,
+  useAnnouncement,
+  type ColorName,
+  type Glyph,
+} from '@/ui';
 import { remindOn } from '@/vault/trip';
 import { useToday, useVault } from '../shared/vaultContext';
 
@@ -17,15 +27,14 @@ export function TripVerdict({ check }: { check: TripCheck }): ReactNode {
   const styles = useStyles();
   const { trip, validUntil, short, fine, undated, lapsing } = check;
   const until = { date: formatDate(validUntil) };
+  const warning = t('year.trip.short', { count: short.length });
+  const allClear = t('year.trip.fine', { ...until, count: fine });
+  useAnnouncement(short.length > 0 ? warning : allClear);
   return (
     <View role="status" aria-live="polite" style={styles.verdict}>
       {short.length > 0 && (
         <View style={styles.warning}>
-          <Finding
-            icon={TriangleAlert}
-            color="soon"
-            title={t('year.trip.short', { count: short.length })}
-          >
+          <Finding icon={TriangleAlert} color="soon" title={warning}>
             <Dates expiring={short} />
             <Text>
               {trip.months > 0
@@ -36,13 +45,7 @@ export function TripVerdict({ check }: { check: TripCheck }): ReactNode {
           <RemindButton check={check} />
         </View>
       )}
-      {fine > 0 && (
-        <Finding
-          icon={Check}
-          color="valid"
-          title={t('year.trip.fine', { ...until, count: fine })}
-        />
-      )}
+      {fine > 0 && <Finding icon={Check} color="valid" title={allClear} />}
       {undated > 0 && <Finding title={t('year.trip.undated', { count: undated })} />}
       {short.length + fine + undated === 0 && <Finding title={t('year.trip.nothingToCheck')} />}
       {lapsing.length > 0 && (

@@ -15,6 +15,7 @@ export interface Entry {
 
 interface Index {
   months: string[];
+  categoryNames: Map<Category, string>;
   categories?: readonly Category[];
   known: WeakMap<Document, Entry>;
   documents?: readonly Document[];
@@ -24,6 +25,7 @@ interface Index {
 
 const indexOf = perVault((vault): Index => ({
   months: vault.words.months(),
+  categoryNames: new Map(),
   known: new WeakMap(),
   entries: [],
 }));
@@ -81,6 +83,7 @@ function currentIndex(vault: OpenVault): Index {
     if (!unchanged.has(document.categoryId)) index.known.delete(document);
   }
   index.categories = categories;
+  index.categoryNames = new Map(categories.map((each) => [each, vault.words.category(each)]));
   index.documents = undefined;
   return index;
 }
@@ -96,7 +99,7 @@ function entryFor(vault: OpenVault, index: Index, document: Document): Entry {
 
 type Field = string | undefined;
 
-function fieldsOf(vault: OpenVault, { months }: Index, document: Document): Field[] {
+function fieldsOf(vault: OpenVault, { months, categoryNames }: Index, document: Document): Field[] {
   const { words, snapshot, today } = vault;
   const dateInWords = (date?: CalendarDate): Field => {
     if (!date) return undefined;
@@ -112,7 +115,7 @@ function fieldsOf(vault: OpenVault, { months }: Index, document: Document): Fiel
   const term = currentTerm(document, today.getState());
   return [
     document.title,
-    words.category(categoryWithId(snapshot.getState().categories, document.categoryId)),
+    categoryNames.get(categoryWithId(snapshot.getState().categories, document.categoryId)),
     document.belongsTo,
     ...ofVersion(document),
     document.notes,

@@ -4,9 +4,11 @@ import { thumbnailOf } from '@/vault/derived/thumbnails';
 import { eraseDocuments } from '@/vault/documents';
 import { searchPages } from '@/vault/search/pages';
 import { startUpkeep } from '@/vault/upkeep';
+import { backupBytes, importBytes } from '../../support/backups';
 import { makePdf, makePhoto } from '../../support/files';
 import {
   addDocument,
+  documentIn,
   editDocument,
   openTestVault,
   storeBytes,
@@ -47,6 +49,15 @@ test('pages saved while the engine was dead are read later, once, and can be sea
   expect(await found(vault, 'boiler')).toEqual(['Card: Boiler serviced yearly']);
   expect(await thumbnailOf(vault, policy.id, policy.pages[0])).toMatch(
     /^data:image\/jpeg;base64,\/9j/,
+  );
+
+  // A backup carries both, so a new device has them without an engine.
+  const restored = await openTestVault();
+  await importBytes(restored, await backupBytes(vault), 'replace');
+  await startUpkeep(restored);
+  expect(await found(restored, 'boiler')).toEqual(await found(vault, 'boiler'));
+  expect(await thumbnailOf(restored, policy.id, documentIn(restored, policy.id).pages[0])).toBe(
+    await thumbnailOf(vault, policy.id, policy.pages[0]),
   );
 
   await eraseDocuments(vault, [...vault.snapshot.getState().byId.keys()]);

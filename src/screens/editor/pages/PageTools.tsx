@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinFacts, t } from '@/language';
 import type { Rotation } from '@/model/geometry';
 import type { Page } from '@/model/page';
-import { Button, IconButton, space, Text, TOUCH_TARGET } from '@/ui';
+import { Button, IconButton, space, LiveText, Text, TOUCH_TARGET } from '@/ui';
 import type { OpenDraft } from '../useDraft';
 import { CropOverlay } from './CropOverlay';
 
@@ -51,8 +51,7 @@ export function PageTools({
 
   return (
     <View style={styles.line}>
-      <Text
-        aria-live="polite"
+      <LiveText
         variant="label"
         color="muted"
         numberOfLines={1}
@@ -62,7 +61,7 @@ export function PageTools({
           t('editor.pages.place', { number: index + 1, total: pages.length }),
           !isPhoto && fileName,
         )}
-      </Text>
+      </LiveText>
       <View style={styles.tools}>
         {pages.length > 1 ? (
           <>
