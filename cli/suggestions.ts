@@ -11,6 +11,6 @@ const engine = nodeEngine(fileURLToPath(new URL('../web/engine', import.meta.url
 
 /** What the app would suggest for one PDF or photo. Throws where it is locked or damaged. */
 export function suggestionsFor(bytes: Bytes, mime: string): Promise<Suggestions> {
-  const source = { key: randomUUID(), mime, read: async (): Promise<Bytes> => bytes.slice() };
+  const source = { key: randomUUID(), mime, read: async (): Promise<Bytes> => bytes };
   return readDocument(engine, [source], { today: localDate(new Date()) });
 }

@@ -19,3 +19,8 @@ export interface OcrTools {
   /** One run of Tesseract over a PGM or PNG file. `parameters` last for that run alone. */
   recognize(image: Uint8Array, parameters: Record<string, string>): Promise<Pick<Page, 'blocks'>>;
 }
+
+/** Gives back a canvas's pixels now. The garbage collector would let several pages pile up first. */
+export function release(canvas: Canvas): void {
+  canvas.width = canvas.height = 1;
+}

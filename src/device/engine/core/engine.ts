@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { VaultError } from '@/model/errors';
 import type { PageEngine, PageSource, Picture, RenderOptions } from '@/model/ports/engine';
-import { recognizeSheet } from '../ocr';
+import { createRecognizer } from '../ocr';
 import { THUMBNAIL } from '../thumbnail';
 import { longSideOf, regionSize } from './canvas';
 import { findCorners } from './findCorners';
@@ -16,7 +16,7 @@ const DEFAULT_QUALITY = 0.88;
 /** The page engine itself. It does one job at a time, in the thread that calls it. */
 export function createEngine(host: EngineHost): PageEngine {
   const files = createOpenFiles(host);
-  const ocrTools = createOcrTools(host);
+  const recognizer = createRecognizer(createOcrTools(host));
   const inTurn = pLimit(1);
 
   function job<Args extends unknown[], Result>(
@@ -57,7 +57,7 @@ export function createEngine(host: EngineHost): PageEngine {
 
     readText: job(async (source, index, pass) => {
       const sheet = await files.sheet(source, index);
-      if (pass > 0) return recognizeSheet(sheet, pass, ocrTools);
+      if (pass > 0) return recognizer.read(sheet, pass);
       const aspect = sheet.size.width / sheet.size.height;
       return { origin: 'text-layer', aspect, words: await sheet.words() };
     }),
@@ -71,6 +71,9 @@ export function createEngine(host: EngineHost): PageEngine {
       return safeCopy(host, files, options);
     }),
 
-    forget: job(files.close),
+    forget: job(() => {
+      recognizer.forget();
+      return files.close();
+    }),
   };
 }

@@ -8,17 +8,23 @@ export interface GreyImage extends Size {
 /** `black` drops coloured print, such as a security pattern or a stamp, along with the paper. */
 export type Ink = 'dark' | 'black' | 'light';
 
+/** A whole page's colours would take 25 MB. */
+const ROWS_AT_ONCE = 256;
+
 /** The canvas with that ink made dark, whatever its colour was. */
 export function greyImageOf(canvas: Canvas, ink: Ink): GreyImage {
   const { width, height } = canvas;
-  const pixels = canvas.getContext('2d')!.getImageData(0, 0, width, height).data;
+  const context = canvas.getContext('2d')!;
   const data = new Uint8ClampedArray(width * height);
-  for (let at = 0; at < data.length; at++) {
-    const red = pixels[at * 4]!;
-    const green = pixels[at * 4 + 1]!;
-    const blue = pixels[at * 4 + 2]!;
-    data[at] =
-      ink === 'black' ? Math.max(red, green, blue) : (red * 77 + green * 150 + blue * 29) >> 8;
+  for (let top = 0; top < height; top += ROWS_AT_ONCE) {
+    const pixels = context.getImageData(0, top, width, Math.min(ROWS_AT_ONCE, height - top)).data;
+    for (let from = 0, at = top * width; from < pixels.length; from += 4, at++) {
+      const red = pixels[from]!;
+      const green = pixels[from + 1]!;
+      const blue = pixels[from + 2]!;
+      data[at] =
+        ink === 'black' ? Math.max(red, green, blue) : (red * 77 + green * 150 + blue * 29) >> 8;
+    }
   }
   return ink === 'light' ? inverted({ width, height, data }) : { width, height, data };
 }

@@ -1,7 +1,7 @@
 import { type Bounds, boundsAround, boundsOf, centreY, overlap, widthOf } from '@/model/bounds';
 import { median } from '@/model/median';
 import type { SheetText, Word } from '@/model/sheetText';
-import type { OcrTools, Sheet } from '../sheet';
+import { type Canvas, type OcrTools, release, type Sheet } from '../sheet';
 import { type InkedLine, rightWayUp, type Survey, surveySheet } from './survey';
 import { looksPrinted } from './textLines';
 import { lineView, type Look, readView, SURVEY_SIDE, viewOf } from './view';
@@ -12,6 +12,7 @@ type Pass = () => Promise<Pick<SheetText, 'words' | 'part'>>;
 const LARGEST_PICTURE = 3000;
 /** Below this height on the survey, letters are drawn again from the file. */
 const SMALL_LETTERS = 18;
+const SHARP_LETTERS = 20;
 const MOST_LINES_ALONE = 120;
 const DATE_LIKE = /\d[./-]\d+[./-]|\d\/\d|(?:19|20)\d\d|^\d\d(?:.\d\d)?$/;
 
@@ -42,9 +43,10 @@ function likelyText({ lines }: Survey): InkedLine[] {
 }
 
 async function sharpened(survey: Survey, sheet: Sheet): Promise<Survey> {
-  if (survey.lines.length === 0 || usual('letterHeight', survey.lines) >= SMALL_LETTERS)
-    return survey;
-  return { ...survey, picture: await sheet.draw(LARGEST_PICTURE) };
+  const height = survey.lines.length > 0 ? usual('letterHeight', survey.lines) : Infinity;
+  if (height >= SMALL_LETTERS) return survey;
+  const longSide = Math.min((SURVEY_SIDE * SHARP_LETTERS) / height, LARGEST_PICTURE);
+  return { ...survey, picture: await sheet.draw(longSide) };
 }
 
 /** Gets what Tesseract's own search for lines misses on a patterned or dark ground. */
@@ -147,16 +149,35 @@ async function planPasses(sheet: Sheet, tools: OcrTools): Promise<Pass[]> {
   ];
 }
 
-const plans = new WeakMap<Sheet, Pass[]>();
+export interface Recognizer {
+  /** Passes count from 1. Gives `undefined` when none is left. */
+  read(sheet: Sheet, pass: number): Promise<SheetText | undefined>;
+  forget(): void;
+}
 
-/** Passes count from 1. Gives `undefined` when none is left. */
-export async function recognizeSheet(
-  sheet: Sheet,
-  pass: number,
-  tools: OcrTools,
-): Promise<SheetText | undefined> {
-  const passes = plans.get(sheet) ?? (await planPasses(sheet, tools));
-  plans.set(sheet, passes);
-  const read = await passes[pass - 1]?.();
-  return read && { origin: 'ocr', aspect: sheet.size.width / sheet.size.height, ...read };
+/** Keeps the latest sheet's pictures for its further passes, and no other's. */
+export function createRecognizer(tools: OcrTools): Recognizer {
+  const pictures: Canvas[] = [];
+  let latest: { sheet: Sheet; passes: Pass[] } | undefined;
+
+  function forget(): void {
+    latest = undefined;
+    pictures.splice(0).forEach(release);
+  }
+
+  async function read(sheet: Sheet, pass: number): Promise<SheetText | undefined> {
+    if (latest?.sheet !== sheet) {
+      forget();
+      const draw: Sheet['draw'] = async (longSide, region) => {
+        const picture = await sheet.draw(longSide, region);
+        pictures.push(picture);
+        return picture;
+      };
+      latest = { sheet, passes: await planPasses({ ...sheet, draw }, tools) };
+    }
+    const text = await latest.passes[pass - 1]?.();
+    return text && { origin: 'ocr', aspect: sheet.size.width / sheet.size.height, ...text };
+  }
+
+  return { read, forget };
 }

@@ -1,7 +1,7 @@
 import { type Bounds, widthOf } from '@/model/bounds';
 import type { Box, Point } from '@/model/geometry';
 import type { Word } from '@/model/sheetText';
-import type { Canvas, OcrTools } from '../sheet';
+import { type Canvas, type OcrTools, release } from '../sheet';
 import { asPgm, evenlyLit, type GreyImage, greyImageOf, type Ink } from './greyImage';
 import type { TextLine } from './textLines';
 
@@ -79,7 +79,9 @@ export function viewOf({ picture, angle, tools }: TurnedSheet, framing: Framing,
   context.rotate(-angle);
   context.drawImage(picture, 0, 0, sheetWidth, sheetHeight);
 
-  const image = evenlyLit(greyImageOf(canvas, look.ink), letterHeight * scaleY);
+  const grey = greyImageOf(canvas, look.ink);
+  release(canvas);
+  const image = evenlyLit(grey, letterHeight * scaleY);
   const areas = framing.only?.map(({ left, top, right, bottom }) => ({
     left: (left - bounds.left) * scaleX,
     top: (top - bounds.top) * scaleY,
