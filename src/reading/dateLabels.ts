@@ -119,6 +119,15 @@ export function nameBefore(
     : undefined;
 }
 
+/** A verb may stand far from its date: "shall expire, unless it is renewed in writing, on". */
+function verbBeforeAside(passage: Passage, span: Span): Label | undefined {
+  const lead = passage.plain.slice(span.start, span.end);
+  const closing = lead.lastIndexOf(', ');
+  const opening = lead.lastIndexOf(', ', closing - 1);
+  if (opening <= 0 || wordsBetween(passage, span.start + closing, span.end) > 0) return undefined;
+  return nameBefore(passage, { start: span.start, end: span.start + opening }, 0);
+}
+
 /** Contracts name a date after giving it: 1 May 2030 (the "Expiry Date"). */
 export function bracketAfter({ plain }: Passage, { end }: Span): Span {
   const [bracket = ''] = /^ \([a-zа-я ,"“”«»']{3,50}\)/.exec(plain.slice(end, end + 60)) ?? [];
@@ -130,7 +139,7 @@ export function labelBefore(passage: Passage, span: Span): Label | undefined {
   const field = wordCount(lead) === 0 && LICENCE_FIELD.exec(lead);
   if (field) return { cue: field[1] === 'b' ? 'expiry' : 'issue', tokens: tokensIn(passage, span) };
 
-  const name = nameBefore(passage, span);
+  const name = verbBeforeAside(passage, span) ?? nameBefore(passage, span);
   const link = cuesIn(passage, span).at(-1);
   if (!link || !isLink(link.tag) || wordsBetween(passage, link.end, span.end) > 0) return name;
   if (name?.cue === 'validity') return { ...name, cue: link.tag === 'until' ? 'expiry' : 'start' };

@@ -43,19 +43,18 @@ export function closesUsualTerm(
 /** A card's labels are small and may be in any language, but its dates keep to a pattern. */
 function strengthOnCard(date: PrintedDate, passes: SheetFacts[], context: Context): number {
   const day = dayOf(date, context);
-  const births = otherDates(date, passes)
-    .map((other) => dayOf(other, context))
-    .filter((other) => daysBetween(other, day) > DAYS_OF_CHILDHOOD);
+  const others = otherDates(date, passes).map((other) => dayOf(other, context));
+  const births = others.filter((other) => daysBetween(other, day) > DAYS_OF_CHILDHOOD);
   const closesYears = isAnniversary(date, passes, context.order);
   if (!context.kind) {
     if (!closesYears) return 0;
     return births.length > 0 ? STRENGTH.workedOut : STRENGTH.possible;
   }
   // Many cards run out on a birthday, and no card is issued on a day that is still to come.
-  const isAhead = day > context.today && otherDates(date, passes).length > 0;
-  return closesYears || isAhead || births.some((birth) => birth.slice(5) === day.slice(5))
-    ? STRENGTH.workedOut
-    : STRENGTH.possible;
+  const isAhead = day > context.today && others.length > 0;
+  const isBirthday =
+    others.length > births.length && births.some((birth) => birth.slice(5) === day.slice(5));
+  return closesYears || isAhead || isBirthday ? STRENGTH.workedOut : STRENGTH.possible;
 }
 
 function strengthOnPage(date: PrintedDate, passes: SheetFacts[], context: Context): number {
@@ -66,7 +65,9 @@ function strengthOnPage(date: PrintedDate, passes: SheetFacts[], context: Contex
     )
     .map((other) => dayOf(other, context))
     .filter((start) => isMultipleOf(12, exactMonths(start, day)));
-  if (!context.kind || date.monthOnly || starts.length === 0) return 0;
+  if (!context.kind || date.monthOnly) return 0;
+  if (starts.length === 0)
+    return usuallyExpires(context) && day > context.today ? STRENGTH.possible : 0;
   // Rent and pay are reviewed on an anniversary itself, but its eve is always something's last day.
   const isEve = starts.every((start) => start.slice(5) !== day.slice(5));
   const hasNoReviews = ['insurance', 'warranty', 'certificate'].includes(context.kind);

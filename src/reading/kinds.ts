@@ -1,7 +1,7 @@
 import type { DefaultCategory } from '@/model/category';
 import type { DocumentKind } from '@/model/languages';
 import { median } from '@/model/median';
-import { type Line, lineAt, linesBeside, type Passage, plainOf } from './lines';
+import { type Line, lineAt, linesBeside, lineText, type Passage, plainOf } from './lines';
 import { languageFinder } from './phrases';
 import { wordCount } from './sentences';
 
@@ -109,7 +109,9 @@ export function findKindSigns(passages: Passage[], isFirstSheet: boolean): KindS
       const phrase = plain.slice(start, end).replace(SPACE_AFTER_LETTER, '');
       const line = lineAt(passage, start);
       const isHeading =
-        (line === topLines[0] && start === line.start && wordCount(phrase) > 1) ||
+        (line === topLines[0] &&
+          start === line.start &&
+          (wordCount(phrase) > 1 || /^[A-ZА-Я]{5}/.test(lineText(line)))) ||
         (wordCount(plainOf(line)) <= wordCount(phrase) + 4 &&
           !/:|\d[.,]\d\d(?![.\d])|[*%]|xxxx|\d\/\d\d\/\d/.test(plainOf(line)));
       const size = Math.min(Math.max(line.letterHeight / usualHeight - 1.1, 0) * 6, 3.5);

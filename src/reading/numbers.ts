@@ -34,7 +34,7 @@ const findCompounds = languageFinder(
 );
 
 /** A driving licence's number is its field 5 in Europe, and 4d in North America. */
-const LICENCE_FIELD = /^(?:5[.,]|4d\.?)$/;
+const LICENCE_FIELD = /^(?:5a?[.,]|4d\.?)$/;
 
 /** The identifier that these words start with, which may be printed in groups. */
 function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefined {
@@ -52,7 +52,8 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
       token === tokens.at(-1) && /^.\.?$/.test(token.text) && token.confidence > 0.9;
     const isMisread = token.confidence < 0.9 && /[a-z].*[a-z]|\d\/\d\d\/\d{4}$/.test(token.text);
     const isLabel =
-      token.text.length > 2 && findSubjects(token.plain)[0]?.end === token.plain.length;
+      (token.text.length > 2 ? findSubjects : findNumberWords)(token.plain)[0]?.end ===
+        token.plain.length && token.text.length > 1;
     if ((isMisread || isLabel) && groups.length === 0) continue;
     if (!isGroup || isMisread || isDate || (last && last.text.length > 6 && !isCheckLetter)) break;
     groups.push(token);
@@ -103,7 +104,9 @@ function labelsIn(passage: Passage): (Span & { weight: number; tag: string | und
     ...named,
     ...findCompounds(plain).map((compound) => ({ ...compound, weight: WEIGHTS[compound.tag] })),
     ...subjects
-      .filter(({ end }) => /^\.?:|^ \S*\d/.test(plain.slice(end, end + 12)) || end === plain.length)
+      .filter(
+        ({ end }) => /^\.? ?:|^ \S*\d/.test(plain.slice(end, end + 12)) || end === plain.length,
+      )
       .map((subject) => ({ ...subject, weight: WEIGHTS[subject.tag] * 0.55 })),
   ];
 }

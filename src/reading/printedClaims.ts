@@ -120,7 +120,8 @@ function labelledStrength(
       // A course or a project that the document speaks of has an end too.
       if (speaksOfTerm) return STRENGTH.likely + Number(usuallyExpires(context));
       if (context.kind)
-        return usuallyExpires(context) && (wordCount(lead) <= 3 || label.subject || hasStart)
+        return usuallyExpires(context) &&
+          (wordCount(lead) <= 3 || label.subject || hasStart || KINDS[context.kind].isPersonal)
           ? STRENGTH.likely
           : Math.max(STRENGTH.possible, unlabelledStrength(date, passes, context));
       return wordCount(lead) <= 3 ? STRENGTH.likely : STRENGTH.possible;

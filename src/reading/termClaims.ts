@@ -3,7 +3,6 @@ import type { DateCue, DocumentKind } from '@/model/languages';
 import { type Claim, type Context, dayOf, passesOf, STRENGTH } from './claims';
 import { readingIn } from './dayOrder';
 import { isLegible } from './legibility';
-import { lineAt } from './lines';
 import type { PrintedDate } from './printedDates';
 import { placeOn, type SheetFacts } from './sheetFacts';
 import { STARTING_CUES, type StatedTerm } from './statedTerms';
@@ -18,7 +17,7 @@ interface Start {
 }
 
 function isFilledIn({ passage, start }: PrintedDate): boolean {
-  return /^[a-zа-я]+ ?: $/.test(passage.plain.slice(lineAt(passage, start).start, start));
+  return passage.plain.endsWith(': ', start);
 }
 
 /** The dates that a term may count from, and whether they are of the sort that it asks for. */
@@ -39,6 +38,8 @@ function startsOf(
     // The date of a maker's printed terms says nothing of when the thing was bought.
     const fits =
       cue === wanted ||
+      (cue === 'start' &&
+        starts.every(({ date }) => isFilledIn(date) && date.label?.subject === 'warranty')) ||
       (wanted !== 'purchase' && kind !== 'warranty') ||
       (cue ? isField : starts.every(({ date }) => isFilledIn(date)));
     if (starts.length > 0) return { starts, fits };

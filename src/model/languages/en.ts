@@ -109,8 +109,8 @@ export const en: Language = {
       signed, executed, awarded, completed, completion, achieved, earned, certified on, granted,
       certification date, date of certification, date certified, date of test, test date,
       course date, training date, passed, agreement date, given this, date of grant,
-      calibration date`,
-    birth: 'birth, date of birth, dob, born, birthdate, birthday',
+      calibration date, doi, d.o.i`,
+    birth: 'birth, date of birth, dob, born, birthdate, birthday, d.o.b',
     due: 'due, due date',
     other: `pay by, payable, payment, paid, printed, print date, generated, revised, rev, revision,
       edition, version, updated, amended, statement date, statement period, closing date,
@@ -121,7 +121,8 @@ export const en: Language = {
       quote valid until, quote expires, points expir*, arrival, departure, hire date,
       purchased after, purchased on or after, purchased before, sold after, on or after,
       lot expir*, lot exp, serial expir*, vaccine expir*, premium due, last working day, review,
-      reviewed, manufactur*, mfg, date of loss, issued between, purchased between, sold between`,
+      reviewed, manufactur*, mfg, date of loss, issued between, purchased between, sold between,
+      doj, d.o.j, date of joining`,
   },
   extensions: 'extended, extend the, extends, new term, new expiration, new expiry, new end date',
   termCues: `term, valid, validity, duration, in force, in effect, expire*, lease, tenancy, cover,
@@ -145,7 +146,8 @@ export const en: Language = {
     before, repaired, replacement parts, compete, confidential*, more than, less than, up to,
     exceed*, every, old, of age, ago, the last, past, and for, during the term, solicit*`,
   neverExpires: `does not expire, never expires, no expiry, no expiration, non expiring,
-    indefinite term, indefinite period, indefinite duration, valid indefinitely, valid for life`,
+    indefinite term, indefinite period, indefinite duration, valid indefinitely, valid for life,
+    lifetime warranty, lifetime guarantee`,
   kinds: {
     passport: ['Passport, travel document, passport card', 'nationality, place of birth'],
     identityCard: [
@@ -199,7 +201,7 @@ export const en: Language = {
     ],
     lease: [
       `Lease, lease agreement, tenancy agreement, rental agreement, sublease, lease contract,
-        rent agreement`,
+        rent agreement, licence to occupy, leave and licen*`,
       'landlord, tenant*, lessor, lessee, premises, rent',
     ],
     contract: [
@@ -217,8 +219,8 @@ export const en: Language = {
     ],
     receipt: ['Receipt', 'subtotal, total, cash, change, cashier, tax, tip, thank you'],
     taxForm: [
-      'Tax form, tax return, tax statement, tax assessment',
-      'internal revenue, taxpayer, taxable, withheld',
+      'Tax form, tax return, tax statement, tax assessment, end of year certificate',
+      'internal revenue, taxpayer, taxable, withheld, tax year, tax deducted',
     ],
     paymentCard: [
       `Bank card, credit card, debit card, mastercard, american express, visa debit, visa credit,

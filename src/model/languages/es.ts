@@ -24,7 +24,7 @@ export const es: Language = {
     veintinueve, treinta, treinta y uno`,
   ordinalEndings: 'o, ro',
   dateFillers: 'de, del, el, día, días, mes, año',
-  clockWords: 'h, horas, hrs, medianoche, las, día',
+  clockWords: 'h, horas, hrs, medianoche, las, día, hs, hs.',
   dayFirstPatterns: 'dd mm aa*, día mes año',
   numbers: {
     1: 'un, uno, una',
@@ -114,7 +114,7 @@ export const es: Language = {
       'fecha de compra, defectos, serie, reparación',
     ],
     lease: [
-      'Contrato de alquiler, contrato de arrendamiento',
+      'Contrato de alquiler, contrato de arrendamiento, contrato de arriendo, contrato de locación',
       'arrendador*, arrendatari*, renta, inquilino',
     ],
     contract: ['Contrato, acuerdo, convenio', 'partes, cláusula*, reunidos'],

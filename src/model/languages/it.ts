@@ -58,7 +58,8 @@ export const it: Language = {
   dateCues: {
     expiry: `scadenza, scade, scadrà, scad, valido fino, valida fino, valido sino, valida sino,
       validità fino, fine validità, garanzia fino, fine garanzia, fine contratto, fine copertura`,
-    end: 'data di fine, data fine, termina, terminerà, termine il, termine al, cessazione, cesserà',
+    end: `data di fine, data fine, termina, terminerà, termine il, termine al, cessazione, cesserà,
+      concluderà, si conclude`,
     renewal: 'rinnovo, rinnovare entro, prossima revisione, aggiornamento entro',
     validity: `validità, valido, valida, durata, periodo di copertura, periodo assicurativo,
       periodo di assicurazione`,

@@ -97,7 +97,10 @@ export const pt: Language = {
       'renavam, placa, veículo',
     ],
     vehicleInspection: ['Inspeção do veículo, inspeção técnica, inspeção periódica', 'veículo'],
-    insurance: ['Seguro, apólice, contrato de seguro', 'segurad*, prêmio, franquia, susep'],
+    insurance: [
+      'Seguro, apólice, contrato de seguro, plano de saúde',
+      'segurad*, prêmio, franquia, susep',
+    ],
     warranty: [
       'Garantia, termo de garantia, certificado de garantia',
       'data da compra, defeito*, assistência técnica',
