@@ -120,6 +120,8 @@ function unlabelled(line: Line, around: Surroundings): Guess[] {
         weight: WEIGHTS.number + leastConfidence(tokens),
       },
     ];
+  if (around.dates.some((date) => date.label && date.monthOnly && date.tokens[0] === tokens[0]))
+    return [];
   const isField = LICENCE_FIELD.test(tokens[0]?.plain ?? '');
   const guess = identifierIn(tokens.slice(isField ? 1 : 0), around);
   const digits = guess?.text.replace(/\D/g, '').length ?? 0;
