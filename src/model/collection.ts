@@ -13,6 +13,8 @@ export interface Collection {
   partial?: boolean;
   /** A page's `filePath` means whatever this function takes it to mean. */
   readPage(page: Page): Promise<Bytes>;
+  /** Set where its file is not yet checked to the last byte. It skips what has been read. */
+  authenticate?(watch: Watch): Promise<void>;
   readDerived?(page: Page): Promise<DerivedFromPage | undefined>;
   /** The size of all that `readDerived` gives. */
   derivedBytes?: number;

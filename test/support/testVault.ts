@@ -23,7 +23,7 @@ export function testDevice(options) {
   device.openDatabase = async () => {
     const database = await openDatabase();
     // No test cuts the power, and waiting for the disk would take most of their time.
-    await database.exec('PRAGMA synchronous = OFF; PRAGMA locking_mode = EXCLUSIVE');
+    await database.exec('PRAGMA synchronous = OFF');
     return database;
   };
   onTestFinished(async () => {

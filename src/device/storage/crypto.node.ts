@@ -1,11 +1,36 @@
-import { randomFillSync } from 'node:crypto';
+import { createDecipheriv, createSecretKey, randomFillSync } from 'node:crypto';
 
-import type { Crypto } from '@/model/ports/storage';
+import type { Bytes } from '@/model/bytes';
+import type { Cipher, Crypto } from '@/model/ports/storage';
 
 import { subtleCrypto } from './subtleCrypto';
 
+const TAG_BYTES = 16;
+
+async function cipher(rawKey: Bytes): Promise<Cipher> {
+  const key = createSecretKey(rawKey);
+  return {
+    ...(await subtleCrypto.cipher(rawKey)),
+    // Node's WebCrypto copies its input twice before it decrypts, which costs more than decrypting.
+    async decrypt(nonce, sealed, additionalData) {
+      if (sealed.length < TAG_BYTES) return undefined;
+      const native = createDecipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
+      const plain = native
+        .setAuthTag(sealed.subarray(-TAG_BYTES))
+        .update(sealed.subarray(0, -TAG_BYTES));
+      try {
+        native.final();
+        return new Uint8Array(plain.buffer, plain.byteOffset, plain.length);
+      } catch {
+        return undefined;
+      }
+    },
+  };
+}
+
 export const nodeCrypto: Crypto = {
   ...subtleCrypto,
+  cipher,
   // WebCrypto stops at 64 KiB, which is too little for the sample files of tests and benchmarks.
   randomBytes: (length) => randomFillSync(new Uint8Array(length)),
 };

@@ -11,6 +11,8 @@ export async function openNodeDatabase(path: string): Promise<Database> {
   // The library locks by making this folder, which a stop in mid-write would leave there for good.
   await rm(`${path}.lock`, { recursive: true, force: true });
   const connection = new sqlite.Database(path);
+  // Otherwise it makes and removes that folder for each query, and waits behind all other writes.
+  connection.exec('PRAGMA locking_mode = EXCLUSIVE');
 
   return {
     exec: (script) => reportingDiskFull(() => connection.exec(script)),

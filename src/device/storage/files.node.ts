@@ -1,8 +1,9 @@
-import { mkdir, readdir, readFile, rm, statfs, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Files } from '@/model/ports/storage';
 
+import { openNodeFile, writeAtOnce } from '../transfer/largeFiles.node';
 import { reportingDiskFull } from './diskFull';
 
 export function nodeFiles(folder: string): Files {
@@ -13,11 +14,11 @@ export function nodeFiles(folder: string): Files {
 
   return {
     write: (name, bytes) =>
-      reportingDiskFull(async () => writeFile(join(await existingFolder(), name), bytes)),
+      reportingDiskFull(async () => writeAtOnce(join(await existingFolder(), name), bytes)),
     async read(name) {
       try {
-        const { buffer, byteOffset, length } = await readFile(join(folder, name));
-        return new Uint8Array(buffer, byteOffset, length);
+        const file = await openNodeFile(join(folder, name));
+        return await file.readAt(0, file.size).finally(file.close);
       } catch (error) {
         if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
         throw error;

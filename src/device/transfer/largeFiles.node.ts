@@ -1,5 +1,7 @@
+import { writeFile } from 'node:fs';
 import { open, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { promisify } from 'node:util';
 import type { LargeFile, NewFile } from '@/model/ports/transfer';
 import { reportingDiskFull } from '../storage/diskFull';
 
@@ -28,11 +30,14 @@ export async function openNodeFile(path: string): Promise<LargeFile> {
   };
 }
 
+/** The one in `fs/promises` makes a trip to another thread for each half megabyte. */
+export const writeAtOnce = promisify(writeFile);
+
 /** Fails where the path is taken. */
 export async function createNodeFile(path: string): Promise<NewFile> {
   const handle = await open(path, 'wx', 0o600);
   return {
-    write: (bytes) => reportingDiskFull(() => handle.appendFile(bytes)),
+    write: (bytes) => reportingDiskFull(() => writeAtOnce(handle.fd, bytes)),
     finish: () => reportingDiskFull(() => handle.close()),
     reopen: () => openNodeFile(path),
     async discard() {

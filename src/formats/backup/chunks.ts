@@ -27,17 +27,22 @@ const CHUNKS_AT_ONCE = 4;
 
 /** Seals what it is given into `file`, after the header. It may keep the bytes until `finish`. */
 export function sealChunks(header: Header, cipher: Cipher, file: ByteSink): SealingSink {
-  const sealing: Promise<Bytes>[] = [Promise.resolve(header.line)];
+  const writes: Promise<void>[] = [];
   let pieces: Bytes[] = [];
   let room = header.chunkSize;
   let index = 0;
 
+  // Each write waits for the one before, and meanwhile the next few chunks are sealed.
   async function seal(last: boolean): Promise<void> {
-    sealing.push(cipher.encrypt(nonceOf(header, index++, last), joinBytes(pieces), header.line));
+    const sealing = cipher.encrypt(nonceOf(header, index++, last), joinBytes(pieces), header.line);
     pieces = [];
     room = header.chunkSize;
-    const due = sealing.splice(0, sealing.length - (last ? 0 : CHUNKS_AT_ONCE));
-    for (const chunk of due) await file.write(await chunk);
+    const before = writes.at(-1) ?? file.write(header.line);
+    const written = Promise.all([sealing, before]).then(([chunk]) => file.write(chunk));
+    // Its failure is thrown when its turn comes.
+    written.catch(() => undefined);
+    if (writes.push(written) > CHUNKS_AT_ONCE) await writes.shift();
+    if (last) await written;
   }
 
   return {

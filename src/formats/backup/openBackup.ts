@@ -1,4 +1,4 @@
-import type { Bytes } from '@/model/bytes';
+import { MEGABYTE, type Bytes } from '@/model/bytes';
 import type { Instant } from '@/model/calendar';
 import { forEachPage, type Collection, type Watch } from '@/model/collection';
 import type { Document } from '@/model/document';
@@ -28,12 +28,19 @@ interface LocatedFile {
   sizeBytes: number;
 }
 
+interface OpeningOptions extends Watch {
+  /** An import reads every page anyway, so a large file is checked then, through `authenticate`. */
+  toImport?: boolean;
+}
+
+const BYTES_CHECKED_IN_A_MOMENT = 128 * MEGABYTE;
+
 /** Reads every byte, so a backup that opens will restore. `file` must stay open for `readPage`. */
 export async function openBackup(
   tools: BackupTools,
   file: ByteSource,
   password: string,
-  watch: Watch = {},
+  { toImport, ...watch }: OpeningOptions = {},
 ): Promise<Backup> {
   const header = await readHeader(tools, file);
   const body = openChunks(header, await cipherFor(tools, header, password), file);
@@ -60,16 +67,27 @@ export async function openBackup(
   };
   const located = await mapInSlices(files, locate);
   located.sort((one, other) => one.entry.offset - other.entry.offset);
-  await forEachPage(
-    located,
-    watch,
-    (each) => completeChecksums(tools, each),
-    async (wasRead, { entry }) => {
-      if (!wasRead) await entry.check().catch(asDamage);
-      await body.checkUpTo(entry.offset + entry.size, watch.signal);
-    },
-  );
-  await body.checkUpTo(body.size, watch.signal);
+  async function authenticate({ onProgress, signal }: Watch): Promise<void> {
+    for (let checked = 0; checked < body.size; checked += MEGABYTE) {
+      onProgress?.(checked, body.size);
+      await body.checkUpTo(checked + MEGABYTE, signal);
+    }
+  }
+
+  const checksLater =
+    toImport && file.size > BYTES_CHECKED_IN_A_MOMENT && located.every(hasChecksums);
+  if (!checksLater) {
+    await forEachPage(
+      located,
+      watch,
+      (each) => completeChecksums(tools, each),
+      async (wasRead, { entry }) => {
+        if (!wasRead) await entry.check().catch(asDamage);
+        await body.checkUpTo(entry.offset + entry.size, watch.signal);
+      },
+    );
+    await authenticate({ signal: watch.signal });
+  }
 
   return {
     createdAt: header.createdAt,
@@ -77,6 +95,7 @@ export async function openBackup(
     defaultLeadTimes: records.defaultLeadTimes,
     partial: records.partial,
     readPage: (page) => read(page.filePath),
+    authenticate: checksLater ? authenticate : undefined,
     ...derivedIn(tools, entries, files),
   };
 }
@@ -90,13 +109,17 @@ function everyFile({ pages, documents }: Records): FileRecord[] {
   return [...pages, ...versions.flatMap((version) => version.pages)];
 }
 
+/** They are believed: the cipher vouches for the bytes, and a CRC in JavaScript is slow on a phone. */
+function hasChecksums({ record, entry }: Omit<LocatedFile, 'sizeBytes'>): boolean {
+  return !!record.sha256 && record.crc32 === entry.crc32;
+}
+
 /** Makes the record a whole `Page`. Says whether its file had to be read for that. */
 async function completeChecksums(
   { crypto, clock }: BackupTools,
   { record, entry }: LocatedFile,
 ): Promise<boolean> {
-  // The cipher vouches for the bytes, and a CRC in JavaScript is slow on a phone.
-  if (record.sha256 && record.crc32 === entry.crc32) return false;
+  if (hasChecksums({ record, entry })) return false;
   const bytes = await entry.read().catch(asDamage);
   [record.sha256, record.crc32] = await Promise.all([crypto.sha256(bytes), checksum(clock, bytes)]);
   if (record.crc32 !== entry.crc32) throw damaged(`${record.filePath} fails its CRC-32`);

@@ -95,6 +95,7 @@ export const backup = {
     opens: 'This backup opens',
     madeOn: 'Made on {{date}} at {{time}}',
     checked: 'Every byte was checked, and the password is right.',
+    checkedLater: 'The password is right. Every byte will be checked before anything changes.',
     more_one: 'and {{count, number}} more',
     more_other: 'and {{count, number}} more',
     merge: 'Merge',

@@ -15,7 +15,9 @@ export function BackupContents({ backup }: { backup: Backup }): ReactNode {
   return (
     <Card>
       <StageHeading title={t('backup.restore.opens')} />
-      <Text color="muted">{t('backup.restore.checked')}</Text>
+      <Text color="muted">
+        {t(backup.authenticate ? 'backup.restore.checkedLater' : 'backup.restore.checked')}
+      </Text>
       <Divider inset={0} />
       <Text variant="row">{contents}</Text>
       <Text color="muted">

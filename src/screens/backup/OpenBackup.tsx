@@ -11,12 +11,13 @@ import { useWatchedWork } from './useWatchedWork';
 
 interface OpenBackupProps {
   file: LargeFile;
+  toImport?: boolean;
   onOpened(backup: Backup, password: string): void;
   onOtherFile(): unknown;
 }
 
-/** Asks for a picked file's password, and checks every byte of it. */
-export function OpenBackup({ file, onOpened, onOtherFile }: OpenBackupProps): ReactNode {
+/** Asks for a picked file's password, and opens it. */
+export function OpenBackup({ file, toImport, onOpened, onOtherFile }: OpenBackupProps): ReactNode {
   const device = useDevice();
   const { progress, failure, run, cancel } = useWatchedWork();
   const [password, setPassword] = useState('');
@@ -24,7 +25,9 @@ export function OpenBackup({ file, onOpened, onOtherFile }: OpenBackupProps): Re
 
   function open(): void {
     setTried(file);
-    void run(async (watch) => onOpened(await openBackup(device, file, password, watch), password));
+    void run(async (watch) =>
+      onOpened(await openBackup(device, file, password, { ...watch, toImport }), password),
+    );
   }
 
   if (progress) {

@@ -42,6 +42,7 @@ export function RestoreScreen(): ReactNode {
       return (
         <OpenBackup
           file={file}
+          toImport={purpose === 'import'}
           onOpened={(backup, password) => setOpened({ backup, password })}
           onOtherFile={() => pick(purpose)}
         />

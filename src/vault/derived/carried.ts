@@ -19,7 +19,7 @@ export async function derivedToCarry(
   return thumbnail || text ? { thumbnail, text } : undefined;
 }
 
-interface DerivedIntake {
+export interface DerivedIntake {
   add(filePath: string, derived?: DerivedFromPage): Promise<void>;
   finish(): Promise<void>;
 }

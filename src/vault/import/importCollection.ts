@@ -5,7 +5,7 @@ import { checkFreeSpace } from '@/model/freeSpace';
 import { mapPages } from '@/model/merge';
 import type { Page } from '@/model/page';
 import { mapInSlices } from '@/model/slices';
-import { derivedIntake } from '../derived/carried';
+import { derivedIntake, type DerivedIntake } from '../derived/carried';
 import { forgetDerived } from '../derived/rows';
 import { removePageFiles, writePageFile } from '../pageFiles';
 import type { Snapshot } from '../snapshot';
@@ -38,7 +38,7 @@ export async function importCollection(
     }),
   );
 
-  async function prepare(snapshot: Snapshot): Promise<ImportPlan> {
+  async function prepare(snapshot: Snapshot, derived?: DerivedIntake): Promise<ImportPlan> {
     const plan = await planImport(snapshot, { ...collection, documents }, mode, crypto.randomId);
     const pages = plan.change.documents
       .flatMap(everyPage)
@@ -46,7 +46,7 @@ export async function importCollection(
     const rowBytes = plan.change.documents.length * BYTES_TO_A_ROW;
     const derivedBytes = ((collection.derivedBytes ?? 0) * pages.length) / (waiting.size || 1);
     checkFreeSpace(totalBytes(pages) + rowBytes + derivedBytes, await files.freeBytes());
-    const derived = derivedIntake(vault);
+    if (pages.length < waiting.size) await collection.authenticate?.(watch);
     await forEachPage(pages, watch, async ({ filePath: ticket }) => {
       const page = waiting.get(ticket) as Page;
       const [bytes, carried] = await Promise.all([
@@ -55,9 +55,10 @@ export async function importCollection(
       ]);
       const filePath = await writePageFile(vault, bytes);
       written.set(ticket, filePath);
-      await derived.add(filePath, carried);
+      await derived?.add(filePath, carried);
     });
-    await derived.finish();
+    await derived?.finish();
+    await collection.authenticate?.({ signal: watch.signal });
     return plan;
   }
 
@@ -71,8 +72,9 @@ export async function importCollection(
 
   try {
     const before = vault.snapshot.getState();
-    let plan = await prepare(before);
+    let plan = await prepare(before, derivedIntake(vault));
     await vault.commit(async (now) => {
+      // Without derived rows this time: writing them would wait for this very commit.
       if (hasChanged(before, now)) plan = await prepare(now);
       return { ...plan.change, documents: await mapInSlices(plan.change.documents, withFiles) };
     });
