@@ -27,22 +27,37 @@ export function cleanCell(cell: string): string {
 export const isYes = isOneOf(YES);
 export const isNo = isOneOf(NO);
 
-/** A dash or a zero, or the empty date of a database, of Go or of JavaScript. */
+/** A dash or a zero, or the empty date of a database, of Excel, of Go or of JavaScript. */
 export const isBlank = (cell: string): boolean =>
-  /^([-–—?./ 0]*|0001-01-01.*|NaN-NaN-NaN)$/.test(cell);
+  /^([-–—?./ 0]*|0001-01-01.*|(00.01|1\/0).1900|NaN-NaN-NaN)$/.test(cell);
 
 export const saysNoDate = isOneOf([
   ...listOf(NO_DATE),
   ...inEveryLanguage(({ neverExpires }) => neverExpires),
 ]);
 
-/** From 1927 to 2173. A smaller number is a year or a count. */
-const SERIAL_DATE = /^[1-9]\d{4}(?=([.,]\d+)?$)/;
+/** From 1954 to 2119. Any other number is a year, a count or a date without its dots. */
+const SERIAL_DATE = /^[2-7]\d{4}(?=([.,]\d+)?$)/;
+const RANGE_SIGN = / - |[–—→]/;
+const saysUntil = isOneOf(
+  inEveryLanguage(({ dateCues }) => `${dateCues.expiry}, ${dateCues.until}`),
+);
 
 /** None, one, or two where day and month can change places. */
 export function datesIn(cell: string, today: CalendarDate): DateReading[] {
   const [serial] = SERIAL_DATE.exec(cell) ?? [];
   return readDateValue(serial ? dateOfSerial(Number(serial)) : cell, today);
+}
+
+/** As `datesIn`, but also from "until 14.03.2027" and from the end of a range. */
+export function expiriesIn(cell: string, today: CalendarDate): DateReading[] {
+  const plain = datesIn(cell, today);
+  if (plain.length > 0 || cell.length > LONGEST_PHRASE) return plain;
+  const [from = '', to, more] = cell.split(RANGE_SIGN);
+  if (to && !more && readDateValue(from, today).length > 0) return readDateValue(to, today);
+  const words = cell.split(' ');
+  const cueLength = [3, 2, 1].find((count) => saysUntil(words.slice(0, count).join(' ')));
+  return cueLength ? readDateValue(words.slice(cueLength).join(' '), today) : [];
 }
 
 /** Spreadsheets write a number from this many digits on with an exponent, and round it. */

@@ -2,8 +2,15 @@ import { PERIOD_UNITS } from '@/model/calendar';
 import { inEveryLanguage, listOf, type DateCue } from '@/model/languages';
 import { LIMITS, shortened } from '@/model/limits';
 import type { Role } from './list';
-import { COLUMN_NAMES, SMALL_WORDS } from './listWords';
-import { anyPhrase, LONGEST_PHRASE, wordsOf } from './phrases';
+import {
+  COLUMN_NAMES,
+  EXPIRY_WORDS,
+  NEXT,
+  NOT_AN_EXPIRY,
+  NUMBERED,
+  SMALL_WORDS,
+} from './listWords';
+import { anyPhrase, hasOneOf, isOneOf, LONGEST_PHRASE, wordsOf } from './phrases';
 
 /** What a column's name suggests. */
 export interface Hint {
@@ -12,6 +19,8 @@ export interface Hint {
   rank: number;
   /** The name says this and nothing else. */
   whole: boolean;
+  /** Only values can tell, as with "Insured to" and "Sold to". */
+  vague: boolean;
 }
 
 const cues = (...kinds: DateCue[]): string[] =>
@@ -25,7 +34,7 @@ const NUMBER = anyPhrase(inEveryLanguage(({ labels }) => labels.number));
 
 /** "Policy no.", "Vertragsnummer", "Número de póliza". */
 function numberOf(things: 'ownNumber' | 'relatedNumber'): string {
-  const thing = anyPhrase(inEveryLanguage(({ labels }) => labels[things]));
+  const thing = anyPhrase(inEveryLanguage(({ labels }) => labels[things]).concat(listOf(NUMBERED)));
   return `(?:${thing} ?${NUMBER}|${NUMBER}(?: ${SMALL}){0,2} ${thing}\\S*)`;
 }
 
@@ -39,20 +48,47 @@ const LABELS: Partial<Record<Role, string[]>> = {
 
 const LAST_RESORTS: Partial<Record<Role, string>> = {
   title: '\\S+ (?:name|title)',
-  expiryDate: `(?:${anyPhrase(cues('validity', 'until'))}|\\S+ due)`,
+  expiryDate: anyPhrase(cues('validity', 'until')),
   startDate: anyPhrase(cues('from')),
   number: NUMBER,
 };
 
+const VAGUE_NAMES: Partial<Record<Role, string>> = {
+  expiryDate: `^${anyPhrase(NEXT)} | ${anyPhrase(cues('until', 'due'))}$`,
+  startDate: ` ${anyPhrase(cues('from'))}$`,
+};
+
+/** For each role, the ways to name it, the surest first. */
 const NAMES = (Object.keys(COLUMN_NAMES) as (keyof typeof COLUMN_NAMES)[]).map((role) => {
   const labels = LABELS[role] ?? [];
   const whole = [...labels, ...COLUMN_NAMES[role].map(anyPhrase), LAST_RESORTS[role] ?? []].flat();
-  const patterns = [
-    ...whole.map((name) => new RegExp(`^(?:${SMALL} ){0,3}${name}(?: ${SMALL}){0,3}$`)),
-    ...labels.map((name) => new RegExp(`(?:^| )${name}(?: |$)`)),
+  const ways = [
+    ...whole.map((name) => ['whole', `^(?:${SMALL} ){0,3}${name}(?: ${SMALL}){0,3}$`] as const),
+    ...labels.map((name) => ['part', `(?:^| )${name}(?: |$)`] as const),
+    ...[VAGUE_NAMES[role] ?? []].flat().map((name) => ['vague', name] as const),
   ];
-  return { role, patterns, wholeCount: whole.length };
+  return { role, ways: ways.map(([kind, source]) => ({ kind, pattern: new RegExp(source) })) };
 });
+
+export const namesNextTime = hasOneOf(NEXT);
+const rulesOutExpiry = hasOneOf(NOT_AN_EXPIRY);
+
+/** A date of something else, such as a payment or a birth. */
+export const namesOtherDate = hasOneOf([...listOf(NOT_AN_EXPIRY), ...cues('birth', 'other')]);
+
+const isExpiryWord = isOneOf([EXPIRY_WORDS, NEXT].flatMap(listOf).concat(cues('until')));
+const isSmallWord = isOneOf(SMALL_WORDS);
+
+/** What expires, by a column's name: "Tax" from "Tax due date", and nothing from "Valid until". */
+export function subjectOf(name: string): string {
+  const words = withoutAsides(name)
+    .split(/[\s/'’]+/)
+    .filter((word) => wordsOf(word) && !isExpiryWord(word));
+  const matters = (word: string): boolean => !isSmallWord(word);
+  return words.slice(words.findIndex(matters), words.findLastIndex(matters) + 1).join(' ');
+}
+
+const withoutAsides = (name: string): string => name.replace(/\(.*\)|\[.*]|\*/g, '');
 
 /** A program's name for a column, such as `HB.field.Room` or `PurchasePrice`, as a person's. */
 export function labelOf(header: string): string {
@@ -68,10 +104,12 @@ export function labelOf(header: string): string {
 
 export function hintsFrom(label: string): Hint[] {
   if (label.length > LONGEST_PHRASE) return [];
-  const words = wordsOf(label.replace(/\(.*\)|\[.*]|\*/g, ''));
-  return NAMES.flatMap(({ role, patterns, wholeCount }) => {
-    const rank = patterns.findIndex((pattern) => pattern.test(words));
-    return rank < 0 ? [] : { role, rank, whole: rank < wholeCount };
+  const words = wordsOf(withoutAsides(label));
+  return NAMES.flatMap(({ role, ways }) => {
+    const rank = ways.findIndex(({ pattern }) => pattern.test(words));
+    const kind = ways[rank]?.kind;
+    if (!kind || (role === 'expiryDate' && kind !== 'whole' && rulesOutExpiry(label))) return [];
+    return { role, rank, whole: kind === 'whole', vague: kind === 'vague' };
   });
 }
 

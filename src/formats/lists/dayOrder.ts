@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/model/calendar';
 import type { DateOrder, DateReading } from '@/model/dateSpelling';
 import { mapInSlices } from '@/model/slices';
-import { cleanCell, datesIn } from './cellValues';
+import { cleanCell, datesIn, expiriesIn } from './cellValues';
 import type { List } from './list';
 
 /** A column whose values all read both ways, with the first of them. */
@@ -29,14 +29,17 @@ export async function readDateColumns(
   today: CalendarDate,
   answer: DateOrder | undefined,
 ): Promise<ColumnDates> {
-  const known = new Map<string, DateReading[]>();
+  const byColumn = new Map<number, Map<string, DateReading[]>>();
   const surveys = [];
   for (const [index, { name: column, role }] of columns.entries()) {
     if (role !== 'expiryDate' && role !== 'startDate') continue;
+    const read = role === 'expiryDate' ? expiriesIn : datesIn;
+    const known = new Map<string, DateReading[]>();
+    byColumn.set(index, known);
     const survey = { index, shown: new Set<DateOrder>(), open: undefined as OpenOrder | undefined };
     await mapInSlices(rows, ({ number: row, cells }) => {
       const value = cleanCell(cells[index] ?? '');
-      const readings = known.get(value) ?? datesIn(value, today);
+      const readings = known.get(value) ?? read(value, today);
       known.set(value, readings);
       const [first, second] = readings;
       if (second) survey.open ??= { name, column, row, value, readings };
@@ -52,7 +55,7 @@ export async function readDateColumns(
   return {
     question: surveys.find(({ open, shown }) => open && !soleOf(shown) && !ofTheList)?.open,
     dateAt(column, cell) {
-      const [first, second] = known.get(cell) ?? [];
+      const [first, second] = byColumn.get(column)?.get(cell) ?? [];
       return (second && second.order === orders.get(column) ? second : first)?.date;
     },
   };

@@ -47,6 +47,8 @@ export type Role =
 export interface Column {
   name: string;
   role: Role;
+  /** By the owner, and so no guess. */
+  chosen?: boolean;
 }
 
 /** A table whose header has been found. */
@@ -62,9 +64,12 @@ export const givesExpiry = (list: List): boolean =>
 
 /** The column that had the role before becomes an extra detail, unless several can share it. */
 export function withRole(list: List, index: number, role: Role): List {
-  const isShared = role === 'notes' || role === 'ignore';
+  const holders = list.columns.filter((column) => column.role === role);
+  const correctsGuess = holders.length === 1 && !holders[0]?.chosen;
+  const isShared =
+    role === 'notes' || role === 'ignore' || (role === 'expiryDate' && !correctsGuess);
   const columns = list.columns.map((column, each): Column => {
-    if (each === index) return { ...column, role };
+    if (each === index) return { ...column, role, chosen: true };
     return column.role === role && !isShared ? { ...column, role: 'detail' } : column;
   });
   return { ...list, columns };

@@ -17,7 +17,10 @@ export const COLUMN_NAMES = {
     'name, nombre, nom, nome',
     `policy, contract, certificate, certification, licence, license, insurance, permit, service,
       póliza, contrato, certificado, seguro, contrat, assurance, vertrag, versicherung, zertifikat,
-      contratto, polizza, apólice, договор, полис, document type, type of document,
+      contratto, polizza, apólice, договор, полис, course, training, qualification, curso,
+      formación, formation, habilitation, certificat, abonnement, schulung, kurs, nachweis, abo,
+      corso, attestato, certificato, treinamento, formação, удостоверение, сертификат, курс,
+      document type, type of document,
       tipo de documento, type de document, dokumentart, dokumenttyp, tipo di documento,
       tipo documento, тип документа, вид документа`,
     'description, descripción, beschreibung, descrizione, descrição, описание, имя',
@@ -30,12 +33,14 @@ export const COLUMN_NAMES = {
   ],
   expiryDate: [
     `due, due date, due on, deadline, renew, caducidad, échéance, fälligkeit, fällig, fällig am,
-      frist, scadenza, validade, prazo, срок, срок действия, годен до`,
+      frist, scadenza, validade, prazo, срок, срок действия, годен до, runs out,
+      good till, best before`,
   ],
   startDate: ['purchase time, purchased time, date issued, issued on'],
   term: [
     `term, duration, length, warranty, guarantee, duración, plazo, garantía, durée, garantie, dauer,
-      laufzeit, gewährleistung, durata, garanzia, duração, prazo, срок, гарантия`,
+      laufzeit, gewährleistung, durata, garanzia, duração, prazo, срок, гарантия,
+      minimum term, contract length, warranty length, mindestlaufzeit, permanencia`,
   ],
   noticePeriod: [
     `notice, notice period, cancellation notice, cancellation period, preaviso, plazo de preaviso,
@@ -62,7 +67,8 @@ export const COLUMN_NAMES = {
   ],
   belongsTo: [
     `belongs to, owner, holder, policyholder, policy holder, person, who, whose, family member,
-      member, employee, employee name, full name, holder name, titular, propietario, persona,
+      member, employee, employee name, full name, holder name, staff, staff name, staff member,
+      driver, titular, propietario, persona,
       pertenece a, empleado, titulaire, propriétaire, personne, salarié, inhaber, besitzer,
       gehört zu, wer, mitarbeiter, titolare, intestatario, pessoa, dono, funcionário, владелец, чей,
       кому принадлежит, фио, сотрудник`,
@@ -97,6 +103,29 @@ export const COLUMN_NAMES = {
 /** These say nothing about which date or number a column holds. */
 export const SMALL_WORDS: Phrases = `date, dt, of, the, on, at, in, fecha, de, del, el, en, du, d, le,
   datum, am, der, des, data, di, il, da, do, em, дата, в`;
+
+export const NEXT: Phrases = `next, new, próxim*, prochain*, nächst*, prossim*, следующ*`;
+
+/** Without these, the name of an expiry column says what it is that expires. */
+export const EXPIRY_WORDS: Phrases = `exp, expn, expir*, due, end, ends, ending, valid*, good, renew*,
+  by, before, runs, out, deadline, current, terminat*, caduc*, venc*, vto, fin, vigencia, renova*,
+  échéance, valable, jusqu, renouvel*, ablauf*, gültig*, fällig*, ende, enddatum, verlängerung, frist,
+  scad*, fine, rinnovo, fim, término, prazo, срок, срока, действ*, оконч*, истека*, годен, продл*`;
+
+/** Beside a word for expiry, these make it a past date, a reminder or an amount. */
+export const NOT_AN_EXPIRY: Phrases = `last, previous, prev, prior, old, original, remind*, alert,
+  notice, notif*, cancel*, amount, balance, total, price, cost, fee, km, miles, mileage, últim*,
+  anterior, aviso, recordatorio, importe, precio, dernier, dernière, précédent*, rappel, montant,
+  prix, letzte*, vorherige*, erinnerung, kündig*, betrag, preis, precedente, promemoria, importo,
+  prezzo, lembrete, valor, preço, последн*, предыдущ*, напом*, сумма, стоимость, км`;
+
+/** Papers whose number is the document's own, beside those that reading knows. */
+export const NUMBERED: Phrases = `passport, visa, pasaporte, passeport, reisepass, passaporto,
+  passaporte, паспорт`;
+
+/** What a column "Title" holds in a list of people. */
+export const FORMS_OF_ADDRESS: Phrases = `mr, mrs, ms, miss, mx, dr, prof, sr, sra, m, mme, herr,
+  frau, sig, dott`;
 
 export const YES: Phrases = `yes, y, true, 1, x, ✓, sí, verdadero, oui, vrai, ja, wahr, vero, sim,
   verdadeiro, да, истина`;

@@ -1,15 +1,7 @@
 import type { CalendarDate } from '@/model/calendar';
-import {
-  cleanCell,
-  datesIn,
-  isBlank,
-  isNo,
-  isYes,
-  periodIn,
-  saysNoDate,
-  unitNamedIn,
-} from './cellValues';
-import { hintsFrom } from './columnRoles';
+import { cleanCell, isBlank, unitNamedIn } from './cellValues';
+import { countsRows, fits, holdsWording, isFlag, type Candidate } from './columnFits';
+import { hintsFrom, namesNextTime, namesOtherDate, subjectOf } from './columnRoles';
 import type { Column, Role, Row } from './list';
 
 const VALUES_TO_JUDGE_BY = 50;
@@ -35,13 +27,13 @@ const ROLES_IN_TURN: Role[] = [
   'files',
 ];
 
-interface Candidate extends Column {
-  /** The first few that say something. */
-  values: string[];
-}
-
-/** Goes by each column's name, where its values bear the name out. */
-export function matchColumns(names: string[], rows: Row[], today: CalendarDate): Column[] {
+/** Goes by each column's name, where its values bear the name out. `taken` roles are not given. */
+export function matchColumns(
+  names: string[],
+  rows: Row[],
+  today: CalendarDate,
+  taken: Role[] = [],
+): Column[] {
   const columns = names.map((name, index): Candidate => ({
     name,
     role: 'detail',
@@ -49,83 +41,76 @@ export function matchColumns(names: string[], rows: Row[], today: CalendarDate):
   }));
   const hints = columns
     .flatMap((column) => hintsFrom(column.name).map((hint) => ({ ...hint, column })))
-    .filter(({ role, column }) => fits(role, column, today))
+    .filter(({ vague, column }) => !vague || hasValues(column))
+    .filter((hint) => !taken.includes(hint.role) && fits(hint, hint.column, today))
     .sort((one, other) => one.rank - other.rank);
 
+  // Where a start and a term give the expiry, "Next service" must not take its place.
+  const canCount = ['startDate', 'term'].every((role) =>
+    hints.some((hint) => hint.role === role && hasValues(hint.column)),
+  );
+  const usable = hints.filter(
+    ({ vague, column }) => !(canCount && vague && namesNextTime(column.name)),
+  );
+
   for (const role of ROLES_IN_TURN) {
-    const free = hints.filter((hint) => hint.role === role && hint.column.role === 'detail');
-    for (const column of chosenFor(
-      role,
-      free.map((hint) => hint.column),
-    ))
-      column.role = role;
+    const named = usable.filter((hint) => hint.role === role).map(({ column }) => column);
+    for (const column of chosenFor(role, named.filter(isFree))) column.role = role;
   }
 
-  const has = (role: Role): boolean => columns.some((column) => column.role === role);
-  const first = columns.find(({ values }) => values.length > 0 && !countsRows(values));
-  if (!has('title') && first?.role === 'detail' && first.values.every(isWording(today))) {
-    first.role = 'title';
+  function fallBack(role: Role, column: Candidate | undefined): void {
+    const isGiven = taken.includes(role) || columns.some((each) => each.role === role);
+    if (column && !isGiven) column.role = role;
   }
+  fallBack('title', likeliestTitle(columns, today));
   // Dates that are all unreadable must be reported, and not pass as extra details.
-  const unread = columns.find(
-    ({ name, role, values }) =>
-      role === 'detail' &&
-      !values.every(isFlag) &&
-      hintsFrom(name).some((hint) => hint.role === 'expiryDate' && hint.whole),
-  );
-  if (unread && !has('expiryDate')) unread.role = 'expiryDate';
+  fallBack('expiryDate', columns.filter(isFree).find(isNamedExpiry));
   return columns.map(({ name, role }) => ({ name, role }));
+}
+
+const isFree = ({ role }: Column): boolean => role === 'detail';
+const hasValues = ({ values }: Candidate): boolean => values.length > 0;
+
+const isNamedExpiry = ({ name, values }: Candidate): boolean =>
+  !values.every(isFlag) &&
+  hintsFrom(name).some(({ role, whole }) => role === 'expiryDate' && whole);
+
+/** The first column, else the kind of document, else the owner, else any other wording. */
+function likeliestTitle(columns: Candidate[], today: CalendarDate): Candidate | undefined {
+  const first = columns.find((column) => hasValues(column) && !countsRows(column.values));
+  const worded = columns.filter((column) => holdsWording(column, today));
+  return (
+    worded.find((column) => column === first && isFree(column)) ??
+    worded.find(({ role }) => role === 'category') ??
+    worded.find(({ role }) => role === 'belongsTo') ??
+    worded.find(isFree)
+  );
 }
 
 /** From the columns that could play the role, the surest first. */
 function chosenFor(role: Role, columns: Candidate[]): Candidate[] {
-  const best = columns.find(({ values }) => values.length > 0) ?? columns[0];
+  const best = columns.find(hasValues) ?? columns[0];
   if (!best) return [];
-  // A term may be spread over columns for years, months and days.
+  if (role === 'term') return partsOfTerm(best, columns);
+  return role === 'expiryDate' ? oneForEachSubject(best, columns) : [best];
+}
+
+/** A term may be spread over columns for years, months and days. */
+function partsOfTerm(best: Candidate, columns: Candidate[]): Candidate[] {
   const stem = (name: string): string => name.replace(/\S+$/, '');
   const isPart = ({ name }: Column): boolean =>
     !!unitNamedIn(name) && stem(name) === stem(best.name);
-  return role === 'term' && isPart(best) ? columns.filter(isPart) : [best];
+  return isPart(best) ? columns.filter(isPart) : [best];
 }
 
-function fits(role: Role, { name, values }: Candidate, today: CalendarDate): boolean {
-  const said = values.filter((value) => !saysNoDate(value));
-  switch (role) {
-    case 'expiryDate':
-    case 'startDate':
-      return said.length === 0
-        ? !values.some(isFlag) && !unitNamedIn(name)
-        : said.some((value) => datesIn(value, today).length > 0) && !said.some(isSmallNumber(name));
-    case 'term':
-    case 'noticePeriod':
-      return said.length === 0 || said.some((value) => periodIn(value, 'year'));
-    case 'neverExpires':
-    case 'renewsItself':
-    case 'archived':
-      return values.every(isFlag);
-    case 'files':
-      return values.length === 0 || values.some((value) => /\.\w{3,4}$/.test(value));
-    case 'title':
-    case 'number':
-      return !countsRows(values);
-    default:
-      return true;
-  }
+/** "Tax due" and "Insurance expiry" are two things. "Expiry date" and "Renewal date" are one. */
+function oneForEachSubject(best: Candidate, columns: Candidate[]): Candidate[] {
+  const others = columns.filter((column) => hasValues(column) && !namesOtherDate(column.name));
+  const surestLast = [best, ...others].reverse();
+  return [
+    ...new Map(surestLast.map((each) => [subjectOf(each.name).toLowerCase(), each])).values(),
+  ];
 }
-
-const isFlag = (value: string): boolean => isYes(value) || isNo(value);
-
-/** Under "Purchase price", 39.95 shows that 12500 beside it is no date. */
-function isSmallNumber(name: string): (value: string) => boolean {
-  const isDateByName = hintsFrom(name).some(({ role, whole }) => whole && role.endsWith('Date'));
-  return (value) => !isDateByName && /^-?([12]?\d{1,4})([.,]\d{1,2})?$/.test(value);
-}
-
-const isWording = (today: CalendarDate) => (value: string) =>
-  /\p{L}/u.test(value) && datesIn(value, today).length === 0;
-
-const countsRows = (values: string[]): boolean =>
-  values.length > 1 && values.every((value, index) => value === String(index + 1));
 
 export function firstValues(rows: Row[], column: number, count = VALUES_TO_JUDGE_BY): string[] {
   const values: string[] = [];

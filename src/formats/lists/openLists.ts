@@ -6,7 +6,7 @@ import type { BackupTools } from '../backup/header';
 import { INDEX_NAME } from '../clearExport/planExport';
 import { readZip, type ZipEntry } from '../zip/readZip';
 import { headerScore } from './columnRoles';
-import { findHeader } from './findHeader';
+import { findHeader, stackedTables } from './findHeader';
 import {
   checkListLimit,
   givesExpiry,
@@ -76,7 +76,10 @@ export async function openLists(
 }
 
 function listsIn(tables: Table[], today: CalendarDate): Omit<OpenedLists, 'companions'> {
-  const found = tables.filter(({ hidden }) => !hidden).map((table) => findHeader(table, today));
+  const found = tables
+    .filter(({ hidden }) => !hidden)
+    .flatMap(stackedTables)
+    .map((table) => findHeader(table, today));
   const lists = found.map(({ list }) => list).filter(({ rows }) => rows.length > 0);
   if (lists.length === 0) throw new VaultError('list-empty');
   // Beside a real list, a sheet of instructions or of choices for a menu holds no documents.

@@ -1,10 +1,9 @@
 import type { CalendarDate } from '@/model/calendar';
 import { VaultError } from '@/model/errors';
 import { PAGE_MIMES } from '@/model/fileType';
-import { inEveryLanguage } from '@/model/languages';
 import type { IncomingFile } from '@/model/page';
 import type { Encoding } from '@/model/ports/storage';
-import { hintsFrom } from './columnRoles';
+import { hintsFrom, namesOtherDate } from './columnRoles';
 import {
   checkListLimit,
   type Column,
@@ -14,7 +13,6 @@ import {
   type Row,
 } from './list';
 import { matchColumns } from './matchColumns';
-import { isOneOf } from './phrases';
 
 // Paperless-ngx's exporter writes the rows of its database in Django's JSON form. They become a
 // list with a column for each custom field, so the owner can choose the expiry as in any other.
@@ -170,8 +168,6 @@ function textOf(value: unknown): string {
   return parts.join(', ');
 }
 
-const isBirthDate = isOneOf(inEveryLanguage(({ dateCues }) => dateCues.birth));
-
 /** Kinds of document differ in their fields, so each date that is named like an expiry is one. */
 function customColumns(fields: Stored[], rows: Row[], today: CalendarDate): Column[] {
   const own = rows.map((row) => ({ ...row, cells: row.cells.slice(OWN_COLUMNS.length) }));
@@ -179,12 +175,15 @@ function customColumns(fields: Stored[], rows: Row[], today: CalendarDate): Colu
     fields.map((field) => textOf(field.fields.name)),
     own,
     today,
+    ['title'],
   );
   const suggests = (wanted: Role) => (column: Column) =>
     hintsFrom(column.name).some(({ role }) => role === wanted);
   const dates = columns.filter((_, index) => fields[index]?.fields.data_type === 'date');
   const named = dates.filter(suggests('expiryDate'));
-  const unknown = dates.filter((date) => !suggests('startDate')(date) && !isBirthDate(date.name));
+  const unknown = dates.filter(
+    (date) => !suggests('startDate')(date) && !namesOtherDate(date.name),
+  );
   const expiries = named.length === 0 && unknown.length === 1 ? unknown : named;
   return columns.map((column) =>
     expiries.includes(column) ? { ...column, role: 'expiryDate' } : column,

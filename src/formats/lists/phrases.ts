@@ -23,3 +23,9 @@ export function isOneOf(phrases: Phrases | string[]): (text: string) => boolean 
   const pattern = new RegExp(`^${anyPhrase(phrases)}$`);
   return (text) => text.length <= LONGEST_PHRASE && pattern.test(wordsOf(text));
 }
+
+/** Tests whether one of the phrases stands anywhere in a text. */
+export function hasOneOf(phrases: Phrases | string[]): (text: string) => boolean {
+  const pattern = new RegExp(`(?:^| )${anyPhrase(phrases)}(?: |$)`);
+  return (text) => text.length <= LONGEST_PHRASE && pattern.test(wordsOf(text));
+}

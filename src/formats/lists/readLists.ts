@@ -5,9 +5,10 @@ import { VaultError } from '@/model/errors';
 import { mapInSlices } from '@/model/slices';
 import { defaultCategoryCalled, unitNamedIn } from './cellValues';
 import { readDateColumns, type OpenOrder } from './dayOrder';
-import { checkListLimit, hasColumn, type List, type Skipped } from './list';
+import { checkListLimit, hasColumn, type Column, type List, type Skipped } from './list';
 import { wordsOf } from './phrases';
 import { readRow, type Entry } from './readRow';
+import { mostDocumentsIn, viewsOfRows } from './severalExpiries';
 
 export interface ListReading {
   entries: Entry[];
@@ -25,10 +26,7 @@ export interface ReadingOptions extends Pick<Watch, 'signal'> {
 export async function readLists(lists: List[], options: ReadingOptions): Promise<ListReading> {
   const { today, dateOrder, signal } = options;
   const reading: ListReading = { entries: [], skipped: [] };
-  checkListLimit(
-    'rows',
-    lists.reduce((sum, { rows }) => sum + rows.length, 1),
-  );
+  checkSize(lists);
   for (const list of lists) {
     if (!hasColumn(list, 'title')) {
       reading.skipped.push({ name: list.name, reason: new VaultError('list-no-titles') });
@@ -38,24 +36,38 @@ export async function readLists(lists: List[], options: ReadingOptions): Promise
     if (question && !dateOrder) return { entries: [], skipped: [], question };
     reading.question ??= question;
 
-    const columns = list.columns.map((column) => ({ ...column, unit: unitNamedIn(column.name) }));
-    const category = categoryOfWhole(list);
+    const layout = { dateAt, units: list.columns.map(({ name }) => unitNamedIn(name)) };
+    const viewsOf = viewsOfRows(list.columns);
+    const categories = new Map<string | undefined, string | undefined>();
     await mapInSlices(list.rows, ({ number: row, cells }) => {
       stopIfAborted(signal);
-      try {
-        const content = readRow(cells, { columns, dateAt });
-        reading.entries.push({ ...content, category: content.category ?? category });
-      } catch (reason) {
-        if (!(reason instanceof VaultError)) throw reason;
-        reading.skipped.push({ name: list.name, row, reason });
+      for (const view of viewsOf(cells)) {
+        const { subject, columns } = view;
+        if (!categories.has(subject)) categories.set(subject, categoryNamedIn(columns));
+        try {
+          const entry = readRow(cells, view, layout);
+          reading.entries.push({ ...entry, category: entry.category ?? categories.get(subject) });
+        } catch (reason) {
+          if (!(reason instanceof VaultError)) throw reason;
+          reading.skipped.push({ name: list.name, row, reason });
+        }
       }
     });
   }
   return reading;
 }
 
+function checkSize(lists: List[]): void {
+  let [rows, cells] = [1, 0];
+  for (const list of lists) {
+    const count = mostDocumentsIn(list);
+    checkListLimit('rows', (rows += count));
+    checkListLimit('cells', (cells += count * list.columns.length));
+  }
+}
+
 /** A list with the column "Warranty expires" is one of warranties. */
-function categoryOfWhole({ columns }: List): string | undefined {
+function categoryNamedIn(columns: Column[]): string | undefined {
   return columns
     .filter(({ role }) => role === 'expiryDate' || role === 'term' || role === 'title')
     .flatMap(({ name }) => wordsOf(name).split(' '))

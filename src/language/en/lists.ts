@@ -91,6 +91,7 @@ export const listErrors: Record<ListErrorCode, string> = {
     'It has more cells than the header. Put quotation marks around any text that holds the separator.',
   'row-no-title': 'It has no title.',
   'row-total': 'It is a row of totals.',
+  'row-remark': 'It looks like a heading or a note. If it is a document, fill in another cell.',
   'row-no-date': '“{{value}}” in the column {{column}} is not a date.',
   'row-no-term':
     '“{{value}}” in the column {{column}} is not a length of time, such as “24 months”.',

@@ -17,6 +17,7 @@ export type ListErrorCode =
   | 'row-too-wide'
   | 'row-no-title'
   | 'row-total'
+  | 'row-remark'
   | 'row-no-date'
   | 'row-no-term'
   | 'row-number-rounded'

@@ -220,6 +220,7 @@ test.each([
   ['list-quotes', 'Title,Expires\n"Open,2028-01-31\nSwallowed,2029-01-31'],
   ['list-too-large', `Title\n${'a\n'.repeat(100_100)}`],
   ['list-too-large', `Title\n${'a,'.repeat(2_000_000)}`],
+  ['list-too-large', `Title,Tax due,MOT due\n${'a,46421,46421\n'.repeat(50_100)}`],
   ['list-other-spreadsheet', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['list-is-backup', '{"format":"vault-backup","version":1}'],
   ['list-is-page', '%PDF-1.7'],

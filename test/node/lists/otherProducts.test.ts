@@ -119,6 +119,14 @@ describe("Paperless-ngx's export", () => {
     expect(await readList(zipOf(split))).toEqual(await readList(zipOf(paperlessFiles())));
   });
 
+  test('takes no date of payment for the expiry', async () => {
+    const made = paperlessExport();
+    const isUnknownDate = ({ fields }) =>
+      fields.data_type === 'date' && fields.name !== 'Purchase date';
+    made.shared.find(isUnknownDate).fields.name = 'Paid on';
+    expect((await readList(zipOf(paperlessFiles(made)))).documents[0].expiryDate).toBeUndefined();
+  });
+
   test('guesses no expiry between two date fields with unknown names', async () => {
     const made = paperlessExport();
     made.shared.find(({ fields }) => fields.name === 'Purchase date').fields.name = 'Filed';
