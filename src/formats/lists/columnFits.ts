@@ -44,6 +44,7 @@ export function fits(
     case 'files':
       return values.length === 0 || values.some((value) => /\.\w{3,4}$/.test(value));
     case 'title':
+      if (values.length === 0) return true;
       return !countsRows(values) && values.some((value) => canBeTitle(value, today));
     case 'number':
       return !countsRows(values);

@@ -54,7 +54,7 @@ const LAST_RESORTS: Partial<Record<Role, string>> = {
 };
 
 const VAGUE_NAMES: Partial<Record<Role, string>> = {
-  expiryDate: `^${anyPhrase(NEXT)} | ${anyPhrase(cues('until', 'due'))}$`,
+  expiryDate: `^${anyPhrase([...listOf(NEXT), ...cues('validity')])} | ${anyPhrase(cues('until', 'due'))}$`,
   startDate: ` ${anyPhrase(cues('from'))}$`,
 };
 
@@ -81,12 +81,18 @@ const isSmallWord = isOneOf(SMALL_WORDS);
 
 /** What expires, by a column's name: "Tax" from "Tax due date", and nothing from "Valid until". */
 export function subjectOf(name: string): string {
-  const words = withoutAsides(name)
+  const words = withoutAsides(name.replace(WORDED_ASIDE, '$1'))
     .split(/[\s/'’]+/)
     .filter((word) => wordsOf(word) && !isExpiryWord(word));
   const matters = (word: string): boolean => !isSmallWord(word);
   return words.slice(words.findIndex(matters), words.findLastIndex(matters) + 1).join(' ');
 }
+
+/** "(visa)" or "(from)", but no format such as "(dd/mm/yyyy)". */
+const WORDED_ASIDE = /\((\p{L}+(?: \p{L}+)?)\)/u;
+const GLUED_DATE = /^(\w{3,})date$/;
+const namesBound = isOneOf(cues('start', 'from', 'until', 'end'));
+const namesNoExpiry = isOneOf(NOT_AN_EXPIRY);
 
 const withoutAsides = (name: string): string => name.replace(/\(.*\)|\[.*]|\*/g, '');
 
@@ -104,13 +110,21 @@ export function labelOf(header: string): string {
 
 export function hintsFrom(label: string): Hint[] {
   if (label.length > LONGEST_PHRASE) return [];
-  const words = wordsOf(withoutAsides(label));
-  return NAMES.flatMap(({ role, ways }) => {
+  const aside = WORDED_ASIDE.exec(label)?.[1] ?? '';
+  const words = wordsOf(namesBound(aside) ? aside : withoutAsides(label)).replace(
+    GLUED_DATE,
+    '$1 date',
+  );
+  const hints = NAMES.flatMap(({ role, ways }) => {
     const rank = ways.findIndex(({ pattern }) => pattern.test(words));
     const kind = ways[rank]?.kind;
-    if (!kind || (role === 'expiryDate' && kind !== 'whole' && rulesOutExpiry(label))) return [];
-    return { role, rank, whole: kind === 'whole', vague: kind === 'vague' };
+    return kind ? { role, rank, whole: kind === 'whole', vague: kind === 'vague' } : [];
   });
+  const isNoExpiry = ({ whole, vague }: Hint): boolean =>
+    namesNoExpiry(aside) ||
+    (!whole && rulesOutExpiry(label)) ||
+    (vague && hints.some(({ role }) => role === 'startDate'));
+  return hints.filter((hint) => hint.role !== 'expiryDate' || !isNoExpiry(hint));
 }
 
 const CELLS_TO_JUDGE_BY = 60;

@@ -1,5 +1,5 @@
 import { cleanCell } from './cellValues';
-import { headerScore, labelOf } from './columnRoles';
+import { headerScore, hintsFrom, labelOf } from './columnRoles';
 import { isFilled, type Row } from './list';
 
 /** The header's row, with the one above or below where "Validity" stands over "From" and "To". */
@@ -9,13 +9,21 @@ export function headerRowsAt(rows: Row[], place: number): Row[] {
   return above && spans(above, row) && needs(row, above) ? [above, row] : [row];
 }
 
+const namesExpiry = (name: string): boolean =>
+  hintsFrom(name).some(({ role, whole }) => whole && role === 'expiryDate');
+
 /** Whether one name of the upper row stands over two known names of the lower. */
 function spans(upper: Row, lower: Row): boolean {
   const isName = (index: number): boolean => headerScore([lower.cells[index] ?? '']) > 0;
   const isGroup = (cell: string, index: number): boolean =>
     isFilled(cell) && !isFilled(upper.cells[index + 1]) && isName(index) && isName(index + 1);
   const hasValues = [...upper.cells, ...lower.cells].some((cell) => /\d\d/.test(cell));
-  return lower.number === upper.number + 1 && !hasValues && upper.cells.some(isGroup);
+  return (
+    lower.number === upper.number + 1 &&
+    !hasValues &&
+    lower.cells.some(namesExpiry) &&
+    upper.cells.some(isGroup)
+  );
 }
 
 /** A header that is complete in itself has a mere title above it. */
@@ -38,8 +46,18 @@ export function columnNames(header: Row[], width: number): string[] {
     return group === part ? part : `${group} ${part}`.trim();
   });
   const inCapitals = names.every((name) => name === name.toUpperCase());
-  return names.map(
+  return withExpiriesToldApart(names).map(
     (name, index) => labelOf(inCapitals ? name.toLowerCase() : name) || letterOf(index),
+  );
+}
+
+/** In "Passport, Expiry, Visa, Expiry", each date belongs to the column before it. */
+function withExpiriesToldApart(names: string[]): string[] {
+  const isRepeated = (name: string): boolean => names.indexOf(name) < names.lastIndexOf(name);
+  return names.map((name, index) =>
+    index > 0 && isRepeated(name) && namesExpiry(name)
+      ? `${names[index - 1]} ${name}`.trim()
+      : name,
   );
 }
 

@@ -101,7 +101,7 @@ export const COLUMN_NAMES = {
 } satisfies Record<string, Phrases[]>;
 
 /** These say nothing about which date or number a column holds. */
-export const SMALL_WORDS: Phrases = `date, dt, of, the, on, at, in, fecha, de, del, el, en, du, d, le,
+export const SMALL_WORDS: Phrases = `date, dt, of, the, on, at, in, fecha, de, del, el, en, du, d, l, le,
   datum, am, der, des, data, di, il, da, do, em, дата, в`;
 
 export const NEXT: Phrases = `next, new, próxim*, prochain*, nächst*, prossim*, следующ*`;
@@ -110,13 +110,15 @@ export const NEXT: Phrases = `next, new, próxim*, prochain*, nächst*, prossim*
 export const EXPIRY_WORDS: Phrases = `exp, expn, expir*, due, end, ends, ending, valid*, good, renew*,
   by, before, runs, out, deadline, current, terminat*, caduc*, venc*, vto, fin, vigencia, renova*,
   échéance, valable, jusqu, renouvel*, ablauf*, gültig*, fällig*, ende, enddatum, verlängerung, frist,
-  scad*, fine, rinnovo, fim, término, prazo, срок, срока, действ*, оконч*, истека*, годен, продл*`;
+  scad*, fine, rinnovo, fim, término, prazo, срок, срока, действ*, оконч*, истека*, годен, продл*,
+  document*, contract, policy, if, any, applicable, optional, contrat*, póliza, dokument*, vertrag*,
+  polizza, apólice, документ*, договор*, полис*`;
 
 /** Beside a word for expiry, these make it a past date, a reminder or an amount. */
 export const NOT_AN_EXPIRY: Phrases = `last, previous, prev, prior, old, original, remind*, alert,
   notice, notif*, cancel*, amount, balance, total, price, cost, fee, km, miles, mileage, últim*,
   anterior, aviso, recordatorio, importe, precio, dernier, dernière, précédent*, rappel, montant,
-  prix, letzte*, vorherige*, erinnerung, kündig*, betrag, preis, precedente, promemoria, importo,
+  prix, letzte*, vorherige*, erinnerung, künd*, betrag, preis, precedente, promemoria, importo,
   prezzo, lembrete, valor, preço, последн*, предыдущ*, напом*, сумма, стоимость, км`;
 
 /** Papers whose number is the document's own, beside those that reading knows. */

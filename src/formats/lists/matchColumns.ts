@@ -75,7 +75,7 @@ const isNamedExpiry = ({ name, values }: Candidate): boolean =>
   !values.every(isFlag) &&
   hintsFrom(name).some(({ role, whole }) => role === 'expiryDate' && whole);
 
-/** The first column, else the kind of document, else the owner, else any other wording. */
+/** The first column, else the kind of document, else the owner, else wording that never repeats. */
 function likeliestTitle(columns: Candidate[], today: CalendarDate): Candidate | undefined {
   const first = columns.find((column) => hasValues(column) && !countsRows(column.values));
   const worded = columns.filter((column) => holdsWording(column, today));
@@ -83,7 +83,7 @@ function likeliestTitle(columns: Candidate[], today: CalendarDate): Candidate | 
     worded.find((column) => column === first && isFree(column)) ??
     worded.find(({ role }) => role === 'category') ??
     worded.find(({ role }) => role === 'belongsTo') ??
-    worded.find(isFree)
+    worded.filter(isFree).find(({ values }) => new Set(values).size === values.length)
   );
 }
 

@@ -28,6 +28,7 @@ test('a row gives a document for each thing that expires', async () => {
 
 test.each([
   'Name,Passport no.,Passport expiry,Visa no.,Visa expiry',
+  'Name,Passport no.,Expiry (Passport),Visa no.,Expiry (Visa)',
   ',Passport,,Visa,\nName,Number,Expiry,Number,Expiry',
   'Name,Passport,,Visa,\n,Number,Expiry,Number,Expiry',
 ])("the passport's number is not the visa's under %j", async (header) => {
@@ -40,6 +41,11 @@ test.each([
 test.each([
   'Name,Last renewal date,Next renewal date\nLease,2026-02-14,2027-02-14',
   'Name,Previous expiry,Renewal reminder,New expiry\nLease,2026-02-14,2027-01-14,2027-02-14',
+  'Name,Validity (from),Validity (to)\nLease,2026-02-14,2027-02-14',
+  'Name,Expiry (old),Expiry (new)\nLease,2026-02-14,2027-02-14',
+  'Name,Contract end,Renewal date\nLease,2027-02-14,2027-02-15',
+  'Nome,Validade do alvará\nLease,14/02/2027',
+  'productname,expirationdate\nLease,2027-02-14',
   'Name,Amount due,Payment due\nLease,45000,2027-02-14',
   'Name,Renewal date,Expiry date,Next payment\nLease,2027-01-01,2027-02-14,2027-01-20',
   'Name,Start,Term (months),Next service\nLease,2026-02-14,12,2026-08-01',
@@ -55,6 +61,22 @@ test.each([
   'HB.purchase_date,HB.warranty_expires,HB.sold_date,HB.url,HB.name\n2026-02-14,2027-02-14,,/item/1,Lease',
 ])('the title and the expiry are found in %j', async (list) => {
   expect(await outline(list)).toEqual(['Lease 2027-02-14']);
+});
+
+test('each of two columns "Expiry" goes with the one before it', async () => {
+  expect(
+    await outline('Name,Passport,Expiry,Visa,Expiry', 'Me,P1,2031-03-14,V1,2027-05-01'),
+  ).toEqual(['Me – Passport 2031-03-14', 'Me – Visa 2027-05-01']);
+});
+
+test('a first row of known words is not taken into the header', async () => {
+  expect(await outline('Document,,Expires', 'Insurance,Policy,never')).toEqual(['Insurance -']);
+});
+
+test('a status does not stand in for missing titles', async () => {
+  expect(await outline('Expires,Status', '2027-02-14,active', '2028-02-14,active')).toEqual([
+    'list list-no-titles',
+  ]);
 });
 
 test('a second table below the first is read by its own header', async () => {
