@@ -60,7 +60,12 @@ export default defineConfig(
     extends: [typescript.configs.recommended],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+      // Metro knows an asset by its `require`.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.woff2$'] }],
     },
   },
   {

@@ -1,12 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { roleKeys } from './focus';
 import { makeStyles } from './theme';
 import { useAction } from './useAction';

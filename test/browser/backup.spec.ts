@@ -4,10 +4,9 @@ import { commandLineIn } from '../support/commandLine';
 import { makePdf, makePhoto } from '../support/files';
 import { outsideBackup, PASSWORD, readFromOutside } from '../support/outsideBackup';
 import { chooseNewPassword, openBackupScreen, pickBackup, restoreBackup } from './support/backup';
-import { addDocument } from './support/editor';
+import { addDocument, button } from './support/editor';
 import { passFirstLaunch } from './support/firstLaunch';
 import { expect, test } from './support/fixtures';
-import { button } from './support/editor';
 import { enterPin, launchWithPin, leaveFor, unlockHeading } from './support/lock';
 
 const DAMAGED = "Can't open backup: wrong password or damaged file";

@@ -25,7 +25,11 @@ const test = base.extend<{ host: { address: string; folder: string } }>({
   },
 });
 
-test('served as static files from any path, the app asks for nothing outside it', async ({ page, context, host }) => {
+test('served as static files from any path, the app asks for nothing outside it', async ({
+  page,
+  context,
+  host,
+}) => {
   const requests: string[] = [];
   context.on('request', (request) => requests.push(request.url()));
   await passFirstLaunch(page, host.address);
@@ -35,11 +39,18 @@ test('served as static files from any path, the app asks for nothing outside it'
 
   await page.reload();
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
-  const outside = requests.filter((url) => !/^(blob|data):/.test(url) && !url.startsWith(host.address));
+  const outside = requests.filter(
+    (url) => !/^(blob|data):/.test(url) && !url.startsWith(host.address),
+  );
   expect(outside).toEqual([]);
 });
 
-test("the page's own policy stops a request to another origin, and injected script", async ({ page, host, baseURL, problems }) => {
+test("the page's own policy stops a request to another origin, and injected script", async ({
+  page,
+  host,
+  baseURL,
+  problems,
+}) => {
   await page.goto(host.address);
   await button(page, 'Accept').waitFor();
   expect(problems).toEqual([]);
@@ -60,7 +71,10 @@ test("the page's own policy stops a request to another origin, and injected scri
   problems.length = 0;
 });
 
-test('the app can be installed, and then starts and reads a photo offline', async ({ profile, host }) => {
+test('the app can be installed, and then starts and reads a photo offline', async ({
+  profile,
+  host,
+}) => {
   const online = await profile.launch({ serviceWorkers: 'allow' });
   await passFirstLaunch(online, host.address);
   await installed(online);
@@ -71,7 +85,11 @@ test('the app can be installed, and then starts and reads a photo offline', asyn
   const page = await profile.launch({ serviceWorkers: 'allow', offline: true });
   await page.goto(`${host.address}add`);
   const bytes = await makePhoto({ lines: ['Residence permit', 'Date of expiry: 14 March 2036'] });
-  await fillForm(page, { title: 'Permit', category: 'Other', files: [{ name: 'permit.jpg', bytes }] });
+  await fillForm(page, {
+    title: 'Permit',
+    category: 'Other',
+    files: [{ name: 'permit.jpg', bytes }],
+  });
   await expect(field(page, 'Expiry date')).toHaveValue(/2036/, { timeout: 90_000 });
   await saveForm(page);
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();

@@ -38,7 +38,9 @@ async function reachTheReminder(page: Page, titles: string[]): Promise<string> {
   return id;
 }
 
-test("at 09:00 on a reminder's day its notification shows once, and a tap opens the document", async ({ profile }) => {
+test("at 09:00 on a reminder's day its notification shows once, and a tap opens the document", async ({
+  profile,
+}) => {
   const page = await profile.launch({ serviceWorkers: 'allow' });
   const titles = await recordNotifications(page);
   await page.clock.setFixedTime('2031-03-01T12:00:00Z');

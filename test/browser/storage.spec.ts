@@ -20,7 +20,10 @@ test('everything is still there after the browser restarts', async ({ profile })
   await expect(page.getByRole('list', { name: 'Reminders' }).getByRole('listitem')).toHaveCount(3);
 });
 
-test('a second tab offers to take over, and only one ever has the vault', async ({ app, context }) => {
+test('a second tab offers to take over, and only one ever has the vault', async ({
+  app,
+  context,
+}) => {
   await addDocument(app, { title: 'Lease' });
   const second = await context.newPage();
   await second.goto('/');
@@ -69,7 +72,10 @@ test('where the browser may clear the vault, Home leads to a backup', async ({ p
   await expect(button(page, 'Create backup')).toBeVisible();
 });
 
-test("the self-check passes on the browser's adapters, and tells nothing of the vault", async ({ app, context }) => {
+test("the self-check passes on the browser's adapters, and tells nothing of the vault", async ({
+  app,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await addDocument(app, { title: 'Lease' });
   await app.goto('/settings');

@@ -25,7 +25,10 @@ export function useRoutesKept(mounted: boolean, status: VaultState['status']): v
   useEffect(() => {
     if (status === 'starting' && started.current) {
       const root = navigation.getRootState();
-      navigation.resetRoot({ ...root, routes: root.routes.map(({ key, name }) => ({ key, name })) });
+      navigation.resetRoot({
+        ...root,
+        routes: root.routes.map(({ key, name }) => ({ key, name })),
+      });
     }
     started.current = status !== 'starting';
   }, [status, navigation]);
