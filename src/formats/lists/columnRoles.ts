@@ -63,12 +63,29 @@ const NAMES = (Object.keys(COLUMN_NAMES) as (keyof typeof COLUMN_NAMES)[]).map((
   const labels = LABELS[role] ?? [];
   const whole = [...labels, ...COLUMN_NAMES[role].map(anyPhrase), LAST_RESORTS[role] ?? []].flat();
   const ways = [
-    ...whole.map((name) => ['whole', `^(?:${SMALL} ){0,3}${name}(?: ${SMALL}){0,3}$`] as const),
+    ...whole.map((name) => ['whole', `^${name}$`] as const),
     ...labels.map((name) => ['part', `(?:^| )${name}(?: |$)`] as const),
     ...[VAGUE_NAMES[role] ?? []].flat().map((name) => ['vague', name] as const),
   ];
   return { role, ways: ways.map(([kind, source]) => ({ kind, pattern: new RegExp(source) })) };
 });
+
+// Separate from the patterns in NAMES: embedded in each of them, it takes a second to compile.
+const UP_TO_THREE_STOP_WORDS = new RegExp(`^(?:${SMALL}(?: ${SMALL}){0,2})?$`);
+
+/** Returns `text`, and each substring that remains after trimming stop words from its ends. */
+function listTrimmedVariants(text: string): string[] {
+  const tokens = text.split(' ');
+  const canTrim = (affix: string[]): boolean => UP_TO_THREE_STOP_WORDS.test(affix.join(' '));
+  const variants: string[] = [];
+  for (let start = 0; start < tokens.length; start++) {
+    if (!canTrim(tokens.slice(0, start))) continue;
+    for (let end = tokens.length; end > start; end--) {
+      if (canTrim(tokens.slice(end))) variants.push(tokens.slice(start, end).join(' '));
+    }
+  }
+  return variants;
+}
 
 export const namesNextTime = hasOneOf(NEXT);
 const rulesOutExpiry = hasOneOf(NOT_AN_EXPIRY);
@@ -115,8 +132,11 @@ export function hintsFrom(label: string): Hint[] {
     GLUED_DATE,
     '$1 date',
   );
+  const variants = listTrimmedVariants(words);
   const hints = NAMES.flatMap(({ role, ways }) => {
-    const rank = ways.findIndex(({ pattern }) => pattern.test(words));
+    const rank = ways.findIndex(({ kind, pattern }) =>
+      kind === 'whole' ? variants.some((variant) => pattern.test(variant)) : pattern.test(words),
+    );
     const kind = ways[rank]?.kind;
     return kind ? { role, rank, whole: kind === 'whole', vague: kind === 'vague' } : [];
   });
