@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { release, type Bytes } from '@/model/bytes';
+import type { Bytes } from '@/model/bytes';
 import { everyPage } from '@/model/document';
 import { VaultError } from '@/model/errors';
 import type { Page } from '@/model/page';
@@ -15,7 +15,6 @@ export async function writePageFile(vault: OpenVault, plain: Bytes): Promise<str
   try {
     const sealed = await vault.sealer.seal(filePath, plain);
     await vault.device.files.write(filePath, sealed);
-    release(sealed);
   } catch (error) {
     await removePageFiles(vault, [filePath]);
     throw error;
@@ -27,7 +26,6 @@ export async function readPageFile(vault: OpenVault, { filePath }: Page): Promis
   const sealed = await vault.device.files.read(filePath);
   const plain = sealed && (await vault.sealer.open(filePath, sealed));
   if (!plain) throw new VaultError('page-damaged');
-  release(sealed);
   return plain;
 }
 

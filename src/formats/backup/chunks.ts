@@ -23,40 +23,53 @@ export interface SealingSink extends ByteSink {
   finish(): Promise<void>;
 }
 
-const CHUNKS_AT_ONCE = 4;
+const MAX_PENDING_WRITES = 4;
 
-/** Seals what it is given into `file`, after the header. It may keep the bytes until `finish`. */
+/** Returns a sink that writes the header to `file`, then its input as encrypted chunks. */
 export function sealChunks(header: Header, cipher: Cipher, file: ByteSink): SealingSink {
-  const writes: Promise<void>[] = [];
-  let pieces: Bytes[] = [];
-  let room = header.chunkSize;
-  let index = 0;
+  const pendingWrites: Promise<void>[] = [];
+  const bufferPool: Bytes[] = [];
+  let buffer = new Uint8Array(header.chunkSize);
+  let bufferedLength = 0;
+  let chunkIndex = 0;
 
-  // Each write waits for the one before, and meanwhile the next few chunks are sealed.
-  async function seal(last: boolean): Promise<void> {
-    const sealing = cipher.encrypt(nonceOf(header, index++, last), joinBytes(pieces), header.line);
-    pieces = [];
-    room = header.chunkSize;
-    const before = writes.at(-1) ?? file.write(header.line);
-    const written = Promise.all([sealing, before]).then(([chunk]) => file.write(chunk));
-    // Its failure is thrown when its turn comes.
-    written.catch(() => undefined);
-    if (writes.push(written) > CHUNKS_AT_ONCE) await writes.shift();
-    if (last) await written;
+  async function encryptBuffer(isLast: boolean): Promise<Bytes> {
+    const filledBuffer = buffer;
+    const plaintext = filledBuffer.subarray(0, bufferedLength);
+    buffer = bufferPool.pop() ?? new Uint8Array(header.chunkSize);
+    bufferedLength = 0;
+    const nonce = nonceOf(header, chunkIndex++, isLast);
+    const ciphertext = await cipher.encrypt(nonce, plaintext, header.line);
+    bufferPool.push(filledBuffer);
+    return ciphertext;
+  }
+
+  // Writes are sequential, and the next chunks are encrypted while one is in progress.
+  async function flushChunk(isLast: boolean): Promise<void> {
+    const previousWrite = pendingWrites.at(-1) ?? file.write(header.line);
+    const write = Promise.all([encryptBuffer(isLast), previousWrite]).then(([ciphertext]) =>
+      file.write(ciphertext),
+    );
+    // Prevents an unhandled rejection. The error is thrown when `write` is awaited.
+    write.catch(() => undefined);
+    pendingWrites.push(write);
+    if (pendingWrites.length > MAX_PENDING_WRITES) await pendingWrites.shift();
+    if (isLast) await write;
   }
 
   return {
     async write(bytes) {
-      for (let rest = bytes; rest.length > 0;) {
-        // A full chunk waits for the next byte, since only that shows that it is not the last.
-        if (room === 0) await seal(false);
-        const piece = rest.subarray(0, room);
-        pieces.push(piece);
-        room -= piece.length;
-        rest = rest.subarray(piece.length);
+      let offset = 0;
+      while (offset < bytes.length) {
+        // A full buffer is flushed only when more input proves that it is not the last chunk.
+        if (bufferedLength === buffer.length) await flushChunk(false);
+        const slice = bytes.subarray(offset, offset + buffer.length - bufferedLength);
+        buffer.set(slice, bufferedLength);
+        bufferedLength += slice.length;
+        offset += slice.length;
       }
     },
-    finish: () => seal(true),
+    finish: () => flushChunk(true),
   };
 }
 

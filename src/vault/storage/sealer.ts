@@ -1,4 +1,4 @@
-import { release, type Bytes } from '@/model/bytes';
+import type { Bytes } from '@/model/bytes';
 import type { StoragePorts } from '@/model/ports/storage';
 
 const NONCE_BYTES = 12;
@@ -28,7 +28,6 @@ export async function createSealer(
     const sealed = new Uint8Array(NONCE_BYTES + body.length);
     sealed.set(nonce);
     sealed.set(body, NONCE_BYTES);
-    release(body);
     return sealed;
   }
 
