@@ -79,8 +79,7 @@ export interface OpenedChunks extends ByteSource {
 }
 
 const MOST_CHUNKS_TO_A_BLOCK = 256;
-const BYTES_AHEAD = 2 * MEGABYTE;
-const BYTES_KEPT = 10 * MEGABYTE;
+const MAX_CACHED_BYTES = 10 * MEGABYTE;
 
 /**
  * The plain bytes of a backup's body, at any offset. It works in *blocks* of about a megabyte, so
@@ -96,8 +95,8 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
   const chunksToABlock = Math.min(Math.ceil(MEGABYTE / chunkSize), MOST_CHUNKS_TO_A_BLOCK);
   const blockSize = chunksToABlock * chunkSize;
   const blockCount = Math.ceil(size / blockSize);
-  const blocksKept = Math.max(2, BYTES_KEPT / blockSize);
-  const recent = new Map<number, Promise<Bytes>>();
+  const maxCachedBlocks = Math.max(2, MAX_CACHED_BYTES / blockSize);
+  const blockCache = new Map<number, Promise<Bytes>>();
   const checked = new Uint8Array(blockCount);
 
   async function openChunk(index: number, sealed: Bytes): Promise<Bytes> {
@@ -120,33 +119,36 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
     return joinBytes(chunks);
   }
 
-  function blockAt(block: number): Promise<Bytes> {
-    const opening = recent.get(block) ?? openBlock(block);
-    // A block that was read ahead fails whoever asks for it later.
-    opening.catch(() => undefined);
-    recent.delete(block);
-    recent.set(block, opening);
-    if (recent.size > blocksKept) recent.delete(recent.keys().next().value as number);
-    return opening;
+  function getBlock(blockIndex: number): Promise<Bytes> {
+    const block = blockCache.get(blockIndex) ?? openBlock(blockIndex);
+    // A Map iterates in insertion order, so its first key is the least recently used.
+    blockCache.delete(blockIndex);
+    blockCache.set(blockIndex, block);
+    if (blockCache.size > maxCachedBlocks) {
+      blockCache.delete(blockCache.keys().next().value as number);
+    }
+    return block;
   }
 
+  // No read-ahead: Chromium scales its garbage collection threshold with the live buffers, and
+  // two prefetched blocks raise the peak memory of a verification by over 100 MB.
   async function readAt(offset: number, length: number): Promise<Bytes> {
     const end = Math.min(offset + length, size);
-    const endAhead = Math.min(end + Math.min(BYTES_AHEAD, 2 * blockSize), size);
-    const pieces: Promise<Bytes>[] = [];
-    for (let start = offset - (offset % blockSize); start < endAhead; start += blockSize) {
-      const opening = blockAt(start / blockSize);
+    const slices: Promise<Bytes>[] = [];
+    for (let start = offset - (offset % blockSize); start < end; start += blockSize) {
       const from = Math.max(0, offset - start);
-      if (start < end) pieces.push(opening.then((bytes) => bytes.subarray(from, end - start)));
+      slices.push(getBlock(start / blockSize).then((block) => block.subarray(from, end - start)));
     }
-    return joinBytes(await Promise.all(pieces));
+    return joinBytes(await Promise.all(slices));
   }
 
   let nextToCheck = 0;
   async function checkUpTo(end: number, signal?: AbortSignal): Promise<void> {
     for (; nextToCheck * blockSize < Math.min(end, size); nextToCheck++) {
       stopIfAborted(signal);
-      if (!checked[nextToCheck]) await readAt(nextToCheck * blockSize, blockSize);
+      if (!checked[nextToCheck]) await getBlock(nextToCheck);
+      // Verification is sequential, so it never reads the previous block again.
+      blockCache.delete(nextToCheck - 1);
     }
   }
 
