@@ -1,6 +1,7 @@
 import { lstatSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { writeAtOnce } from '@/device/transfer/largeFiles.node';
 import { INDEX_NAME, planExport } from '@/formats/clearExport/planExport';
 import { describeContents } from '@/language/contents';
 import type { Bytes } from '@/model/bytes';
@@ -44,5 +45,5 @@ async function makeFolder(path: string): Promise<void> {
 }
 
 function writeNew(path: string, contents: Bytes | string): Promise<void> {
-  return writeFile(path, contents, { flag: 'wx', mode: 0o600 });
+  return writeAtOnce(path, contents, { flag: 'wx', mode: 0o600 });
 }
