@@ -1,4 +1,4 @@
-import { createDecipheriv, createSecretKey, randomFillSync } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createSecretKey, randomFillSync } from 'node:crypto';
 
 import type { Bytes } from '@/model/bytes';
 import type { Cipher, Crypto } from '@/model/ports/storage';
@@ -7,11 +7,15 @@ import { subtleCrypto } from './subtleCrypto';
 
 const TAG_BYTES = 16;
 
+// Node's WebCrypto copies each input for its thread pool, which costs both time and memory.
 async function cipher(rawKey: Bytes): Promise<Cipher> {
   const key = createSecretKey(rawKey);
   return {
-    ...(await subtleCrypto.cipher(rawKey)),
-    // Node's WebCrypto copies its input twice before it decrypts, which costs more than decrypting.
+    async encrypt(nonce, plain, additionalData) {
+      const native = createCipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
+      const sealed = Buffer.concat([native.update(plain), native.final(), native.getAuthTag()]);
+      return new Uint8Array(sealed.buffer, sealed.byteOffset, sealed.length);
+    },
     async decrypt(nonce, sealed, additionalData) {
       if (sealed.length < TAG_BYTES) return undefined;
       const native = createDecipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
