@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { Subset } from '@/model/listFilter';
 import { perVault } from '@/vault/perVault';
@@ -42,5 +43,10 @@ export function useChangeHome(): ReturnType<typeof homeOf>['setState'] {
 }
 
 export function useVaultIsEmpty(): boolean {
-  return useSnapshot(({ documents, damagedIds }) => documents.length + damagedIds.length === 0);
+  const isEmpty = useSnapshot(
+    ({ documents, damagedIds }) => documents.length + damagedIds.length === 0,
+  );
+  // After a large import, the list mounts in an interruptible render, not in the commit's task.
+  const deferredIsEmpty = useDeferredValue(isEmpty);
+  return isEmpty || deferredIsEmpty;
 }
