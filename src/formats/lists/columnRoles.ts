@@ -11,6 +11,7 @@ import {
   SMALL_WORDS,
 } from './listWords';
 import { anyPhrase, hasOneOf, isOneOf, LONGEST_PHRASE, wordsOf } from './phrases';
+import { splitConcatenatedWords } from './splitConcatenatedWords';
 
 /** What a column's name suggests. */
 export interface Hint {
@@ -113,9 +114,20 @@ const namesNoExpiry = isOneOf(NOT_AN_EXPIRY);
 
 const withoutAsides = (name: string): string => name.replace(/\(.*\)|\[.*]|\*/g, '');
 
+/** Letters with no separator or change of case that could mark a word boundary. */
+const UNDELIMITED_NAME = /^(?:[A-Z]{6,40}|[A-Za-z][a-z]{5,39})$/;
+
+/** Inserts spaces into a name such as `VALIDUNTIL`, if only that makes it a known column name. */
+function restoreWordBoundaries(name: string): string {
+  if (!UNDELIMITED_NAME.test(name)) return name;
+  const spacedName = splitConcatenatedWords(name.toLowerCase());
+  if (!spacedName || hintsFrom(name).length > 0) return name;
+  return hintsFrom(spacedName).length > 0 ? spacedName : name;
+}
+
 /** A program's name for a column, such as `HB.field.Room` or `PurchasePrice`, as a person's. */
 export function labelOf(header: string): string {
-  const name = header.replace(/^HB\.(field\.)?/i, '');
+  const name = restoreWordBoundaries(header.replace(/^HB\.(field\.)?/i, ''));
   const label = name.includes(' ')
     ? name
     : name.replaceAll('_', ' ').replace(/(?<=\w[a-z])(?=[A-Z])/g, ' ');
