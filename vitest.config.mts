@@ -5,7 +5,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
     include: ['test/node/**/*.test.ts'],
-    globalSetup: ['scripts/build-engine.mjs'],
+    globalSetup: ['scripts/build-engine.mjs', 'scripts/build-cli.mjs'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

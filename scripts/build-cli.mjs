@@ -4,7 +4,11 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const root = fileURLToPath(new URL('..', import.meta.url));
+import { root } from './lib/run.mjs';
+import { whenChanged } from './lib/whenChanged.mjs';
+
+const OUTPUT_DIRECTORY = 'dist/cli';
+const SOURCES = ['cli', 'src', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
 
 // Bundled CommonJS libraries expect these two.
 const banner = [
@@ -13,7 +17,8 @@ const banner = [
   'const __dirname = import.meta.dirname;',
 ].join('\n');
 
-export default async function buildCli(outdir = join(root, 'dist', 'cli')) {
+async function bundleCli() {
+  const outdir = join(root, OUTPUT_DIRECTORY);
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
@@ -30,6 +35,11 @@ export default async function buildCli(outdir = join(root, 'dist', 'cli')) {
     logLevel: 'error',
   });
   await chmod(join(outdir, 'main.mjs'), 0o755);
+}
+
+// An up-to-date bundle is not rebuilt: one test runs `npm pack` while others execute the bundle.
+export default function buildCli() {
+  return whenChanged({ output: OUTPUT_DIRECTORY, sources: SOURCES }, bundleCli);
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildCli();
