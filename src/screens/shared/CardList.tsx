@@ -67,7 +67,8 @@ export function CardList<Item extends { id: string }>({
       initialNumToRender={12}
       maxToRenderPerBatch={6}
       updateCellsBatchingPeriod={16}
-      windowSize={5}
+      // Each keystroke of a search can replace every mounted row, so a filtered list mounts fewer.
+      windowSize={subject ? 3 : 5}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
