@@ -5,6 +5,9 @@ const NO_ROOM = [
   /ENOSPC|EDQUOT|no space left on device/i,
   /database or disk is full/i,
   /QuotaExceededError/,
+  // Chromium closes a write's data pipe at the quota, and that failure can reach the page before
+  // the QuotaExceededError does (WriterHelper in Blink's file_system_underlying_sink.cc).
+  /AbortError: Failed to write data to data pipe/,
 ];
 
 /** Runs a write, and turns the platform's way of saying "no room" into `disk-full`. */
