@@ -58,7 +58,8 @@ async function fillWithMarkers(page) {
 
   await page.goto('/');
   await page.getByLabel('Search', { exact: true }).fill(MARKERS.pageText);
-  await page.getByRole('link', { name: MARKERS.title }).waitFor();
+  // The matching line appears only after the page's text has been stored.
+  await page.getByText(`covers ${MARKERS.pageText}`).waitFor();
   await button(page, 'Add document').click();
   await fillForm(page, { title: MARKERS.draft });
   await fillForm(page, { files: [{ name: 'card.jpg', bytes: marked(photo, MARKERS.photoBytes) }] });
