@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { radius, TONES, useColors, type Tone } from './theme';
+import { makeColorStyles, radius, TONES, type Tone } from './theme';
+
+const useBackgrounds = makeColorStyles('backgroundColor');
 
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
-  const colors = useColors();
+  const backgrounds = useBackgrounds();
   const { ink, ground } = TONES[tone];
   return (
     // What is fine gets no fill, so that what needs attention stands out.
-    <View style={[styles.badge, tone !== 'valid' && { backgroundColor: colors[ground] }]}>
+    <View style={[styles.badge, tone !== 'valid' && backgrounds[ground]]}>
       <Text variant="label" weight="semibold" color={ink}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useAnnouncement } from './focus';
-import { useColors, type ColorName } from './theme';
+import { makeColorStyles, type ColorName } from './theme';
 import { fontSize, fontWeight } from './typeface';
 
 const SIZES = {
@@ -28,6 +28,13 @@ const weights = StyleSheet.create({
   bold: fontWeight(700),
 });
 
+const alignments = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useTextColors = makeColorStyles('color');
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
   weight?: keyof typeof weights;
@@ -46,7 +53,7 @@ export function Text({
   style,
   ...text
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const textColors = useTextColors();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -55,7 +62,8 @@ export function Text({
         textStyles[variant],
         !!text.maxFontSizeMultiplier && fontSize(SIZES[variant], text.maxFontSizeMultiplier),
         weight && weights[weight],
-        { color: colors[color], textAlign: align },
+        textColors[color],
+        align && alignments[align],
         style,
       ]}
     />

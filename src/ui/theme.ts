@@ -85,3 +85,16 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useColors() === dark ? onDark : onLight;
   };
 }
+
+/**
+ * Makes a hook that returns one style for each colour name. react-native-web compiles such styles
+ * once, whereas it converts an inline style again at every render.
+ */
+export function makeColorStyles<Property extends 'color' | 'backgroundColor'>(
+  property: Property,
+): () => Record<ColorName, Record<Property, string>> {
+  return makeStyles((colors) => {
+    const entries = Object.entries(colors).map(([name, value]) => [name, { [property]: value }]);
+    return Object.fromEntries(entries);
+  });
+}

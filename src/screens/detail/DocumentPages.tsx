@@ -21,7 +21,7 @@ interface DocumentPagesProps {
 export function DocumentPages({ document, pages, peek, style }: DocumentPagesProps): ReactNode {
   const styles = useStyles();
   const { id: documentId, title } = document;
-  const thumbnail = useThumbnail(documentId, pages[0]);
+  const thumbnail = useThumbnail(documentId, pages[0]).uri;
   const files = useViewedFiles(
     useMemo(() => pages.map((page) => ({ documentId, page })), [documentId, pages]),
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/language';
 import {
@@ -28,6 +28,7 @@ export function DocumentBrowser({ openId }: { openId?: string }): ReactNode {
   const layout = useLayout();
   const selecting = useHome((home) => !!home.selection);
   const changeHome = useChangeHome();
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
 
   const actions = selecting ? (
     <Button
@@ -56,7 +57,7 @@ export function DocumentBrowser({ openId }: { openId?: string }): ReactNode {
       footer={selecting && <SelectionBar />}
     >
       <View style={styles.controls}>
-        <SearchField />
+        <SearchField isFocused={isSearchFocused} onFocusChange={setIsSearchFocused} />
         {layout !== 'panes' && <CategoryChips />}
         <ActiveFilters />
       </View>
@@ -70,7 +71,7 @@ export function DocumentBrowser({ openId }: { openId?: string }): ReactNode {
           <Icon icon={Plus} size={28} color="onAccent" />
         </Touchable>
       )}
-      <DocumentList openId={openId} />
+      <DocumentList openId={openId} isSearchFocused={isSearchFocused} />
     </Screen>
   );
 }

@@ -10,14 +10,34 @@ import { openDocument } from '../shared/openDocument';
 import { HomeNotices } from './HomeNotices';
 import { UNFILTERED, useChangeHome, useHome } from './homeState';
 import { Shelves } from './Shelves';
-import { useHomeSections } from './useHomeSections';
+import { useHomeSections, type HomeSections } from './useHomeSections';
 
-export function DocumentList({ openId }: { openId?: string }): ReactNode {
-  const { sections, subject, narrowed, nothingFound, reasonAt, excerptOf } = useHomeSections();
+interface DocumentListProps {
+  openId?: string;
+  isSearchFocused: boolean;
+}
+
+export function DocumentList(props: DocumentListProps): ReactNode {
+  const homeSections = useHomeSections();
+  return <HomeList {...props} homeSections={homeSections} />;
+}
+
+interface HomeListProps extends DocumentListProps {
+  homeSections: HomeSections;
+}
+
+/** Memoized, because a keystroke renders `DocumentList` before its results exist. */
+const HomeList = memo(function HomeList({
+  homeSections,
+  openId,
+  isSearchFocused,
+}: HomeListProps): ReactNode {
+  const { sections, subject, narrowed, nothingFound, reasonAt, excerptOf } = homeSections;
   return (
     <CardList
       sections={sections}
       subject={subject}
+      skipOverscan={isSearchFocused}
       renderRow={(document, sectionKey, index) => (
         <HomeRow
           document={document}
@@ -27,7 +47,12 @@ export function DocumentList({ openId }: { openId?: string }): ReactNode {
           replace={openId !== undefined}
         />
       )}
-      header={narrowed ? undefined : <HomeNotices />}
+      header={
+        // Hidden but mounted: notices load asynchronously, so remounting them would shift the rows.
+        <View style={narrowed && styles.hidden}>
+          <HomeNotices />
+        </View>
+      }
       footer={
         <View style={styles.clearOfAddButton}>
           {nothingFound && subject !== '' ? <NothingFound /> : !narrowed && <Shelves />}
@@ -35,7 +60,7 @@ export function DocumentList({ openId }: { openId?: string }): ReactNode {
       }
     />
   );
-}
+});
 
 interface HomeRowProps {
   document: Document;
@@ -87,4 +112,7 @@ function NothingFound(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ clearOfAddButton: { paddingBottom: 88 } });
+const styles = StyleSheet.create({
+  clearOfAddButton: { paddingBottom: 88 },
+  hidden: { display: 'none' },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoticeQueue, space } from '@/ui';
 import { BackupNotices } from '../backup/BackupNotices';
@@ -11,7 +11,7 @@ import { DamagedNotice } from './DamagedNotice';
 import { SamplesNotice } from './SamplesNotice';
 
 /** Quiet lines above the list. Each draws nothing while it has nothing to say. */
-export function HomeNotices(): ReactNode {
+export const HomeNotices = memo(function HomeNotices(): ReactNode {
   const { browser } = useDevice();
   const onlySamples = useSnapshot(({ documents }) => documents.every(({ sample }) => sample));
   return (
@@ -31,6 +31,6 @@ export function HomeNotices(): ReactNode {
       <View />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ lines: { gap: space.s } });

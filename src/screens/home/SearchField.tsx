@@ -17,13 +17,17 @@ import {
 import { useChangeHome, useHome } from './homeState';
 import { ListOptions } from './ListOptions';
 
-export function SearchField(): ReactNode {
+interface SearchFieldProps {
+  isFocused: boolean;
+  onFocusChange(isFocused: boolean): void;
+}
+
+export function SearchField({ isFocused, onFocusChange }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const { muted } = useColors();
   const query = useHome((home) => home.query);
   const changeHome = useChangeHome();
   const input = useRef<TextInput>(null);
-  const [focused, setFocused] = useState(false);
   const [choosing, setChoosing] = useState(false);
 
   function clear(): void {
@@ -32,7 +36,7 @@ export function SearchField(): ReactNode {
   }
 
   return (
-    <View style={[styles.field, focused && styles.focused]}>
+    <View style={[styles.field, isFocused && styles.focused]}>
       <View style={styles.glass}>
         <Icon icon={Search} color="muted" />
       </View>
@@ -43,8 +47,8 @@ export function SearchField(): ReactNode {
         placeholderTextColor={muted}
         value={query}
         onChangeText={(typed) => changeHome({ query: typed })}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

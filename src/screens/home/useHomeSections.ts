@@ -9,7 +9,7 @@ import { useSearch } from '../shared/useSearch';
 import { useSnapshot, useToday } from '../shared/vaultContext';
 import { useHome } from './homeState';
 
-interface HomeSections {
+export interface HomeSections {
   sections: CardSection<Document>[];
   listed: readonly Document[];
   /** A search or a subset is listed, in place of Home's usual sections. */
@@ -23,49 +23,52 @@ interface HomeSections {
 
 export function useHomeSections(): HomeSections {
   const today = useToday();
+  const documents = useSnapshot((snapshot) => snapshot.documents);
   const categories = useSnapshot((snapshot) => snapshot.categories);
   const category = useHome((home) => categories.find(({ id }) => id === home.categoryId));
   const belongsTo = useHome((home) => home.belongsTo);
   const subset = useHome((home) => home.subset);
   const found = useSearch(useHome((home) => home.query.trim()));
-  const searching = found.query !== '';
-  const narrowed = searching || subset !== undefined;
 
-  const { listed, pinned, soon } = useMemo(() => {
-    const listed = filterDocuments(found.documents, categories, {
-      category,
-      belongsTo,
-      subset,
-      searching,
-    });
-    const featured = narrowed ? [] : listed;
+  // Independent of the query, so that clearing a search does not repeat this pass over the vault.
+  const overview = useMemo(() => {
+    const filter = { category, belongsTo, subset, searching: false };
+    const listed = filterDocuments(documents, categories, filter);
+    const featured = subset ? [] : listed;
     return {
       listed,
       pinned: featured.filter((document) => document.pinned),
       soon: expiringSoon(featured, today),
     };
-  }, [found.documents, categories, category, belongsTo, subset, searching, narrowed, today]);
+  }, [documents, categories, category, belongsTo, subset, today]);
 
-  return {
-    sections: [
-      { key: 'pinned', title: t('home.pinned'), data: pinned },
-      { key: 'soon', title: t('home.expiringSoon'), data: soon.map(({ document }) => document) },
-      {
-        key: 'listed',
-        title: searching ? t('home.search.results') : t(`home.${subset ?? 'allDocuments'}`),
-        data: listed,
+  return useMemo(() => {
+    const searching = found.query !== '';
+    const filter = { category, belongsTo, subset, searching };
+    const { listed, pinned, soon } = searching
+      ? { listed: filterDocuments(found.documents, categories, filter), pinned: [], soon: [] }
+      : overview;
+    return {
+      sections: [
+        { key: 'pinned', title: t('home.pinned'), data: pinned },
+        { key: 'soon', title: t('home.expiringSoon'), data: soon.map(({ document }) => document) },
+        {
+          key: 'listed',
+          title: searching ? t('home.search.results') : t(`home.${subset ?? 'allDocuments'}`),
+          data: listed,
+        },
+      ],
+      listed,
+      narrowed: searching || subset !== undefined,
+      subject: [found.query, category?.id, belongsTo, subset].join(''),
+      nothingFound: listed.length === 0 && !found.searching,
+      reasonAt: (sectionKey, index) => {
+        const attention = sectionKey === 'soon' ? soon[index] : undefined;
+        return attention && reasonText(attention, today);
       },
-    ],
-    listed,
-    narrowed,
-    subject: [found.query, category?.id, belongsTo, subset].join(''),
-    nothingFound: listed.length === 0 && !found.searching,
-    reasonAt: (sectionKey, index) => {
-      const attention = sectionKey === 'soon' ? soon[index] : undefined;
-      return attention && reasonText(attention, today);
-    },
-    excerptOf: found.lineOf,
-  };
+      excerptOf: found.lineOf,
+    };
+  }, [overview, found, categories, category, belongsTo, subset, today]);
 }
 
 /** A near expiry needs no words beside its badge. */

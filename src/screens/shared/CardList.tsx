@@ -1,8 +1,22 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { SectionList, View } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  SectionList,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { formatNumber } from '@/language';
-import { Divider, makeStyles, radius, SectionHeading, space } from '@/ui';
-import { THUMBNAIL_WIDTH } from './Thumbnail';
+import { SectionHeading, space } from '@/ui';
+import { CardCell, type RowRenderer } from './CardCell';
+import { FastScrollContext, useFastScroll } from './fastScroll';
 
 export interface CardSection<Item> {
   key: string;
@@ -13,9 +27,11 @@ export interface CardSection<Item> {
 interface CardListProps<Item> {
   /** An empty section is left out. */
   sections: CardSection<Item>[];
-  renderRow(item: Item, sectionKey: string, index: number): ReactNode;
+  renderRow: RowRenderer<Item>;
   /** Names what is listed. When it changes, the list goes back to its top. */
   subject?: string;
+  /** Mounts no extra rows below the viewport until the list is scrolled. For rapidly changing data. */
+  skipOverscan?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
 }
@@ -28,62 +44,63 @@ export function CardList<Item extends { id: string }>({
   sections,
   renderRow,
   subject,
+  skipOverscan,
   header,
   footer,
 }: CardListProps<Item>): ReactNode {
-  const styles = useStyles();
   const list = useRef<SectionList<Item, CardSection<Item>>>(null);
-  const scrolled = useRef(false);
-  useEffect(() => {
-    // Scrolling makes a browser lay the new rows out at once, in the same task that made them.
-    if (scrolled.current) list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
-  }, [subject]);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { isFastScrolling, trackScroll } = useFastScroll();
+
+  const scrollToTop = useEffectEvent(() => {
+    // In a browser, scrollTo forces a layout in the task that rendered the rows.
+    if (isScrolled) list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  });
+  useEffect(() => scrollToTop(), [subject]);
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = event.nativeEvent.contentOffset.y;
+    setIsScrolled(offset > 0);
+    trackScroll(offset, event.timeStamp);
+  }
 
   return (
-    <SectionList<Item, CardSection<Item>>
-      ref={list}
-      sections={sections.filter(({ data }) => data.length > 0)}
-      keyExtractor={(item) => item.id}
-      renderSectionHeader={({ section: { title, data } }) => (
-        <View style={styles.heading}>
-          {!!title && <SectionHeading title={title} note={formatNumber(data.length)} />}
-        </View>
-      )}
-      renderItem={({ item, index, section }) => (
-        <View
-          style={[
-            styles.cell,
-            index === 0 && styles.first,
-            index === section.data.length - 1 && styles.last,
-          ]}
-        >
-          {index > 0 && <Divider inset={THUMBNAIL_WIDTH + 2 * space.m} />}
-          {renderRow(item, section.key, index)}
-        </View>
-      )}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      initialNumToRender={12}
-      maxToRenderPerBatch={6}
-      updateCellsBatchingPeriod={16}
-      // Each keystroke of a search can replace every mounted row, so a filtered list mounts fewer.
-      windowSize={subject ? 3 : 5}
-      stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <FastScrollContext value={isFastScrolling}>
+      <SectionList<Item, CardSection<Item>>
+        ref={list}
+        sections={sections.filter(({ data }) => data.length > 0)}
+        // A keystroke can replace every row of a filtered list. Index keys update them in place.
+        keyExtractor={(item, index) => (subject ? String(index) : item.id)}
+        renderSectionHeader={({ section: { title, data } }) => (
+          <View style={styles.heading}>
+            {!!title && <SectionHeading title={title} note={formatNumber(data.length)} />}
+          </View>
+        )}
+        renderItem={({ item, index, section }) => (
+          <CardCell
+            item={item}
+            sectionKey={section.key}
+            index={index}
+            isLast={index === section.data.length - 1}
+            renderRow={renderRow}
+          />
+        )}
+        onScroll={handleScroll}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        initialNumToRender={12}
+        maxToRenderPerBatch={6}
+        updateCellsBatchingPeriod={16}
+        windowSize={skipOverscan && !isScrolled ? 1 : 5}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </FastScrollContext>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: space.l },
   heading: { paddingBottom: space.m },
-  cell: { overflow: 'hidden', backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    marginBottom: space.m,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-}));
+});

@@ -10,23 +10,25 @@ import { useSnapshot } from './vaultContext';
 
 export const THUMBNAIL_WIDTH = 44;
 
-/** A document's first page, or its category's icon until that can be drawn. */
+/** A document's first page, or its category's icon if it has no page that can be rendered. */
 export function Thumbnail({ document, small }: { document: Document; small?: boolean }): ReactNode {
   const styles = useStyles();
-  const uri = useThumbnail(document.id, document.pages[0]);
+  const { uri, isLoading } = useThumbnail(document.id, document.pages[0]);
   const category = useSnapshot(({ categories }) => categoryWithId(categories, document.categoryId));
   return (
     <View aria-hidden style={[styles.frame, small && styles.small]}>
-      {uri ? (
+      {uri !== undefined && (
         // No cache, which would keep a plain copy on disk and in memory after the vault locks.
         <Image
           source={uri}
+          recyclingKey={document.id}
           accessibilityLabel=""
           cachePolicy="none"
           contentPosition="top center"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
+      )}
+      {uri === undefined && !isLoading && (
         <Icon icon={categoryIcon(category)} size={small ? 13 : 22} color="muted" />
       )}
     </View>
