@@ -41,7 +41,7 @@ const US_ADDRESS = new RegExp(`[A-Za-z][,.]? ${anyOf(listOf(US_STATE_CODES))},? 
 const BRITISH_ADDRESS_OR_MONEY =
   /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|[£€₹] ?\d+[.,]\d\d|\d[.,]\d\d ?€/;
 
-const findPhraseSigns = phraseFinder<OrderSign>([
+const findPhraseSigns = phraseFinder<OrderSign>(() => [
   ['dayFirstPattern', inEveryLanguage(({ dayFirstPatterns }) => dayFirstPatterns).join()],
   ['monthFirstPattern', MONTH_FIRST_PATTERNS],
   ['dayFirstCountry', DAY_FIRST_SIGNS],
@@ -50,7 +50,7 @@ const findPhraseSigns = phraseFinder<OrderSign>([
   ['britishSpelling', 'licence, authorised, organisation, centre, programme'],
 ]);
 
-const findLanguageWords = phraseFinder<boolean>([
+const findLanguageWords = phraseFinder<boolean>(() => [
   [
     true,
     onEveryCard(({ dateCues, kinds }) => Object.values({ ...dateCues, ...kinds }).join()).join(),

@@ -1,4 +1,5 @@
 import { LANGUAGES, plainText } from '@/model/languages';
+import { createLazyIndex } from './lazyIndexes';
 
 const SHORTEST_TO_MEND = 5;
 const TRUSTED_CONFIDENCE = 0.88;
@@ -34,7 +35,7 @@ function withOneDropped(word: string): string[] {
   return [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
 }
 
-function buildIndex(): { exact: Map<string, string>; near: Map<string, string> } {
+function buildExactIndex(): Map<string, string> {
   const exact = new Map<string, string>();
   const known = wordsIn(LANGUAGES);
   for (const word of known) {
@@ -45,8 +46,11 @@ function buildIndex(): { exact: Map<string, string>; near: Map<string, string> }
       }
     }
   }
-  for (const word of known.map(plainText)) exact.set(word, word);
+  for (const word of [...new Set(known)].map(plainText)) exact.set(word, word);
+  return exact;
+}
 
+function buildNearIndex(): Map<string, string> {
   const near = new Map<string, string>();
   const telling = wordsIn(
     Object.values(LANGUAGES).map(({ dateCues, months, kinds, labels }) => [
@@ -56,13 +60,15 @@ function buildIndex(): { exact: Map<string, string>; near: Map<string, string> }
       labels,
     ]),
   );
-  for (const word of telling.map(plainText).filter(({ length }) => length >= SHORTEST_TO_MEND)) {
+  const plainWords = [...new Set(telling)].map(plainText);
+  for (const word of plainWords.filter(({ length }) => length >= SHORTEST_TO_MEND)) {
     for (const key of [word, ...withOneDropped(word)]) if (!near.has(key)) near.set(key, word);
   }
-  return { exact, near };
+  return near;
 }
 
-let index: ReturnType<typeof buildIndex> | undefined;
+const getExactIndex = createLazyIndex(buildExactIndex);
+const getNearIndex = createLazyIndex(buildNearIndex);
 
 /** An OCR word's plain text, with the usual slips undone where that gives a date or a known word. */
 export function mended(plain: string, confidence: number, isOnBankCard: boolean): string {
@@ -82,7 +88,8 @@ export function mended(plain: string, confidence: number, isOnBankCard: boolean)
   if (year && (plain.includes('/') || confidence < DOUBTFUL_CONFIDENCE))
     return `${first}/${second}/${year}`;
 
-  const { exact, near } = (index ??= buildIndex());
+  const exact = getExactIndex();
+  const near = getNearIndex();
   return plain
     .replace(/^(\d\d?)(?:[%*®”]+|tm)$/, '$1') // the raised "st" of "1st"
     .replace(/0(?=[ck]t)|(?<=n)0(?=v)/g, 'o')

@@ -39,7 +39,7 @@ export function countryOf(code: string): string | undefined {
   );
 }
 
-const findTerritories = phraseFinder(
+const findTerritories = phraseFinder(() =>
   [...listOf(US_STATES), ...Object.keys(states).flatMap((code) => countryOf(code) ?? [])].map(
     (name) => [name, name],
   ),

@@ -8,12 +8,15 @@ import {
   type Phrases,
   plainText,
 } from '@/model/languages';
+import { createLazyIndex } from './lazyIndexes';
 
 export interface Found<Tag> extends Span {
   tag: Tag;
 }
 
 export type PhraseFinder<Tag> = (plain: string) => Found<Tag>[];
+
+type TaggedPhrases<Tag> = readonly [Tag, Phrases];
 
 interface Branch<Tag> {
   next: Map<string, Branch<Tag>>;
@@ -31,11 +34,7 @@ function wordStarts(plain: string): number[] {
   return Array.from(plain.matchAll(/[a-zа-я]+|#/g), ({ index }) => index);
 }
 
-/**
- * Finds phrases in plain text, the longest at each word. Spaces and punctuation are passed over,
- * since OCR drops some and headings are spaced out.
- */
-export function phraseFinder<Tag>(entries: (readonly [Tag, Phrases])[]): PhraseFinder<Tag> {
+function buildTrie<Tag>(entries: TaggedPhrases<Tag>[]): Branch<Tag> {
   const root: Branch<Tag> = { next: new Map(), endings: [] };
   for (const [tag, phrases] of entries) {
     for (const phrase of listOf(plainText(phrases))) {
@@ -50,10 +49,19 @@ export function phraseFinder<Tag>(entries: (readonly [Tag, Phrases])[]): PhraseF
       branch.endings.push({ tag, isStem: phrase.endsWith('*'), mostGaps });
     }
   }
+  return root;
+}
+
+/**
+ * Finds phrases in plain text, the longest at each word. Spaces and punctuation are passed over,
+ * since OCR drops some and headings are spaced out.
+ */
+export function phraseFinder<Tag>(getEntries: () => TaggedPhrases<Tag>[]): PhraseFinder<Tag> {
+  const getTrie = createLazyIndex(() => buildTrie(getEntries()));
 
   function longestAt(plain: string, start: number): Found<Tag>[] | undefined {
     let longest: Found<Tag>[] | undefined;
-    let branch = root.next.get(plain[start]!);
+    let branch = getTrie().next.get(plain[start]!);
     for (let at = start + 1, gaps = 0; branch;) {
       const endings =
         branch.endings.length === 0
@@ -94,7 +102,7 @@ export function languageFinder<Tag extends string>(
   entry: (language: Language, tag: Tag) => Phrases | undefined,
   cardEntry: (words: CardWords, tag: Tag) => Phrases | undefined = () => undefined,
 ): PhraseFinder<Tag> {
-  return phraseFinder(
+  return phraseFinder(() =>
     tags.flatMap((tag) => [
       [tag, inEveryLanguage((language) => entry(language, tag)).join()] as const,
       [tag, onEveryCard((words) => cardEntry(words, tag)).join()] as const,

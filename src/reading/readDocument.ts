@@ -5,6 +5,7 @@ import type { SheetText } from '@/model/sheetText';
 import type { Suggestions } from '@/model/suggestions';
 import { surelyNeverExpires } from './kinds';
 import { MOST_WORDS_ON_A_CARD } from './layout';
+import { prepareIndexes } from './lazyIndexes';
 import { holdsContent, recognizeUntil } from './passes';
 import { factsOf, type SheetAddress, type SheetFacts } from './sheetFacts';
 import { suggest } from './suggest';
@@ -103,6 +104,7 @@ export async function readDocument(
     return isSettled() && hasNumber && !!belongsTo;
   }
 
+  await prepareIndexes();
   for (const [file, source] of sources.entries()) {
     if (!mustStop()) await readLayers(source, file).catch(noteFailure);
   }

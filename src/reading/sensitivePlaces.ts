@@ -5,6 +5,7 @@ import type { PageEngine, PageSource } from '@/model/ports/engine';
 import type { SheetText } from '@/model/sheetText';
 import type { Place } from '@/model/suggestions';
 import { layOut } from './layout';
+import { prepareIndexes } from './lazyIndexes';
 import { boxAround, type Token, tokensIn } from './lines';
 import { isZoneLine } from './machineZone';
 import { holdsContent, recognizeUntil } from './passes';
@@ -123,6 +124,7 @@ export async function sensitivePlaces(
   number = '',
   signal?: AbortSignal,
 ): Promise<Place[]> {
+  await prepareIndexes();
   const places: Place[] = [];
   for (const [file, source] of sources.entries()) {
     const { length } = await engine.sheetSizes(source);

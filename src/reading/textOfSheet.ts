@@ -1,5 +1,6 @@
 import type { PageEngine, PageSource } from '@/model/ports/engine';
 import { layOut } from './layout';
+import { prepareIndexes } from './lazyIndexes';
 import { lineText } from './lines';
 import { holdsContent, recognizeUntil } from './passes';
 
@@ -12,6 +13,7 @@ export async function textOfSheet(
   source: PageSource,
   sheet: number,
 ): Promise<string> {
+  await prepareIndexes();
   const layer = await engine.readText(source, sheet, 0);
   const recognized =
     layer && holdsContent(layer)
