@@ -5,7 +5,8 @@ import type { FormValues } from '@/model/form/values';
 import type { Page } from '@/model/page';
 import { amendDraft } from '@/vault/drafts';
 import type { Snapshot } from '@/vault/snapshot';
-import { useSnapshot, useVault } from '../shared/vaultContext';
+import { useDeferredStore } from '../shared/useDeferredStore';
+import { useVault } from '../shared/vaultContext';
 
 export interface OpenDraft {
   draft: FormDraft;
@@ -22,7 +23,7 @@ export function useDraft(start: FormStart): OpenDraft {
   const { blank } = start;
   const vault = useVault();
   const draftIn = ({ drafts }: Snapshot): FormDraft => (drafts[blank.id] ?? blank) as FormDraft;
-  const stored = useSnapshot(draftIn);
+  const stored = draftIn(useDeferredStore(vault.snapshot));
   // Saving removes the draft, and the form must not go blank on its way out.
   const [last, setLast] = useState<FormDraft>();
   // A field can't wait for the database, so entries are shown from here.

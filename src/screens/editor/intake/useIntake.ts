@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import type { IncomingFile } from '@/model/page';
 import { forgetRefusals, inboxOf, receive, type Arrival, type Refusal } from '@/vault/inbox';
 import { useGrace } from '../../gate/useGrace';
+import { useDeferredStore } from '../../shared/useDeferredStore';
 import { useVault } from '../../shared/vaultContext';
 
 type Destination = Pick<Arrival, 'blank' | 'replacedPageId'>;
@@ -24,7 +24,7 @@ export function useIntake(screen: string): Intake {
   const vault = useVault();
   const withGrace = useGrace();
   const inbox = inboxOf(vault);
-  const { waiting, refused } = useStore(inbox);
+  const { waiting, refused } = useDeferredStore(inbox);
   const [failure, setFailure] = useState<unknown>();
   const own = (entry: { screen: string }): boolean => entry.screen === screen;
 

@@ -22,7 +22,8 @@ import {
 import { discardDrafts } from '@/vault/drafts';
 import { dropArrivals } from '@/vault/inbox';
 import { saveReviewed } from '@/vault/saveReviewed';
-import { useDevice, useSnapshot, useVault } from '../../shared/vaultContext';
+import { useDeferredStore } from '../../shared/useDeferredStore';
+import { useDevice, useVault } from '../../shared/vaultContext';
 import { DropZone } from '../intake/DropZone';
 import { IntakeNotices } from '../intake/IntakeNotices';
 import { useIntake } from '../intake/useIntake';
@@ -37,9 +38,8 @@ export function AddManyScreen(): ReactNode {
   const device = useDevice();
   const toast = useToast();
   const intake = useIntake(MANY);
-  const drafts = useSnapshot((snapshot) => snapshot.drafts);
-  const categories = useSnapshot((snapshot) => snapshot.categories);
-  const documents = useSnapshot((snapshot) => snapshot.documents);
+  // Deferred like `intake`, so that the two counts in `total` change in the same render.
+  const { drafts, categories, documents } = useDeferredStore(vault.snapshot);
   const [failure, setFailure] = useState<unknown>();
   const files = useMemo(
     () => reviewFiles(fileDrafts(drafts), categories, documents),
