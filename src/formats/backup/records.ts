@@ -114,7 +114,6 @@ const outlineSchema = Joi.object({
 }).required();
 
 const LISTS = ['documents', 'pages', 'categories'] as const;
-const RECORDS_TO_A_SLICE = 100;
 
 /** Fields that this release does not know are dropped, and `null` counts as absent. */
 export async function validateRecords(parsed: unknown): Promise<Records> {
@@ -122,10 +121,8 @@ export async function validateRecords(parsed: unknown): Promise<Records> {
   for (const list of LISTS) checkLimit(list, outline[list].length);
 
   const each = <Item>(list: (typeof LISTS)[number], schema: Joi.Schema): Promise<Item[]> =>
-    mapInSlices<unknown, Item>(
-      outline[list],
-      (record) => validate<Item>(schema, withoutNulls(record), list),
-      RECORDS_TO_A_SLICE,
+    mapInSlices<unknown, Item>(outline[list], (record) =>
+      validate<Item>(schema, withoutNulls(record), list),
     );
   return {
     ...outline,

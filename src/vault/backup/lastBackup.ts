@@ -32,7 +32,7 @@ export function recordBackup(vault: OpenVault, receipt: BackupReceipt): Promise<
 
 const NAME_LENGTH = 8;
 const STAMP_LENGTH = 6;
-const MARKS_TO_A_SLICE = 2000;
+const MARKS_TO_A_SLICE = 500;
 
 const nameOf = ({ id }: Document): string => id.slice(-NAME_LENGTH).padStart(NAME_LENGTH);
 
