@@ -6,6 +6,7 @@ import { browserFiles, removeBrowserFolder } from './browserFiles';
 import { deviceCrypto } from './crypto';
 import { encoding } from './encoding';
 import { openExpoDatabase } from './expoDatabase';
+import { listFilesInWorker } from './listFilesInWorker';
 import { claimVault, takeOver } from './singleTab';
 
 /** Keeps a vault under `name` in the origin's private file system. */
@@ -23,7 +24,7 @@ export function storageNamed(name: string): StoragePorts {
       await removeBrowserFolder(name);
     },
     takeOver,
-    files: browserFiles(name),
+    files: { ...browserFiles(name), list: () => listFilesInWorker(name) },
     crypto: deviceCrypto,
     encoding,
   };
