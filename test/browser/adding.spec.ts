@@ -21,6 +21,10 @@ async function addCarInsurance(page) {
 
 const pixelsOf = (image) => image.last().evaluate((img) => [img.naturalWidth, img.naturalHeight]);
 
+async function expectThumbnailSize(page, buttonName, expectedSize) {
+  await expect.poll(() => pixelsOf(button(page, buttonName).locator('img'))).toEqual(expectedSize);
+}
+
 test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-07T10:24:00Z'));
 
 test('check 2: PDF document', async ({ app }) => {
@@ -176,15 +180,16 @@ test('pages are dropped, pasted, moved, turned and removed', async ({ app }) => 
   await send('drop', await photo('2.jpg', 200));
   await send('paste', await photo('3.jpg', 300));
 
+  // A tile changes its width when its thumbnail loads, which moves the controls after it.
+  await expectThumbnailSize(app, 'Select page 3', [300, 60]);
   await button(app, 'Select page 3').click();
   await button(app, 'Rotate').click();
+  await expectThumbnailSize(app, 'Enlarge page 3', [60, 300]);
   await button(app, 'Move earlier').click();
   await button(app, 'Select page 1').click();
   await button(app, 'Remove page').click();
-  await expect
-    .poll(() => pixelsOf(button(app, 'Enlarge page 1').locator('img')))
-    .toEqual([60, 300]);
-  await expect.poll(() => pixelsOf(button(app, 'Select page 2').locator('img'))).toEqual([200, 60]);
+  await expectThumbnailSize(app, 'Enlarge page 1', [60, 300]);
+  await expectThumbnailSize(app, 'Select page 2', [200, 60]);
 });
 
 test('a term, a notice period, any lead time and extra details are saved, and renewed', async ({
