@@ -7,6 +7,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // On a loaded machine a control can move during a click. `npm test` prints any retried failure.
+  retries: process.env.CI ? 1 : 0,
   workers: Math.min(availableParallelism(), 4),
   // Generous, since they only bound a failure: tests wait for states, on machines of any speed.
   timeout: 180_000,

@@ -8,6 +8,8 @@ async function passes([name, step]) {
   const seconds = () => `${Math.round((performance.now() - start) / 1000)} s`;
   try {
     const output = stripVTControlCharacters((await step()) ?? '');
+    // A test that passed only on retry may reveal an intermittent bug, so its failure is printed.
+    if (/^\s*\d+ flaky$/m.test(output)) console.log(output);
     const count = output.match(/\d+ passed/g)?.slice(-1) ?? [];
     console.log(`ok      ${name} (${[...count, seconds()].join(', ')})`);
     return true;
