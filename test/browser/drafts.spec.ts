@@ -1,5 +1,13 @@
 import { makePdf } from '../support/files';
-import { addDocument, asPayload, button, field, fillForm, saveForm } from './support/editor';
+import {
+  addDocument,
+  asPayload,
+  button,
+  field,
+  fillForm,
+  openFileChooser,
+  saveForm,
+} from './support/editor';
 import { passFirstLaunch } from './support/firstLaunch';
 import { expect, test } from './support/fixtures';
 import { enterPin, launchWithPin, leaveFor, unlockHeading } from './support/lock';
@@ -41,10 +49,7 @@ test('a draft, and the file being picked, survive auto-lock', async ({ page }) =
   await launchWithPin(page);
   await button(page, 'Add document').click();
   await fillForm(page, { title: 'Half typed' });
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'PDF').click(),
-  ]);
+  const chooser = await openFileChooser(page, 'PDF');
   await leaveFor(page, 600);
   await unlockHeading(page).waitFor();
   await chooser.setFiles(

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { PASSWORD } from '../../support/outsideBackup';
-import { button } from './editor';
+import { button, openFileChooser } from './editor';
 
 export async function openBackupScreen(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -21,10 +21,7 @@ export async function pickBackup(
   file: string | Buffer,
   password = PASSWORD,
 ): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, name).click(),
-  ]);
+  const chooser = await openFileChooser(page, name);
   await chooser.setFiles(
     typeof file === 'string'
       ? file

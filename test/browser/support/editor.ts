@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
 export interface PickedFile {
   name: string;
@@ -22,12 +22,17 @@ export const button = (page: Page, name: string): Locator =>
 export const field = (page: Page, name: string): Locator =>
   page.getByRole('textbox', { name, exact: true });
 
-/** Answers the file chooser that a button opens. The type is never told, since content decides. */
-export async function pickFiles(page: Page, buttonName: string, ...files: PickedFile[]) {
+export async function openFileChooser(page: Page, buttonName: string): Promise<FileChooser> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, buttonName).click(),
   ]);
+  return chooser;
+}
+
+/** Answers the file chooser that a button opens. The type is never told, since content decides. */
+export async function pickFiles(page: Page, buttonName: string, ...files: PickedFile[]) {
+  const chooser = await openFileChooser(page, buttonName);
   await chooser.setFiles(files.map(asPayload));
 }
 

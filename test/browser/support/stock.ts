@@ -9,6 +9,7 @@ import { nodeEncoding } from '../../../src/device/storage/encoding.node';
 import { writeBackup } from '../../../src/formats/backup/writeBackup';
 import { DEFAULT_CATEGORIES } from '../../../src/model/category';
 import { pageFacts } from '../../../src/model/pageFacts';
+import { openFileChooser } from './editor';
 
 const PASSWORD = 'tulip-42x';
 const MADE = '2020-01-01T00:00:00.000Z';
@@ -71,10 +72,7 @@ async function backupOf(entries) {
 export async function stockVault(page: Page, ...entries) {
   const path = join(tmpdir(), `${randomUUID()}.vaultbackup`);
   await writeFile(path, await backupOf(entries));
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: 'Restore a backup' }).click(),
-  ]);
+  const chooser = await openFileChooser(page, 'Restore a backup');
   await chooser.setFiles(path);
   await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   for (const name of ['Continue', 'Merge', 'Done']) {
