@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { makeColorStyles, radius, TONES, type Tone } from './theme';
 
 const useBackgrounds = makeColorStyles('backgroundColor');
 
-export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+}: {
+  label: string;
+  tone?: Tone;
+}): ReactNode {
   const backgrounds = useBackgrounds();
   const { ink, ground } = TONES[tone];
   return (
@@ -16,7 +22,7 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3, borderRadius: radius.sheet },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { memoWithStableHandlers } from './memoWithStableHandlers';
 import { Text } from './Text';
 import { radius, space, TOUCH_TARGET, useColors, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -22,7 +23,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   busy?: boolean;
 }
 
-export function Button({
+export const Button = memoWithStableHandlers(function Button({
   label,
   kind = 'quiet',
   icon,
@@ -58,7 +59,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: Glyph;
@@ -67,7 +68,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
 }
 
-export function IconButton({
+export const IconButton = memoWithStableHandlers(function IconButton({
   icon,
   label,
   color,
@@ -79,7 +80,7 @@ export function IconButton({
       <Icon icon={icon} size={22} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

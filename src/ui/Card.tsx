@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { memo, Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Text } from './Text';
 import { makeStyles, radius, space } from './theme';
@@ -24,9 +24,9 @@ export function Card({ rows, style, children, ...view }: CardProps): ReactNode {
   );
 }
 
-export function Divider({ inset = space.l }: { inset?: number }): ReactNode {
+export const Divider = memo(function Divider({ inset = space.l }: { inset?: number }): ReactNode {
   return <View aria-hidden style={[useStyles().divider, { marginLeft: inset }]} />;
-}
+});
 
 interface SectionHeadingProps {
   title: string;

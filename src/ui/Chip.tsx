@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { memoWithStableHandlers } from './memoWithStableHandlers';
 import { Text } from './Text';
 import { radius, space, TONES, TOUCH_TARGET, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -22,7 +23,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   solid?: boolean;
 }
 
-export function Chip({
+export const Chip = memoWithStableHandlers(function Chip({
   label,
   role = 'button',
   selected = false,
@@ -66,7 +67,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: MARGIN, borderRadius: radius.card },

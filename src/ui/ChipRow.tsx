@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { space, useColors } from './theme';
@@ -39,7 +39,7 @@ export function ChipRow({ label, role = 'group', scrolls, children }: ChipRowPro
   );
 }
 
-function FadingEdge(): ReactNode {
+const FadingEdge = memo(function FadingEdge(): ReactNode {
   const { canvas } = useColors();
   const id = useId();
   return (
@@ -55,7 +55,7 @@ function FadingEdge(): ReactNode {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: space.s },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
 import { IconButton } from './Button';
 import { goBack } from './goBack';
+import { memoWithStableHandlers } from './memoWithStableHandlers';
 import { Text } from './Text';
 import { space, TOUCH_TARGET } from './theme';
 
@@ -20,7 +21,13 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, large, leave, onLeave = goBack, actions }: HeaderProps): ReactNode {
+export const Header = memoWithStableHandlers(function Header({
+  title,
+  large,
+  leave,
+  onLeave = goBack,
+  actions,
+}: HeaderProps): ReactNode {
   if (!title && !leave && !actions) return null;
   return (
     <View style={[styles.header, large && styles.large]}>
@@ -52,7 +59,7 @@ export function Header({ title, large, leave, onLeave = goBack, actions }: Heade
       <View style={styles.end}>{actions}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

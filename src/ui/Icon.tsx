@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, TONES, useColors, type ColorName, type Tone } from './theme';
 
@@ -13,13 +13,17 @@ interface IconProps {
 }
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ icon: Drawing, size = 20, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Drawing size={size} color={useColors()[color]} />
     </View>
   );
-}
+});
 
 interface EmblemProps {
   icon: Glyph;

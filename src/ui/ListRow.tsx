@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { memoWithStableHandlers } from './memoWithStableHandlers';
 import { Text } from './Text';
 import { makeStyles, radius, space, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -74,7 +75,11 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
+export const SwitchRow = memoWithStableHandlers(function SwitchRow({
+  value,
+  onChange,
+  ...row
+}: SwitchRowProps): ReactNode {
   const styles = useStyles();
   return (
     <ListRow
@@ -89,7 +94,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
       }
     />
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   row: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useAnnouncement } from './focus';
 import { makeColorStyles, type ColorName } from './theme';
@@ -44,7 +44,7 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color = 'text',
@@ -68,7 +68,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 /** A screen reader speaks it as it changes. */
 export function LiveText(text: TextProps & { children: string }): ReactNode {

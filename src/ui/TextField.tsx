@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useAnnouncement } from './focus';
+import { memoWithStableHandlers } from './memoWithStableHandlers';
 import { Text, textStyles } from './Text';
 import { makeStyles, radius, space, useColors } from './theme';
 
@@ -24,7 +25,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput | null>;
 }
 
-export function TextField({
+export const TextField = memoWithStableHandlers(function TextField({
   label,
   error,
   hint,
@@ -96,7 +97,7 @@ export function TextField({
       {children}
     </View>
   );
-}
+});
 
 /** Stands beside the control that it is about, and is announced as it appears. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {

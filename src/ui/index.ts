@@ -9,6 +9,7 @@ export { goBack } from './goBack';
 export { Emblem, Icon, type Glyph } from './Icon';
 export { useLayout } from './layout';
 export { ListRow, SwitchRow } from './ListRow';
+export { memoWithStableHandlers } from './memoWithStableHandlers';
 export { Notice } from './Notice';
 export { NoticeQueue } from './NoticeQueue';
 export { Dialog } from './overlay/Dialog';

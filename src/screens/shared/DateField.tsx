@@ -6,7 +6,15 @@ import { addPeriod, type CalendarDate } from '@/model/calendar';
 import { readTermValue } from '@/model/dateSpelling';
 import { dateOf, meaningsOf, type TypedDate } from '@/model/form/typedDate';
 import type { DatePickerHandle } from '@/model/ports/capture';
-import { Chip, ChipRow, IconButton, space, TextField, type TextFieldProps } from '@/ui';
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  memoWithStableHandlers,
+  space,
+  TextField,
+  type TextFieldProps,
+} from '@/ui';
 import { useToday } from './vaultContext';
 import { useViews } from './viewsContext';
 
@@ -18,7 +26,7 @@ export interface DateFieldProps extends Omit<TextFieldProps, 'value' | 'onChange
 }
 
 /** A date that can be typed in any usual way, or picked. It spells out what the text means. */
-export function DateField({
+export const DateField = memoWithStableHandlers(function DateField({
   value,
   calendarLabel = t('editor.date.calendar'),
   onChange,
@@ -70,7 +78,7 @@ export function DateField({
       {children}
     </TextField>
   );
-}
+});
 
 function choicesFor(text: string, today: CalendarDate): { date: CalendarDate; label: string }[] {
   const term = readTermValue(text);

@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/language';
 import type { Period } from '@/model/calendar';
 import type { TypedPeriod } from '@/model/form/typedPeriod';
-import { Segmented, space, TextField, type TextFieldProps } from '@/ui';
+import { memoWithStableHandlers, Segmented, space, TextField, type TextFieldProps } from '@/ui';
 
 interface PeriodFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: TypedPeriod;
-  units: Period['unit'][];
+  units: readonly Period['unit'][];
   onChange(period: TypedPeriod): void;
 }
 
 /** A number and its unit. */
-export function PeriodField({ value, units, onChange, ...field }: PeriodFieldProps): ReactNode {
+export const PeriodField = memoWithStableHandlers(function PeriodField({
+  value,
+  units,
+  onChange,
+  ...field
+}: PeriodFieldProps): ReactNode {
   // An imported period may have a unit that this field would not offer.
   const offered = [...new Set([...units, value.unit])];
   return (
@@ -33,6 +38,6 @@ export function PeriodField({ value, units, onChange, ...field }: PeriodFieldPro
       </View>
     </TextField>
   );
-}
+});
 
 const styles = StyleSheet.create({ units: { padding: space.s, paddingTop: 0 } });

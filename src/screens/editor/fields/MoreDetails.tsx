@@ -11,6 +11,8 @@ import { ExtraDetails } from './ExtraDetails';
 import { TermFields } from './TermFields';
 import type { Fields } from './useFields';
 
+const NOTICE_UNITS = ['day', 'week', 'month'] as const;
+
 interface MoreDetailsProps {
   form: Fields;
   open: boolean;
@@ -52,7 +54,7 @@ export function MoreDetails({ form, open, elsewhere, onToggle }: MoreDetailsProp
             {...form.input('noticePeriod')}
             label={t('editor.field.noticePeriod')}
             hint={actBy || t('editor.more.noticeHint')}
-            units={['day', 'week', 'month']}
+            units={NOTICE_UNITS}
             value={form.values.noticePeriod}
             onChange={(noticePeriod) => form.change({ noticePeriod })}
           />

@@ -7,6 +7,8 @@ import { PeriodField } from '../../shared/PeriodField';
 import { useToday } from '../../shared/vaultContext';
 import type { Fields } from './useFields';
 
+const TERM_UNITS = ['day', 'month', 'year'] as const;
+
 interface TermFieldsProps {
   form: Fields;
   /** They stand beside the expiry and fill it in. Elsewhere it would change out of sight. */
@@ -34,7 +36,7 @@ export function TermFields({ form, setsExpiry }: TermFieldsProps): ReactNode {
       <PeriodField
         {...form.input('term')}
         label={t('editor.field.term')}
-        units={['day', 'month', 'year']}
+        units={TERM_UNITS}
         value={term}
         onChange={(typed) => change({ term: typed })}
       />

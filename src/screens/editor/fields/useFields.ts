@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { createRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { t } from '@/language';
 import { addPeriod, type CalendarDate } from '@/model/calendar';
@@ -32,10 +32,16 @@ export interface Fields extends CheckedForm, Pick<OpenDraft, 'change'> {
   pointOutProblems(): void;
 }
 
+/** Each path keeps one ref, because a new ref would render its memoized input again. */
+function createInputRefCache(): (path: string) => RefObject<TextInput | null> {
+  const refs: Record<string, RefObject<TextInput | null>> = {};
+  return (path) => (refs[path] ??= createRef());
+}
+
 export function useFields(start: FormStart, { draft, change }: OpenDraft): Fields {
   const today = useToday();
   const categories = useSnapshot((snapshot) => snapshot.categories);
-  const inputs = useRef(new Map<string, TextInput | null>());
+  const [getInputRef] = useState(createInputRefCache);
   const [judged, setJudged] = useState<string[]>([]);
   // The field under the cursor holds still, or a suggestion could land in front of the first letter.
   const [held, setHeld] = useState<Partial<FormValues>>();
@@ -45,7 +51,7 @@ export function useFields(start: FormStart, { draft, change }: OpenDraft): Field
   const { fields, problems } = checkForm(values, usualLeadTimes, today);
 
   const input: Fields['input'] = (path) => ({
-    ref: (element) => void inputs.current.set(path, element),
+    ref: getInputRef(path),
     error: judged.includes(path) ? messageFor(path, problems[path], values, today) : undefined,
     // A field that was merely passed through is not scolded.
     onBlur: () => problems[path]?.type.match(/^(date|string)/) && setJudged([...judged, path]),
@@ -53,7 +59,7 @@ export function useFields(start: FormStart, { draft, change }: OpenDraft): Field
 
   function focus(path: string): void {
     // A frame later, since the input may only now be appearing.
-    requestAnimationFrame(() => inputs.current.get(path)?.focus());
+    requestAnimationFrame(() => getInputRef(path).current?.focus());
   }
 
   const sound = Object.entries(fields).filter(([name]) => !problems[name]);

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@/model/errors';
 import type { Page } from '@/model/page';
@@ -18,7 +18,11 @@ interface PageThumbnailProps {
   width?: number;
 }
 
-export function PageThumbnail({ page, height, width }: PageThumbnailProps): ReactNode {
+export const PageThumbnail = memo(function PageThumbnail({
+  page,
+  height,
+  width,
+}: PageThumbnailProps): ReactNode {
   const styles = useStyles();
   const { uri, error, aspectRatio = UPRIGHT_PAPER } = useDrawing(page);
   const shape = Math.min(LYING_CARD, Math.max(UPRIGHT_PAPER, aspectRatio));
@@ -31,7 +35,7 @@ export function PageThumbnail({ page, height, width }: PageThumbnailProps): Reac
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   paper: {

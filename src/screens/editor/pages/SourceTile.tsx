@@ -1,5 +1,14 @@
 import type { ReactNode } from 'react';
-import { Icon, makeStyles, radius, space, Text, Touchable, type Glyph } from '@/ui';
+import {
+  Icon,
+  makeStyles,
+  memoWithStableHandlers,
+  radius,
+  space,
+  Text,
+  Touchable,
+  type Glyph,
+} from '@/ui';
 
 export const TILE_HEIGHT = 88;
 
@@ -12,7 +21,12 @@ interface SourceTileProps {
   onPress(): unknown;
 }
 
-export function SourceTile({ label, icon, prominent, ...touchable }: SourceTileProps): ReactNode {
+export const SourceTile = memoWithStableHandlers(function SourceTile({
+  label,
+  icon,
+  prominent,
+  ...touchable
+}: SourceTileProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable {...touchable} style={[styles.tile, prominent ? styles.filled : styles.dashed]}>
@@ -28,7 +42,7 @@ export function SourceTile({ label, icon, prominent, ...touchable }: SourceTileP
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   tile: {
