@@ -7,3 +7,8 @@ export async function unpackAsset(packed: string): Promise<Bytes> {
   const response = new Response(stream.pipeThrough(new DecompressionStream('gzip')));
   return new Uint8Array(await response.arrayBuffer());
 }
+
+/** Unpacks an asset from the source text of its script. */
+export function unpackAssetScript(script: string): Promise<Bytes> {
+  return unpackAsset(script.slice(script.indexOf('"') + 1, script.lastIndexOf('"')));
+}

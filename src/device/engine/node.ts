@@ -6,7 +6,7 @@ import { compileFunction } from 'node:vm';
 import { createCanvas, loadImage, type Canvas as NodeCanvas } from '@napi-rs/canvas';
 import type { Bytes } from '@/model/bytes';
 import type { PageEngine } from '@/model/ports/engine';
-import { unpackAsset } from './assets';
+import { unpackAssetScript } from './assets';
 import { createEngine } from './core/engine';
 import type { Bitmap } from './core/host';
 import { failEngine } from './failure';
@@ -21,7 +21,7 @@ export function nodeEngine(assetFolder = join('public', 'engine')): PageEngine {
     try {
       // A PDF names the character maps that it wants, so a name may not lead elsewhere.
       const script = await readFile(join(folder, `${basename(name)}.js`), 'latin1');
-      return await unpackAsset(script.slice(script.indexOf('"') + 1, script.lastIndexOf('"')));
+      return await unpackAssetScript(script);
     } catch (error) {
       return failEngine(error);
     }

@@ -7,41 +7,50 @@ function unlessMissing(error: unknown): undefined {
   throw error;
 }
 
-export async function removeBrowserFolder(folderName: string): Promise<void> {
-  const root = await navigator.storage.getDirectory();
-  await root.removeEntry(folderName, { recursive: true }).catch(unlessMissing);
+export interface BrowserFiles extends Files {
+  /** Removes the directory with its files. The next call creates it again. */
+  removeDirectory(): Promise<void>;
 }
 
 /** A folder in the origin's private file system. */
-export function browserFiles(folderName: string): Files {
-  async function folder(): Promise<FileSystemDirectoryHandle> {
+export function browserFiles(folderName: string): BrowserFiles {
+  let cachedDirectory: FileSystemDirectoryHandle | undefined;
+
+  async function openDirectory(): Promise<FileSystemDirectoryHandle> {
+    if (cachedDirectory) return cachedDirectory;
     const root = await navigator.storage.getDirectory();
-    return root.getDirectoryHandle(folderName, { create: true });
+    cachedDirectory = await root.getDirectoryHandle(folderName, { create: true });
+    return cachedDirectory;
   }
 
   return {
     write: (name, bytes) =>
       reportingDiskFull(async () => {
-        const handle = await (await folder()).getFileHandle(name, { create: true });
+        const handle = await (await openDirectory()).getFileHandle(name, { create: true });
         const stream = await handle.createWritable();
         await stream.write(bytes);
         await stream.close();
       }),
     async read(name) {
-      const handle = await (await folder()).getFileHandle(name).catch(unlessMissing);
+      const handle = await (await openDirectory()).getFileHandle(name).catch(unlessMissing);
       const file = await handle?.getFile().catch(unlessMissing);
       const contents = await file?.arrayBuffer().catch(unlessMissing);
       return contents && new Uint8Array(contents);
     },
-    remove: async (name) => (await folder()).removeEntry(name).catch(unlessMissing),
+    remove: async (name) => (await openDirectory()).removeEntry(name).catch(unlessMissing),
     async list() {
       const names: string[] = [];
-      for await (const name of (await folder()).keys()) names.push(name);
+      for await (const name of (await openDirectory()).keys()) names.push(name);
       return names;
     },
     async freeBytes() {
       const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
       return Math.max(0, quota - usage);
+    },
+    async removeDirectory() {
+      const root = await navigator.storage.getDirectory();
+      await root.removeEntry(folderName, { recursive: true }).catch(unlessMissing);
+      cachedDirectory = undefined;
     },
   };
 }

@@ -2,16 +2,16 @@ import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import type { StoragePorts } from '@/model/ports/storage';
 
-import { browserFiles, removeBrowserFolder } from './browserFiles';
 import { deviceCrypto } from './crypto';
 import { encoding } from './encoding';
 import { openExpoDatabase } from './expoDatabase';
-import { listFilesInWorker } from './listFilesInWorker';
 import { claimVault, takeOver } from './singleTab';
+import { createWorkerFiles } from './workerFiles';
 
 /** Keeps a vault under `name` in the origin's private file system. */
 export function storageNamed(name: string): StoragePorts {
   const databaseName = `${name}.db`;
+  const files = createWorkerFiles(name);
 
   return {
     async openDatabase() {
@@ -21,10 +21,10 @@ export function storageNamed(name: string): StoragePorts {
     async eraseStorage() {
       await claimVault();
       await deleteDatabaseAsync(databaseName);
-      await removeBrowserFolder(name);
+      await files.removeDirectory();
     },
     takeOver,
-    files: { ...browserFiles(name), list: () => listFilesInWorker(name) },
+    files,
     crypto: deviceCrypto,
     encoding,
   };

@@ -25,7 +25,7 @@ async function cipher(rawKey: Bytes): Promise<Cipher> {
   };
 }
 
-/** WebCrypto, which a browser and Node both have. It works off the main thread. */
+/** WebCrypto, which a browser and Node both have. */
 export const subtleCrypto: Crypto = {
   randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
   randomId: () => crypto.randomUUID(),

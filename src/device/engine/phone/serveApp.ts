@@ -1,11 +1,12 @@
 import { encoding } from '../../storage/encoding';
 import { failedOutcome, PIECE_BYTES, type Job, type ReadPiece } from '../jobs';
 import { createWorkers } from '../web/workers';
+import { loadAssetAsScript } from './loadAssetAsScript';
 import { splitOutcome, type AppCalls } from './messages';
 
 /** The web view's side of the bridge: runs the app's jobs for as long as the page lives. */
 export async function serveApp(app: AppCalls, assetFolder: string): Promise<never> {
-  const workers = createWorkers(assetFolder);
+  const workers = createWorkers(assetFolder, loadAssetAsScript);
 
   async function serve({ id, job }: { id: number; job: Job }): Promise<void> {
     const readPiece: ReadPiece = async (key, offset) => {

@@ -1,7 +1,7 @@
 // The engine's thread in a browser and in the phone's web view. scripts/build-engine.mjs bundles it.
 import '../polyfills';
 import { expose } from 'comlink';
-import { unpackAsset } from '../assets';
+import type { Bytes } from '@/model/bytes';
 import { createEngine } from '../core/engine';
 import type { StartLibheif } from '../core/heic';
 import { failEngine } from '../failure';
@@ -12,7 +12,7 @@ import { readBlobsThrough, type pageBlobReading } from './blobReading';
 /** What a worker asks of the page that started it. */
 export type PageServices = typeof pageBlobReading & {
   readPiece: ReadPiece;
-  loadPackedAsset(name: string): Promise<string>;
+  loadAsset(name: string): Promise<Bytes>;
 };
 
 export interface EngineWorker {
@@ -30,7 +30,7 @@ let page: PageServices;
 const engine = createEngine({
   startLibheif: libheif,
   decodeImage: (bytes) => createImageBitmap(new Blob([bytes])),
-  loadAsset: (name) => page.loadPackedAsset(name).then(unpackAsset).catch(failEngine),
+  loadAsset: (name) => page.loadAsset(name).catch(failEngine),
 
   createCanvas(width, height) {
     const canvas = new OffscreenCanvas(width, height);

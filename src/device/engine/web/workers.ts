@@ -1,26 +1,14 @@
 import { proxy, transfer, wrap, type Remote } from 'comlink';
-import { unpackAsset } from '../assets';
+import type { Bytes } from '@/model/bytes';
 import type { JobRunner, Outcome, ReadPiece } from '../jobs';
 import { inLanes } from '../lanes';
 import { pageBlobReading } from './blobReading';
 import type { EngineWorker, PageServices } from './worker';
 
-/** An iOS web view cannot fetch a file, so each asset is a script that hands over its content. */
-function loadPackedAsset(folder: string, name: string): Promise<string> {
-  const script: HTMLScriptElement & { asset?: string } = document.createElement('script');
-  script.src = `${folder}${encodeURIComponent(name)}.js`;
-  return new Promise((resolve, reject) => {
-    script.onload = script.onerror = () => {
-      script.remove();
-      if (script.asset) resolve(script.asset);
-      else reject(new Error(`${name} did not load`));
-    };
-    document.head.append(script);
-  });
-}
+type LoadAsset = (name: string) => Promise<Bytes>;
 
 /** One worker, which takes one job at a time. */
-function startWorker(folder: string): JobRunner {
+function startWorker(loadAsset: LoadAsset): JobRunner {
   let current: { readPiece: ReadPiece; reject(error: Error): void } | undefined;
   const services: PageServices = {
     ...pageBlobReading,
@@ -28,13 +16,14 @@ function startWorker(folder: string): JobRunner {
       const read = await current!.readPiece(key, offset);
       return transfer(read, [read.piece.buffer]);
     },
-    loadPackedAsset: (name) => loadPackedAsset(folder, name),
+    async loadAsset(name) {
+      const bytes = await loadAsset(name);
+      return transfer(bytes, [bytes.buffer]);
+    },
   };
 
   async function start(): Promise<{ worker: Worker; url: string; engine: Remote<EngineWorker> }> {
-    const scripts = await Promise.all(
-      ['libheif.js', 'worker.js'].map((name) => loadPackedAsset(folder, name).then(unpackAsset)),
-    );
+    const scripts = await Promise.all(['libheif.js', 'worker.js'].map(loadAsset));
     // A worker made from a blob starts under file://, and keeps the page's security policy.
     const url = URL.createObjectURL(new Blob(scripts, { type: 'text/javascript' }));
     const worker = new Worker(url);
@@ -70,6 +59,10 @@ function startWorker(folder: string): JobRunner {
 }
 
 /** Runs jobs off the page's thread. `folder` is the address of the engine's assets. */
-export function createWorkers(folder: string): JobRunner {
-  return inLanes(() => startWorker(folder));
+export function createWorkers(
+  folder: string,
+  loadAssetUrl: (url: string) => Promise<Bytes>,
+): JobRunner {
+  const loadAsset: LoadAsset = (name) => loadAssetUrl(`${folder}${encodeURIComponent(name)}.js`);
+  return inLanes(() => startWorker(loadAsset));
 }
