@@ -4,21 +4,18 @@ import { VaultError } from './errors';
 import { fileTypeOf } from './fileType';
 import { MAX_FILE_BYTES, type IncomingFile, type Page } from './page';
 import type { StoragePorts } from './ports/storage';
-import type { Clock, SystemPorts } from './ports/system';
+import { pauseIfDue } from './slices';
 
 /** What a page's own bytes say about it. */
 export type PageFacts = Pick<Page, 'kind' | 'mime' | 'sizeBytes' | 'crc32' | 'sha256'>;
 
-type Tools = Pick<StoragePorts, 'crypto'> & Pick<SystemPorts, 'clock'>;
+type Tools = Pick<StoragePorts, 'crypto'>;
 
 /** Throws for a file that is too large, empty, cut off, or neither a photo nor a PDF. */
 export async function pageFacts(tools: Tools, name: string, bytes: Bytes): Promise<PageFacts> {
   checkSize(name, bytes.length);
   const type = fileTypeOf(name, bytes);
-  const [sha256, crc] = await Promise.all([
-    tools.crypto.sha256(bytes),
-    checksum(tools.clock, bytes),
-  ]);
+  const [sha256, crc] = await Promise.all([tools.crypto.sha256(bytes), checksum(bytes)]);
   return { ...type, sizeBytes: bytes.length, crc32: crc, sha256 };
 }
 
@@ -41,17 +38,13 @@ function checkSize(name: string, size: number): void {
 }
 
 const SLICE_BYTES = 64 * 1024;
-const FRAME_MILLISECONDS = 16;
 
-/** A phone needs about 100 ms a megabyte for this, so it lets the screen draw once a frame. */
-export async function checksum(clock: Clock, bytes: Bytes): Promise<number> {
+/** A phone needs about 100 ms a megabyte for this, so it runs in slices. */
+export async function checksum(bytes: Bytes): Promise<number> {
   let crc = 0;
-  let resumedAt = clock.now().getTime();
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    if (start > 0) await pauseIfDue();
     crc = crc32(bytes.subarray(start, start + SLICE_BYTES), crc);
-    if (clock.now().getTime() - resumedAt < FRAME_MILLISECONDS) continue;
-    await new Promise((resume) => setTimeout(resume));
-    resumedAt = clock.now().getTime();
   }
   return crc >>> 0;
 }

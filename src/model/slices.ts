@@ -15,9 +15,32 @@ export async function pause(): Promise<void> {
   resumedAt = unstable_now();
 }
 
+function isPauseDue(): boolean {
+  return unstable_now() - resumedAt > SLICE_MILLISECONDS;
+}
+
 /** For each step of long work. It goes by time, so a slow phone pauses after fewer steps. */
 export async function pauseIfDue(): Promise<void> {
-  if (unstable_now() - resumedAt > SLICE_MILLISECONDS) await pause();
+  if (isPauseDue()) await pause();
+}
+
+/** A synchronous computation that may be paused at each `yield`. */
+export type Pausable<Result> = Generator<void, Result>;
+
+export async function runInSlices<Result>(computation: Pausable<Result>): Promise<Result> {
+  for (;;) {
+    // Not `pauseIfDue`: a promise for each step would cost more than most steps do.
+    if (isPauseDue()) await pause();
+    const step = computation.next();
+    if (step.done) return step.value;
+  }
+}
+
+export function runToCompletion<Result>(computation: Pausable<Result>): Result {
+  for (;;) {
+    const step = computation.next();
+    if (step.done) return step.value;
+  }
 }
 
 export function slicesOf<Item>(items: readonly Item[], size: number): Item[][] {

@@ -1,19 +1,23 @@
-import { pauseIfDue } from '@/model/slices';
+import { runInSlices, runToCompletion, type Pausable } from '@/model/slices';
 
-const indexGetters: (() => unknown)[] = [];
+const indexBuilds: Pausable<void>[] = [];
 
-/** Returns a getter that calls `buildIndex` once, at first use or in `prepareIndexes`. */
-export function createLazyIndex<Index>(buildIndex: () => Index): () => Index {
+/** Returns a getter that runs `buildIndex` once, at first use or in `prepareIndexes`. */
+export function createLazyIndex<Index>(buildIndex: () => Pausable<Index>): () => Index {
   let index: Index | undefined;
-  const getIndex = (): Index => (index ??= buildIndex());
-  indexGetters.push(getIndex);
-  return getIndex;
+  function* buildAndStoreIndex(): Pausable<void> {
+    index = yield* buildIndex();
+  }
+  const build = buildAndStoreIndex();
+  indexBuilds.push(build);
+
+  return () => {
+    if (index === undefined) runToCompletion(build);
+    return index as Index;
+  };
 }
 
-/** Builds every vocabulary index, and yields between them. In one task they would block input. */
+/** Builds every vocabulary index in slices. In one task they would block input. */
 export async function prepareIndexes(): Promise<void> {
-  for (const getIndex of indexGetters) {
-    await pauseIfDue();
-    getIndex();
-  }
+  for (const build of indexBuilds) await runInSlices(build);
 }

@@ -1,4 +1,5 @@
 import { LANGUAGES, plainText } from '@/model/languages';
+import type { Pausable } from '@/model/slices';
 import { createLazyIndex } from './lazyIndexes';
 
 const SHORTEST_TO_MEND = 5;
@@ -35,9 +36,18 @@ function withOneDropped(word: string): string[] {
   return [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
 }
 
-function buildExactIndex(): Map<string, string> {
+function* collectWords(vocabularies: unknown[]): Pausable<string[]> {
+  const wordLists: string[][] = [];
+  for (const vocabulary of vocabularies) {
+    wordLists.push(wordsIn(vocabulary));
+    yield;
+  }
+  return wordLists.flat();
+}
+
+function* buildExactIndex(): Pausable<Map<string, string>> {
   const exact = new Map<string, string>();
-  const known = wordsIn(LANGUAGES);
+  const known = yield* collectWords(Object.values(LANGUAGES));
   for (const word of known) {
     for (const letter of word) {
       for (const misread of FOREIGN_LETTERS[letter] ?? []) {
@@ -45,14 +55,19 @@ function buildExactIndex(): Map<string, string> {
           exact.set(plainText(word.replace(letter, misread)), plainText(word));
       }
     }
+    yield;
   }
-  for (const word of [...new Set(known)].map(plainText)) exact.set(word, word);
+  for (const word of new Set(known)) {
+    const plain = plainText(word);
+    exact.set(plain, plain);
+    yield;
+  }
   return exact;
 }
 
-function buildNearIndex(): Map<string, string> {
+function* buildNearIndex(): Pausable<Map<string, string>> {
   const near = new Map<string, string>();
-  const telling = wordsIn(
+  const telling = yield* collectWords(
     Object.values(LANGUAGES).map(({ dateCues, months, kinds, labels }) => [
       dateCues,
       months,
@@ -60,9 +75,11 @@ function buildNearIndex(): Map<string, string> {
       labels,
     ]),
   );
-  const plainWords = [...new Set(telling)].map(plainText);
-  for (const word of plainWords.filter(({ length }) => length >= SHORTEST_TO_MEND)) {
-    for (const key of [word, ...withOneDropped(word)]) if (!near.has(key)) near.set(key, word);
+  for (const word of new Set(telling)) {
+    const plain = plainText(word);
+    if (plain.length < SHORTEST_TO_MEND) continue;
+    for (const key of [plain, ...withOneDropped(plain)]) if (!near.has(key)) near.set(key, plain);
+    yield;
   }
   return near;
 }

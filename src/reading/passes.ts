@@ -21,12 +21,12 @@ export async function recognizeUntil(
   engine: PageEngine,
   source: PageSource,
   sheet: number,
-  isEnough: (text: SheetText) => boolean,
+  isEnough: (text: SheetText) => boolean | Promise<boolean>,
 ): Promise<SheetText[]> {
   const texts: SheetText[] = [];
   for (;;) {
     const text = await engine.readText(source, sheet, texts.length + 1);
     if (text) texts.push(text);
-    if (!text || isEnough(text)) return texts;
+    if (!text || (await isEnough(text))) return texts;
   }
 }

@@ -8,6 +8,7 @@ import {
   type Phrases,
   plainText,
 } from '@/model/languages';
+import type { Pausable } from '@/model/slices';
 import { createLazyIndex } from './lazyIndexes';
 
 export interface Found<Tag> extends Span {
@@ -34,7 +35,7 @@ function wordStarts(plain: string): number[] {
   return Array.from(plain.matchAll(/[a-zа-я]+|#/g), ({ index }) => index);
 }
 
-function buildTrie<Tag>(entries: TaggedPhrases<Tag>[]): Branch<Tag> {
+function* buildTrie<Tag>(entries: TaggedPhrases<Tag>[]): Pausable<Branch<Tag>> {
   const root: Branch<Tag> = { next: new Map(), endings: [] };
   for (const [tag, phrases] of entries) {
     for (const phrase of listOf(plainText(phrases))) {
@@ -47,6 +48,7 @@ function buildTrie<Tag>(entries: TaggedPhrases<Tag>[]): Branch<Tag> {
       // Otherwise the French "en d'autres" would hold the English "end".
       const mostGaps = letters.length > 5 ? Infinity : phrase.length - letters.length;
       branch.endings.push({ tag, isStem: phrase.endsWith('*'), mostGaps });
+      yield;
     }
   }
   return root;

@@ -2,12 +2,13 @@ import type { CalendarDate } from '@/model/calendar';
 import { hasCode, VaultError } from '@/model/errors';
 import type { PageEngine, PageSource } from '@/model/ports/engine';
 import type { SheetText } from '@/model/sheetText';
+import { pauseIfDue, runInSlices } from '@/model/slices';
 import type { Suggestions } from '@/model/suggestions';
 import { surelyNeverExpires } from './kinds';
 import { MOST_WORDS_ON_A_CARD } from './layout';
 import { prepareIndexes } from './lazyIndexes';
 import { holdsContent, recognizeUntil } from './passes';
-import { factsOf, type SheetAddress, type SheetFacts } from './sheetFacts';
+import { findSheetFacts, type SheetAddress, type SheetFacts } from './sheetFacts';
 import { suggest } from './suggest';
 
 interface ReadingOptions {
@@ -58,9 +59,10 @@ export async function readDocument(
   const isSettled = (): boolean =>
     !!suggestions().expiry || surelyNeverExpires(sheets.flatMap(({ kindSigns }) => kindSigns));
 
-  function take(text: SheetText, address: SheetAddress): void {
-    sheets.push(factsOf(text, address, today));
+  async function addSheet(text: SheetText, address: SheetAddress): Promise<void> {
+    sheets.push(await runInSlices(findSheetFacts(text, address, today)));
     weighed = undefined;
+    await pauseIfDue();
   }
 
   function noteFailure(error: unknown): void {
@@ -87,7 +89,7 @@ export async function readDocument(
       const layer = await engine.readText(source, sheet, 0);
       const wordCount = layer?.words.length ?? 0;
       const isText = !!layer && holdsContent(layer);
-      if (layer && wordCount > 0) take(layer, { file, sheet });
+      if (layer && wordCount > 0) await addSheet(layer, { file, sheet });
       if (!isText || (sheet === 0 && wordCount <= MOST_WORDS_BESIDE_A_PICTURE))
         scans.push({ file, sheet });
       hasText ||= isText;
@@ -111,8 +113,8 @@ export async function readDocument(
   if (hasText) report();
   for (const [index, address] of scans.slice(0, MOST_OCR_SHEETS).entries()) {
     if (mustStop() || isSettled()) break;
-    await recognizeUntil(engine, sources[address.file]!, address.sheet, (text) => {
-      take(text, address);
+    await recognizeUntil(engine, sources[address.file]!, address.sheet, async (text) => {
+      await addSheet(text, address);
       return mustStop() || isEnough(text, index < MOST_SHEETS_READ_AGAIN);
     }).then(report, noteFailure);
   }

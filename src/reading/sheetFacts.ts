@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/model/calendar';
 import type { SheetText, Word } from '@/model/sheetText';
+import type { Pausable } from '@/model/slices';
 import type { Place } from '@/model/suggestions';
 import { findOrderSigns, type OrderSign } from './dayOrder';
 import type { Guess } from './fieldValues';
@@ -31,19 +32,34 @@ const OPENING_SHEETS = 4;
 
 const findDenials = languageFinder(['denial'], ({ neverExpires }) => neverExpires);
 
-export function factsOf(text: SheetText, address: SheetAddress, today: CalendarDate): SheetFacts {
+export function* findSheetFacts(
+  text: SheetText,
+  address: SheetAddress,
+  today: CalendarDate,
+): Pausable<SheetFacts> {
+  const isOpening = address.sheet < OPENING_SHEETS;
   const passages = layOut(text);
   const lines = passages.flatMap((passage) => passage.lines);
+  yield;
   const around = { lines, dates: findPrintedDates(passages, today) };
-  const isOpening = address.sheet < OPENING_SHEETS;
+  yield;
+  const parties = isOpening
+    ? findParties(passages, lines)
+    : { holders: [], issuers: [], territories: [] };
+  yield;
+  const zones = findMachineZones(lines, today);
+  const terms = findStatedTerms(passages, around);
+  yield;
+  const numbers = isOpening ? findNumbers(passages, around) : [];
+  yield;
   return {
     ...address,
     ...around,
-    ...(isOpening ? findParties(passages, lines) : { holders: [], issuers: [], territories: [] }),
+    ...parties,
     isOcr: text.origin === 'ocr',
-    zones: findMachineZones(lines, today),
-    terms: findStatedTerms(passages, around),
-    numbers: isOpening ? findNumbers(passages, around) : [],
+    zones,
+    terms,
+    numbers,
     kindSigns: isOpening ? findKindSigns(passages, address.sheet === 0) : [],
     orderSigns: findOrderSigns(passages, around.dates),
     deniesExpiry: passages.some(({ plain }) => findDenials(plain).length > 0),

@@ -2,6 +2,7 @@ import { MEGABYTE, type Bytes } from '@/model/bytes';
 import { stopIfAborted } from '@/model/collection';
 import type { Cipher } from '@/model/ports/storage';
 import type { ByteSink, ByteSource } from '@/model/ports/transfer';
+import { pauseIfDue } from '@/model/slices';
 import { joinBytes } from '../joinBytes';
 import { damaged } from './damage';
 import type { Header } from './header';
@@ -46,6 +47,8 @@ export function sealChunks(header: Header, cipher: Cipher, file: ByteSink): Seal
 
   // Writes are sequential, and the next chunks are encrypted while one is in progress.
   async function flushChunk(isLast: boolean): Promise<void> {
+    // Chromium and the phone both run AES on the calling thread.
+    await pauseIfDue();
     const previousWrite = pendingWrites.at(-1) ?? file.write(header.line);
     const write = Promise.all([encryptBuffer(isLast), previousWrite]).then(([ciphertext]) =>
       file.write(ciphertext),
@@ -110,6 +113,7 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
     const first = block * chunksToABlock;
     const length = Math.min(chunksToABlock, chunkCount - first);
     const sealed = await file.readAt(line.length + first * sealedSize, length * sealedSize);
+    await pauseIfDue();
     const chunks = await Promise.all(
       Array.from({ length }, (_, n) =>
         openChunk(first + n, sealed.subarray(n * sealedSize, (n + 1) * sealedSize)),

@@ -15,13 +15,13 @@ const derivedSchema = Joi.object<DerivedFromPage>({
 });
 
 export async function addDerived(
-  { encoding, clock }: BackupTools,
+  { encoding }: BackupTools,
   zip: ZipWriter,
   filePath: string,
   derived: DerivedFromPage,
 ): Promise<void> {
   const bytes = encoding.encodeUtf8(JSON.stringify(derived));
-  await zip.add(pathBeside(filePath), bytes, await checksum(clock, bytes));
+  await zip.add(pathBeside(filePath), bytes, await checksum(bytes));
 }
 
 /** An entry that is too large or malformed counts as absent, since a vault can make it again. */

@@ -116,12 +116,12 @@ function hasChecksums({ record, entry }: Omit<LocatedFile, 'sizeBytes'>): boolea
 
 /** Makes the record a whole `Page`. Says whether its file had to be read for that. */
 async function completeChecksums(
-  { crypto, clock }: BackupTools,
+  { crypto }: BackupTools,
   { record, entry }: LocatedFile,
 ): Promise<boolean> {
   if (hasChecksums({ record, entry })) return false;
   const bytes = await entry.read().catch(asDamage);
-  [record.sha256, record.crc32] = await Promise.all([crypto.sha256(bytes), checksum(clock, bytes)]);
+  [record.sha256, record.crc32] = await Promise.all([crypto.sha256(bytes), checksum(bytes)]);
   if (record.crc32 !== entry.crc32) throw damaged(`${record.filePath} fails its CRC-32`);
   return true;
 }

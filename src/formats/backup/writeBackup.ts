@@ -70,7 +70,7 @@ export async function writeBackup(
   // The records come last, when it is known which pages went in.
   const records = await encodeRecords(tools.encoding, await recordsOf(collection, paths));
   checkLimit('recordsBytes', records.length);
-  await zip.add(RECORDS_PATH, records, await checksum(tools.clock, records));
+  await zip.add(RECORDS_PATH, records, await checksum(records));
   await zip.finish();
   await body.finish();
 

@@ -27,7 +27,7 @@ export async function writeExport(
       bytes ? zip.add(path, bytes, crc32) : void damaged.push(path),
   );
   const indexBytes = encoding.encodeUtf8(index);
-  await zip.add(INDEX_NAME, indexBytes, await checksum(clock, indexBytes));
+  await zip.add(INDEX_NAME, indexBytes, await checksum(indexBytes));
   await zip.finish();
   return damaged;
 }

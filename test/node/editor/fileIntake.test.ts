@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { nodeCrypto } from '@/device/storage/crypto.node';
 import { fileTypeOf } from '@/model/fileType';
 import { MAX_FILE_BYTES } from '@/model/page';
@@ -10,7 +10,7 @@ import { drawPaper, makePdf, makePhoto } from '../../support/files';
 
 const joined = (...parts) =>
   new Uint8Array(Buffer.concat(parts.map((part) => Buffer.from(part, 'latin1'))));
-const tools = { crypto: nodeCrypto, clock: { now: () => new Date(0) } };
+const tools = { crypto: nodeCrypto };
 const small = { width: 60, height: 40 };
 
 function box(name, content) {
@@ -108,11 +108,14 @@ test('one byte more is refused unread, and also where the size was understated',
 
 test('on a slow device the checksum lets other work run', async () => {
   const bytes = joined(randomBytes(300_000));
-  let time = 0;
-  const drawn = vi.fn();
-  setTimeout(drawn);
-  expect(await checksum({ now: () => new Date((time += 10)) }, bytes)).toBe(crc32(bytes));
-  expect(drawn).toHaveBeenCalled();
+  let time = performance.now();
+  const now = vi.spyOn(performance, 'now').mockImplementation(() => (time += 10));
+  onTestFinished(() => now.mockRestore());
+  const otherTask = vi.fn();
+  setImmediate(otherTask);
+
+  expect(await checksum(bytes)).toBe(crc32(bytes));
+  expect(otherTask).toHaveBeenCalled();
 });
 
 test.each([

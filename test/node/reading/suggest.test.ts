@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { factsOf } from '@/reading/sheetFacts';
+import { runToCompletion } from '@/model/slices';
+import { findSheetFacts } from '@/reading/sheetFacts';
 import { suggest } from '@/reading/suggest';
 import { answer, suggestFrom, TODAY, typedSheet } from './typedSheet';
 
@@ -106,7 +107,9 @@ test("a policy is titled after its issuer, in the owner's language", () => {
   const sheet = typedSheet(
     'Example Mutual Ltd||Certificate of insurance||Policyholder: Ms ALEX SAMPLE',
   );
-  expect(suggest([factsOf(sheet, { file: 0, sheet: 0 }, TODAY)], TODAY, 'de-AT')).toEqual({
+  expect(
+    suggest([runToCompletion(findSheetFacts(sheet, { file: 0, sheet: 0 }, TODAY))], TODAY, 'de-AT'),
+  ).toEqual({
     alternatives: [],
     category: 'Insurance',
     issuer: 'Example Mutual Ltd',

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { SheetText } from '@/model/sheetText';
-import { factsOf } from '@/reading/sheetFacts';
+import { runToCompletion } from '@/model/slices';
+import { findSheetFacts } from '@/reading/sheetFacts';
 import { suggest } from '@/reading/suggest';
 
 export const TODAY = '2027-01-07';
@@ -29,7 +30,7 @@ export function typedSheet(text: string, confidence = 1): SheetText {
 export function suggestFrom(...passes: (string | SheetText)[]) {
   const texts = passes.map((pass) => (typeof pass === 'string' ? typedSheet(pass) : pass));
   return suggest(
-    texts.map((text) => factsOf(text, { file: 0, sheet: 0 }, TODAY)),
+    texts.map((text) => runToCompletion(findSheetFacts(text, { file: 0, sheet: 0 }, TODAY))),
     TODAY,
   );
 }
