@@ -1,5 +1,6 @@
 import type { CalendarDate, Instant, Period } from '@/model/calendar';
 import { timeBetween } from '@/model/expiry';
+import { createLocaleCache, getCachedMessage } from './localeCache';
 import { currentLocale, t } from './translator';
 
 const DATE_STYLES = {
@@ -21,16 +22,14 @@ const DATE_STYLES = {
 const STYLES = { ...DATE_STYLES, time: { timeStyle: 'short' } } as const;
 
 // Making a formatter costs far more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const getCachedFormatter = createLocaleCache<Intl.DateTimeFormat>();
 
 /** Always in UTC: a formatter keeps the zone that it was made in, and the owner travels. */
 function formatter(style: keyof typeof STYLES): Intl.DateTimeFormat {
-  const key = `${currentLocale()} ${style}`;
-  const known =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(currentLocale(), { ...STYLES[style], timeZone: 'UTC' });
-  formatters.set(key, known);
-  return known;
+  return getCachedFormatter(
+    style,
+    () => new Intl.DateTimeFormat(currentLocale(), { ...STYLES[style], timeZone: 'UTC' }),
+  );
 }
 
 export function formatDate(date: CalendarDate, style: keyof typeof DATE_STYLES = 'medium'): string {
@@ -52,8 +51,12 @@ export function formatTime(moment: Date | Instant): string {
   return formatHour(local.getHours(), local.getMinutes());
 }
 
-export function formatPeriod({ count, unit }: Period): string {
-  return t(`common.period.${unit}`, { count });
+function translatePeriod(form: 'period' | 'ahead' | 'ago', { count, unit }: Period): string {
+  return getCachedMessage(`${form} ${count} ${unit}`, () => t(`common.${form}.${unit}`, { count }));
+}
+
+export function formatPeriod(period: Period): string {
+  return translatePeriod('period', period);
 }
 
 export function formatLeadTime(leadTime: Period): string {
@@ -63,8 +66,7 @@ export function formatLeadTime(leadTime: Period): string {
 /** "in 6 days", "today" or "3 months ago". */
 export function formatRelative(date: CalendarDate, today: CalendarDate): string {
   if (date === today) return t('common.today');
-  const { count, unit } = timeBetween(today, date);
-  return t(`common.${date > today ? 'ahead' : 'ago'}.${unit}`, { count });
+  return translatePeriod(date > today ? 'ahead' : 'ago', timeBetween(today, date));
 }
 
 /** "20 days", "today" or "3 days ago". */

@@ -1,11 +1,18 @@
 import { MEGABYTE } from '@/model/bytes';
+import { createLocaleCache } from './localeCache';
 import { currentLocale, t } from './translator';
 
 const KILOBYTE = 1024;
 const GIGABYTE = 1024 * MEGABYTE;
 
+const getCachedFormatter = createLocaleCache<Intl.NumberFormat>();
+
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  return value.toLocaleString(currentLocale(), { maximumFractionDigits });
+  const formatter = getCachedFormatter(
+    String(maximumFractionDigits),
+    () => new Intl.NumberFormat(currentLocale(), { maximumFractionDigits }),
+  );
+  return formatter.format(value);
 }
 
 /** Takes a share from 0 to 1. */

@@ -3,6 +3,7 @@ import { isDefaultCategory, type Category } from '@/model/category';
 import { VaultError } from '@/model/errors';
 import type { ExpiryStatus } from '@/model/expiry';
 import { formatTimeLeft } from './dates';
+import { getCachedMessage } from './localeCache';
 import { t } from './translator';
 
 export function errorMessage(error: unknown): string {
@@ -12,7 +13,8 @@ export function errorMessage(error: unknown): string {
 }
 
 export function categoryName({ name }: Pick<Category, 'name'>): string {
-  return isDefaultCategory(name) ? t(`common.category.${name}`) : name;
+  if (!isDefaultCategory(name)) return name;
+  return getCachedMessage(`category ${name}`, () => t(`common.category.${name}`));
 }
 
 /** Short facts on one line, as in "Insurance · Car". Empty ones are left out. */
@@ -22,5 +24,6 @@ export function joinFacts(...facts: (string | false | undefined)[]): string {
 
 /** "Soon · 20 days" */
 export function badgeText(status: ExpiryStatus, expiry: CalendarDate, today: CalendarDate): string {
-  return joinFacts(t(`common.status.${status}`), formatTimeLeft(expiry, today));
+  const statusName = getCachedMessage(`status ${status}`, () => t(`common.status.${status}`));
+  return joinFacts(statusName, formatTimeLeft(expiry, today));
 }

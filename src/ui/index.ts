@@ -31,6 +31,7 @@ export {
   type ColorName,
   type Tone,
 } from './theme';
+export { ThumbnailImage } from './ThumbnailImage';
 export { Touchable } from './Touchable';
 export { loadTypeface } from './typeface';
 export { useAction } from './useAction';

@@ -10,6 +10,7 @@ import {
   SectionList,
   StyleSheet,
   View,
+  type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -17,6 +18,10 @@ import { formatNumber } from '@/language';
 import { SectionHeading, space } from '@/ui';
 import { CardCell, type RowRenderer } from './CardCell';
 import { FastScrollContext, useFastScroll } from './fastScroll';
+
+/** The height of a row without extra lines, with its divider. */
+const MIN_CELL_HEIGHT = 76;
+const ROW_COUNT_BEFORE_LAYOUT = 12;
 
 export interface CardSection<Item> {
   key: string;
@@ -50,6 +55,7 @@ export function CardList<Item extends { id: string }>({
 }: CardListProps<Item>): ReactNode {
   const list = useRef<SectionList<Item, CardSection<Item>>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [viewportRowCount, setViewportRowCount] = useState(ROW_COUNT_BEFORE_LAYOUT);
   const { isFastScrolling, trackScroll } = useFastScroll();
 
   const scrollToTop = useEffectEvent(() => {
@@ -57,6 +63,11 @@ export function CardList<Item extends { id: string }>({
     if (isScrolled) list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   });
   useEffect(() => scrollToTop(), [subject]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // In a browser, the height is 0 while another screen covers the list.
+    if (layout.height > 0) setViewportRowCount(Math.ceil(layout.height / MIN_CELL_HEIGHT));
+  }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = event.nativeEvent.contentOffset.y;
@@ -85,10 +96,12 @@ export function CardList<Item extends { id: string }>({
             renderRow={renderRow}
           />
         )}
+        onLayout={handleLayout}
         onScroll={handleScroll}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        initialNumToRender={12}
+        // These rows stay mounted, so a keystroke renders them even if the keyboard covers them.
+        initialNumToRender={viewportRowCount}
         maxToRenderPerBatch={6}
         updateCellsBatchingPeriod={16}
         windowSize={skipOverscan && !isScrolled ? 1 : 5}

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { badgeText, t } from '@/language';
 import type { Document } from '@/model/document';
 import { currentTerm, expiryStatus, type Dated } from '@/model/expiry';
 import { Badge } from '@/ui';
 import { useToday } from './vaultContext';
 
-export function ExpiryBadge({
+export const ExpiryBadge = memo(function ExpiryBadge({
   document,
 }: {
   document: Dated & Pick<Document, 'archivedAt'>;
@@ -16,4 +16,4 @@ export function ExpiryBadge({
   if (!term) return null;
   const status = expiryStatus(term.expiry, today);
   return <Badge tone={status} label={badgeText(status, term.expiry, today)} />;
-}
+});

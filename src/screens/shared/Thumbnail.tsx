@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { categoryWithId } from '@/model/category';
 import type { Document } from '@/model/document';
-import { Icon, makeStyles, radius } from '@/ui';
+import { Icon, makeStyles, radius, ThumbnailImage } from '@/ui';
 import { categoryIcon } from './categoryIcon';
 import { useThumbnail } from './useThumbnail';
 import { useSnapshot } from './vaultContext';
@@ -11,29 +10,25 @@ import { useSnapshot } from './vaultContext';
 export const THUMBNAIL_WIDTH = 44;
 
 /** A document's first page, or its category's icon if it has no page that can be rendered. */
-export function Thumbnail({ document, small }: { document: Document; small?: boolean }): ReactNode {
+export const Thumbnail = memo(function Thumbnail({
+  document,
+  small,
+}: {
+  document: Document;
+  small?: boolean;
+}): ReactNode {
   const styles = useStyles();
   const { uri, isLoading } = useThumbnail(document.id, document.pages[0]);
   const category = useSnapshot(({ categories }) => categoryWithId(categories, document.categoryId));
   return (
     <View aria-hidden style={[styles.frame, small && styles.small]}>
-      {uri !== undefined && (
-        // No cache, which would keep a plain copy on disk and in memory after the vault locks.
-        <Image
-          source={uri}
-          recyclingKey={document.id}
-          accessibilityLabel=""
-          cachePolicy="none"
-          contentPosition="top center"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri !== undefined && <ThumbnailImage uri={uri} recyclingKey={document.id} />}
       {uri === undefined && !isLoading && (
         <Icon icon={categoryIcon(category)} size={small ? 13 : 22} color="muted" />
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   frame: {

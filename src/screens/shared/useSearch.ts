@@ -21,6 +21,7 @@ interface Found {
   query: string;
   inFields: readonly Document[];
   inPages?: PageMatch[];
+  isPartial?: boolean;
 }
 
 export function useSearch(query: string): SearchResult {
@@ -28,7 +29,7 @@ export function useSearch(query: string): SearchResult {
   const all = useSnapshot((snapshot) => snapshot.documents);
   const textRevision = useStore(pageTextsOf(vault).revision, (revision) => query && revision);
   const [found, setFound] = useState<Found | undefined>(() =>
-    query ? { query, inFields: searchFields(vault, query) } : undefined,
+    query ? { query, inFields: searchFields(vault, query), isPartial: true } : undefined,
   );
 
   useEffect(() => {
@@ -40,12 +41,17 @@ export function useSearch(query: string): SearchResult {
     async function search(): Promise<void> {
       await prepareSearch(vault);
       const inFields = searchFields(vault, query);
-      // Where the pages take longer than one slice, the matches in fields are drawn first.
-      const meanwhile = setTimeout(() =>
-        show((last) => (last?.query === query ? last : { query, inFields })),
-      );
-      const inPages = await searchPages(vault, query, stale.signal);
-      clearTimeout(meanwhile);
+      // If the pages take longer than one slice, the matches so far are drawn first.
+      let matchesSoFar: readonly PageMatch[] = [];
+      const partialResultTimer = setTimeout(() => {
+        const partial = { query, inFields, inPages: [...matchesSoFar], isPartial: true };
+        show((last) => (last?.query === query ? last : partial));
+      });
+      const inPages = await searchPages(vault, query, {
+        signal: stale.signal,
+        onProgress: (matches) => (matchesSoFar = matches),
+      });
+      clearTimeout(partialResultTimer);
       show({ query, inFields, inPages });
     }
     if (query) void search();
@@ -54,13 +60,13 @@ export function useSearch(query: string): SearchResult {
   }, [vault, query, all, textRevision]);
 
   return useMemo(() => {
-    const { query = '', inFields = all, inPages } = found ?? {};
+    const { query = '', inFields = all, inPages, isPartial = false } = found ?? {};
     const byId = new Map(inPages?.map((match) => [match.document.id, match]));
     return {
       query,
       documents: inPages?.length ? inFields.concat(inPages.map((each) => each.document)) : inFields,
       lineOf: (documentId) => byId.get(documentId)?.line(),
-      searching: query !== '' && !inPages,
+      searching: isPartial,
     };
   }, [all, found]);
 }

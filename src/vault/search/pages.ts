@@ -12,6 +12,12 @@ export interface PageMatch {
   line(): string;
 }
 
+interface SearchOptions {
+  signal?: AbortSignal;
+  /** Called after each slice with the matches so far, which are a prefix of the result. */
+  onProgress?(matches: readonly PageMatch[]): void;
+}
+
 /** One or two letters stand on every page. */
 const SHORTEST_QUERY = 3;
 const DOCUMENTS_AT_ONCE = 500;
@@ -28,7 +34,7 @@ const memoryOf = perVault(
 export async function searchPages(
   vault: OpenVault,
   query: string,
-  signal?: AbortSignal,
+  { signal, onProgress }: SearchOptions = {},
 ): Promise<PageMatch[]> {
   const words = searchWords(query);
   const { texts, revision } = pageTextsOf(vault);
@@ -69,6 +75,7 @@ export async function searchPages(
     if (index > 0) await pauseIfDue();
     if (signal?.aborted) return matches;
     slice.forEach(look);
+    onProgress?.(matches);
   }
   memory.last = { words, entries, textRevision, found };
   return matches;

@@ -4,7 +4,8 @@ import type { Database, SqlValue, StoragePorts } from '@/model/ports/storage';
 import { slicesOf } from '@/model/slices';
 import { MIGRATIONS } from './migrations';
 
-export type Statement = [sql: string, params?: SqlValue[]];
+/** A function as `params` is called when the statement runs, which spreads its cost over tasks. */
+export type Statement = [sql: string, params?: SqlValue[] | (() => SqlValue[])];
 
 /**
  * The database behind the write queue. Reads wait in it too: on one connection they would
@@ -65,7 +66,9 @@ export function sharingTurns<Item, Result>(
 export async function transact(database: Database, statements: Statement[]): Promise<void> {
   if (statements.length === 0) return;
   await inTransaction(database, async () => {
-    for (const [sql, params] of statements) await database.run(sql, params);
+    for (const [sql, params] of statements) {
+      await database.run(sql, typeof params === 'function' ? params() : params);
+    }
   });
 }
 
@@ -76,7 +79,7 @@ const ROWS_TO_A_STATEMENT = 500;
  * round trip to the database's thread.
  */
 export function forRows(sql: string, rows: readonly unknown[]): Statement[] {
-  return slicesOf(rows, ROWS_TO_A_STATEMENT).map((slice) => [sql, [JSON.stringify(slice)]]);
+  return slicesOf(rows, ROWS_TO_A_STATEMENT).map((slice) => [sql, () => [JSON.stringify(slice)]]);
 }
 
 async function inTransaction(database: Database, work: () => Promise<void>): Promise<void> {
