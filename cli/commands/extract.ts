@@ -12,7 +12,7 @@ import { print } from '../terminal';
 
 export function run(path: string, folder: string): Promise<void> {
   return withBackup(path, async (backup) => {
-    const plan = planExport(backup.documents, backup.categories);
+    const plan = await planExport(backup.documents, backup.categories);
     const files = plan.files.map((file) => ({ ...file.page, target: join(folder, file.path) }));
     const index = join(folder, INDEX_NAME);
     const subfolders = [...new Set(files.map(({ target }) => dirname(target)))];

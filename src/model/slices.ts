@@ -48,6 +48,16 @@ export function slicesOf<Item>(items: readonly Item[], size: number): Item[][] {
   return Array.from({ length }, (_, index) => items.slice(index * size, (index + 1) * size));
 }
 
+export async function forEachInSlices<Item>(
+  items: readonly Item[],
+  visit: (item: Item) => unknown,
+): Promise<void> {
+  for (const [index, slice] of slicesOf(items, ITEMS_AT_ONCE).entries()) {
+    if (index > 0) await pauseIfDue();
+    slice.forEach(visit);
+  }
+}
+
 /** Maps a long list a slice at a time, so that it never holds the screen for long. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],

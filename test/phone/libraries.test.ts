@@ -31,7 +31,8 @@ test.each([
 
   const options = { now: new Date(today), hour: 9, summary: (_, title) => title };
   expect(writeCalendar(documents, options)).toContain('DTSTART;VALUE=DATE:20310601');
-  expect(planExport(documents, categories).index).toMatch(/Паспорт.*2031-06-01/);
+  const { index } = await planExport(documents, categories);
+  expect(index).toMatch(/Паспорт.*2031-06-01/);
 });
 
 test("a passport's machine-readable lines are read", async () => {

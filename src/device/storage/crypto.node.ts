@@ -3,7 +3,7 @@ import { createCipheriv, createDecipheriv, createSecretKey, randomFillSync } fro
 import type { Bytes } from '@/model/bytes';
 import type { Cipher, Crypto } from '@/model/ports/storage';
 
-import { subtleCrypto } from './subtleCrypto';
+import { createSubtleCrypto } from './subtleCrypto';
 
 const TAG_BYTES = 16;
 
@@ -33,7 +33,7 @@ async function cipher(rawKey: Bytes): Promise<Cipher> {
 }
 
 export const nodeCrypto: Crypto = {
-  ...subtleCrypto,
+  ...createSubtleCrypto(),
   cipher,
   // WebCrypto stops at 64 KiB, which is too little for the sample files of tests and benchmarks.
   randomBytes: (length) => randomFillSync(new Uint8Array(length)),

@@ -12,6 +12,7 @@ import {
 
 import { MEGABYTE, type Bytes } from '@/model/bytes';
 import type { Cipher, Crypto } from '@/model/ports/storage';
+import { pauseIfDue } from '@/model/slices';
 
 const ALGORITHM = 'aes-256-gcm';
 const TAG_BYTES = 16;
@@ -27,7 +28,7 @@ async function feed(
   output: Bytes,
 ): Promise<void> {
   for (let offset = 0; offset < input.length; offset += MEGABYTE) {
-    if (offset > 0) await new Promise((resume) => setTimeout(resume));
+    if (offset > 0) await pauseIfDue();
     output.set(native.update(asBuffer(input.subarray(offset, offset + MEGABYTE))), offset);
   }
 }
@@ -70,5 +71,12 @@ export const deviceCrypto: Crypto = {
         key ? resolve(new Uint8Array(key)) : reject(error),
       );
     }),
-  sha256: async (bytes) => createHash('sha256').update(asBuffer(bytes)).digest('hex'),
+  async sha256(bytes) {
+    const hash = createHash('sha256');
+    for (let offset = 0; offset < bytes.length; offset += MEGABYTE) {
+      if (offset > 0) await pauseIfDue();
+      hash.update(asBuffer(bytes.subarray(offset, offset + MEGABYTE)));
+    }
+    return hash.digest('hex');
+  },
 };

@@ -1,5 +1,7 @@
+import pLimit from 'p-limit';
 import { MEGABYTE, type Bytes } from '@/model/bytes';
 import { stopIfAborted } from '@/model/collection';
+import { concatBytesInSlices } from '@/model/concatBytesInSlices';
 import type { Cipher } from '@/model/ports/storage';
 import type { ByteSink, ByteSource } from '@/model/ports/transfer';
 import { pauseIfDue } from '@/model/slices';
@@ -47,7 +49,7 @@ export function sealChunks(header: Header, cipher: Cipher, file: ByteSink): Seal
 
   // Writes are sequential, and the next chunks are encrypted while one is in progress.
   async function flushChunk(isLast: boolean): Promise<void> {
-    // Chromium and the phone both run AES on the calling thread.
+    // A phone runs AES on the calling thread, and a large page fills many chunks in a row.
     await pauseIfDue();
     const previousWrite = pendingWrites.at(-1) ?? file.write(header.line);
     const write = Promise.all([encryptBuffer(isLast), previousWrite]).then(([ciphertext]) =>
@@ -83,6 +85,7 @@ export interface OpenedChunks extends ByteSource {
 
 const MOST_CHUNKS_TO_A_BLOCK = 256;
 const MAX_CACHED_BYTES = 10 * MEGABYTE;
+const MAX_CONCURRENT_BLOCK_READS = 4;
 
 /**
  * The plain bytes of a backup's body, at any offset. It works in *blocks* of about a megabyte, so
@@ -100,6 +103,7 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
   const blockCount = Math.ceil(size / blockSize);
   const maxCachedBlocks = Math.max(2, MAX_CACHED_BYTES / blockSize);
   const blockCache = new Map<number, Promise<Bytes>>();
+  const limitBlockReads = pLimit(MAX_CONCURRENT_BLOCK_READS);
   const checked = new Uint8Array(blockCount);
 
   async function openChunk(index: number, sealed: Bytes): Promise<Bytes> {
@@ -124,7 +128,7 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
   }
 
   function getBlock(blockIndex: number): Promise<Bytes> {
-    const block = blockCache.get(blockIndex) ?? openBlock(blockIndex);
+    const block = blockCache.get(blockIndex) ?? limitBlockReads(openBlock, blockIndex);
     // A Map iterates in insertion order, so its first key is the least recently used.
     blockCache.delete(blockIndex);
     blockCache.set(blockIndex, block);
@@ -143,7 +147,8 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
       const from = Math.max(0, offset - start);
       slices.push(getBlock(start / blockSize).then((block) => block.subarray(from, end - start)));
     }
-    return joinBytes(await Promise.all(slices));
+    const pieces = await Promise.all(slices);
+    return pieces.length === 1 ? (pieces[0] as Bytes) : concatBytesInSlices(pieces);
   }
 
   let nextToCheck = 0;

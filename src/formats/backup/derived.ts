@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { Collection, DerivedFromPage } from '@/model/collection';
 import { checksum } from '@/model/pageFacts';
+import { forEachInSlices } from '@/model/slices';
 import type { ZipEntry } from '../zip/readZip';
 import type { ZipWriter } from '../zip/writeZip';
 import type { BackupTools } from './header';
@@ -25,18 +26,21 @@ export async function addDerived(
 }
 
 /** An entry that is too large or malformed counts as absent, since a vault can make it again. */
-export function derivedIn(
+export async function derivedIn(
   { encoding }: BackupTools,
   entries: ReadonlyMap<string, ZipEntry>,
   files: readonly FileRecord[],
-): Pick<Collection, 'derivedBytes' | 'readDerived'> {
+): Promise<Pick<Collection, 'derivedBytes' | 'readDerived'>> {
   function entryOf({ filePath }: FileRecord): ZipEntry | undefined {
     const entry = entries.get(pathBeside(filePath));
     return entry && entry.size <= BACKUP_LIMITS.derivedBytes ? entry : undefined;
   }
 
+  let derivedBytes = 0;
+  await forEachInSlices(files, (file) => (derivedBytes += entryOf(file)?.size ?? 0));
+
   return {
-    derivedBytes: files.reduce((sum, file) => sum + (entryOf(file)?.size ?? 0), 0),
+    derivedBytes,
     readDerived: async (page) =>
       entryOf(page)
         ?.read()

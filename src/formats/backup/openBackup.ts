@@ -7,7 +7,7 @@ import { matchCategories } from '@/model/matchCategories';
 import { checkPages, type Page } from '@/model/page';
 import { checksum } from '@/model/pageFacts';
 import type { ByteSource } from '@/model/ports/transfer';
-import { mapInSlices, pause } from '@/model/slices';
+import { forEachInSlices, mapInSlices } from '@/model/slices';
 import { readZip, type ZipEntry } from '../zip/readZip';
 import { openChunks } from './chunks';
 import { damaged } from './damage';
@@ -96,7 +96,7 @@ export async function openBackup(
     partial: records.partial,
     readPage: (page) => read(page.filePath),
     authenticate: checksLater ? authenticate : undefined,
-    ...derivedIn(tools, entries, files),
+    ...(await derivedIn(tools, entries, files)),
   };
 }
 
@@ -130,15 +130,15 @@ async function assemble(
   { crypto }: BackupTools,
   records: Records,
 ): Promise<Pick<Backup, 'categories' | 'documents'>> {
-  const pagesOf = new Map(records.documents.map(({ id }): [string, PageRecord[]] => [id, []]));
+  const pagesOf = new Map<string, PageRecord[]>();
+  await forEachInSlices(records.documents, ({ id }) => pagesOf.set(id, []));
   if (pagesOf.size < records.documents.length) throw damaged('Two documents have one id');
   if (new Set(records.categories.map(({ id }) => id)).size < records.categories.length) {
     throw damaged('Two categories have one id');
   }
-  for (const page of records.pages) {
+  await forEachInSlices(records.pages, (page) => {
     if (!pagesOf.get(page.documentId)?.push(page)) throw damaged(`Page ${page.id} has no document`);
-  }
-  await pause();
+  });
 
   const { categories, idFor } = matchCategories([], records.categories, crypto.randomId);
   const documents = await mapInSlices(records.documents, (record) => {

@@ -1,7 +1,7 @@
 import type { Bytes } from '@/model/bytes';
+import { concatBytesInSlices } from '@/model/concatBytesInSlices';
 import type { Encoding } from '@/model/ports/storage';
 import { mapInSlices, pause } from '@/model/slices';
-import { joinBytes } from '../joinBytes';
 import { parseJson } from './damage';
 import { LINE_FEED } from './header';
 
@@ -31,7 +31,7 @@ export async function encodeRecords(encoding: Encoding, records: object): Promis
     write('\n]');
   }
   write('\n}\n');
-  return joinBytes(pieces);
+  return concatBytesInSlices(pieces);
 }
 
 export function decodeRecords(encoding: Encoding, bytes: Bytes): Promise<unknown> {

@@ -4,6 +4,7 @@ import type { DocumentFields } from '@/model/document';
 import { createFileNamer, extensionOf, type FileNamer } from '@/model/fileName';
 import { leadPeriods } from '@/model/leadTimes';
 import type { Page } from '@/model/page';
+import { mapInSlices } from '@/model/slices';
 import { guardFormula, writeDetails, writePeriods } from './cells';
 import type { VaultRecord, WithPages } from './vaultRecord';
 
@@ -19,16 +20,16 @@ export interface ExportPlan<P> {
 }
 
 /** Lays documents out for `extract` and for the app's export in the clear. */
-export function planExport<P extends ExportedPage>(
+export async function planExport<P extends ExportedPage>(
   documents: readonly WithPages<P>[],
   categories: readonly Category[],
-): ExportPlan<P> {
+): Promise<ExportPlan<P>> {
   const files: ExportPlan<P>['files'] = [];
   const nameFolder = createFileNamer();
   nameFolder(INDEX_NAME);
   const folders = new Map<Category, { name: string; nameFile: FileNamer }>();
 
-  const rows = documents.map((document) => {
+  const lines = await mapInSlices(documents, (document) => {
     const category = categoryWithId(categories, document.categoryId);
     const folder = folders.get(category) ?? {
       name: nameFolder(category.name),
@@ -47,7 +48,7 @@ export function planExport<P extends ExportedPage>(
 
     const { id, createdAt, updatedAt, pinned, snoozedUntil, archivedAt, dateUnchecked, sample } =
       document;
-    return rowOf(document, category, {
+    const row = rowOf(document, category, {
       ...{ id, createdAt, updatedAt, pinned, snoozedUntil, archivedAt, dateUnchecked, sample },
       pages: place(document.pages, document.title),
       versions: document.versions?.map((version) => {
@@ -55,10 +56,15 @@ export function planExport<P extends ExportedPage>(
         return { ...version, pages: place(version.pages, `${document.title} (until ${until})`) };
       }),
     });
+    return formatCsvLine(row);
   });
 
   // Without the byte-order mark, Excel reads the file in the system's old code page.
-  return { files, index: `\ufeff${Papa.unparse([HEADER, ...rows])}\r\n` };
+  return { files, index: `\ufeff${formatCsvLine(HEADER)}${lines.join('')}` };
+}
+
+function formatCsvLine(cells: string[]): string {
+  return `${Papa.unparse([cells])}\r\n`;
 }
 
 const HEADER = [

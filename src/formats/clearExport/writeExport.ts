@@ -13,7 +13,7 @@ export async function writeExport(
   sink: ByteSink,
   watch: Watch,
 ): Promise<string[]> {
-  const { files, index } = planExport(collection.documents, collection.categories);
+  const { files, index } = await planExport(collection.documents, collection.categories);
   const zip = createZipWriter(encoding, sink, clock.now());
   const damaged: string[] = [];
   await forEachPage(

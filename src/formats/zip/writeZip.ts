@@ -1,4 +1,5 @@
 import type { Bytes } from '@/model/bytes';
+import { concatBytesInSlices } from '@/model/concatBytesInSlices';
 import type { Encoding } from '@/model/ports/storage';
 import type { ByteSink } from '@/model/ports/transfer';
 import { joinBytes } from '../joinBytes';
@@ -57,7 +58,7 @@ export function createZipWriter(encoding: Encoding, sink: ByteSink, modified: Da
     },
     async finish() {
       const start = offset;
-      await write(joinBytes(directory));
+      await write(await concatBytesInSlices(directory));
       await write(ending(directory.length, start, offset - start));
     },
   };

@@ -1,6 +1,6 @@
 import { daysBetween, localDate, type CalendarDate, type Instant } from '@/model/calendar';
 import type { Document } from '@/model/document';
-import { mapInSlices } from '@/model/slices';
+import { forEachInSlices, mapInSlices } from '@/model/slices';
 import { sealedValue } from '../sealedValue';
 import type { OpenVault } from '../types';
 import { passwordTypedAt, type PasswordProof } from './passwordCheck';
@@ -63,15 +63,20 @@ export async function changesSince(
   documents: readonly Document[],
 ): Promise<Changes> {
   const [before, now] = [splitMarks(marks ?? ''), splitMarks(await marksOf(documents))];
-  const same = new Set(before);
-  const names = new Set(before.map((mark) => mark.slice(0, NAME_LENGTH)));
-  const different = now.filter((mark) => !same.has(mark));
-  const added = different.filter((mark) => !names.has(mark.slice(0, NAME_LENGTH))).length;
-  return {
-    added,
-    changed: different.length - added,
-    removed: Math.max(0, before.length + added - now.length),
-  };
+  const backedUpMarks = new Set<string>();
+  const backedUpNames = new Set<string>();
+  await forEachInSlices(before, (mark) => {
+    backedUpMarks.add(mark);
+    backedUpNames.add(mark.slice(0, NAME_LENGTH));
+  });
+
+  let added = 0;
+  let changed = 0;
+  await forEachInSlices(now, (mark) => {
+    if (!backedUpNames.has(mark.slice(0, NAME_LENGTH))) added += 1;
+    else if (!backedUpMarks.has(mark)) changed += 1;
+  });
+  return { added, changed, removed: Math.max(0, before.length + added - now.length) };
 }
 
 const MARK = new RegExp(`.{${NAME_LENGTH + STAMP_LENGTH}}`, 'g');

@@ -1,4 +1,5 @@
 import type { Bytes } from '@/model/bytes';
+import { concatBytesInSlices } from '@/model/concatBytesInSlices';
 import type { StoragePorts } from '@/model/ports/storage';
 
 const NONCE_BYTES = 12;
@@ -25,10 +26,7 @@ export async function createSealer(
   async function seal(id: string, plain: Bytes): Promise<Bytes> {
     const nonce = crypto.randomBytes(NONCE_BYTES);
     const body = await cipher.encrypt(nonce, plain, encoding.encodeUtf8(id));
-    const sealed = new Uint8Array(NONCE_BYTES + body.length);
-    sealed.set(nonce);
-    sealed.set(body, NONCE_BYTES);
-    return sealed;
+    return concatBytesInSlices([nonce, body]);
   }
 
   async function open(id: string, sealed: Bytes): Promise<Bytes | undefined> {

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { nodeCrypto } from '@/device/storage/crypto.node';
 import { fileTypeOf } from '@/model/fileType';
 import { MAX_FILE_BYTES } from '@/model/page';
@@ -108,9 +108,7 @@ test('one byte more is refused unread, and also where the size was understated',
 
 test('on a slow device the checksum lets other work run', async () => {
   const bytes = joined(randomBytes(300_000));
-  let time = performance.now();
-  const now = vi.spyOn(performance, 'now').mockImplementation(() => (time += 10));
-  onTestFinished(() => now.mockRestore());
+  simulateSlowDevice();
   const otherTask = vi.fn();
   setImmediate(otherTask);
 

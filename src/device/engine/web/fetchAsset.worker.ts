@@ -1,12 +1,12 @@
-import { expose, transfer } from 'comlink';
+import { expose } from 'comlink';
 import type { Bytes } from '@/model/bytes';
+import { transferBytes } from '../../workers/transferBytes';
 import { unpackAssetScript } from '../assets';
 
 async function fetchAsset(url: string): Promise<Bytes> {
   const response = await fetch(url);
   if (!response.ok) throw new Error(`url "${url}" returned status ${response.status}`);
-  const bytes = await unpackAssetScript(await response.text());
-  return transfer(bytes, [bytes.buffer]);
+  return transferBytes(await unpackAssetScript(await response.text()));
 }
 
 export type FetchAsset = typeof fetchAsset;

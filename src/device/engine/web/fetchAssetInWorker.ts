@@ -1,11 +1,12 @@
-import { wrap } from 'comlink';
 import type { Bytes } from '@/model/bytes';
-import { rejectOnWorkerError } from '../../rejectOnWorkerError';
+import { createWorkerClient } from '../../workers/workerClient';
 import type { FetchAsset } from './fetchAsset.worker';
 
 /** An asset can be megabytes of base64, which would block input while the page decoded it. */
 export function fetchAssetInWorker(relativeUrl: string): Promise<Bytes> {
-  const worker = new Worker(new URL('./fetchAsset.worker', window.location.href));
-  const reply = wrap<FetchAsset>(worker)(new URL(relativeUrl, document.baseURI).href);
-  return rejectOnWorkerError(worker, reply).finally(() => worker.terminate());
+  const url = new URL(relativeUrl, document.baseURI).href;
+  const worker = createWorkerClient<FetchAsset>(
+    () => new Worker(new URL('./fetchAsset.worker', window.location.href)),
+  );
+  return worker.call((fetchAsset) => fetchAsset(url)).finally(worker.terminate);
 }
