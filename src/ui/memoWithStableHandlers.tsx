@@ -1,4 +1,5 @@
 import { memo, useInsertionEffect, useState, type ReactNode } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
 type Handler = (...args: unknown[]) => unknown;
 
@@ -39,8 +40,9 @@ function createHandlerProxies(): HandlerProxies {
 export function memoWithStableHandlers<Props extends object>(
   Component: (props: Props) => ReactNode,
 ): (props: Props) => ReactNode {
+  // Without a comparison function, React 19.2 never updates a `useEffectEvent` inside `memo`.
   // The cast restores the props' type, which `memo` widens for a generic component.
-  const Memoized = memo(Component) as typeof Component;
+  const Memoized = memo(Component, shallow) as typeof Component;
   return function WithStableHandlers(props: Props): ReactNode {
     const [proxies] = useState(createHandlerProxies);
     // An insertion effect runs before the effects of `Component`, which may call a handler.

@@ -61,6 +61,24 @@ test('a full disk gets a clear message, and the draft stays', async ({ profile, 
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
 });
 
+for (const workerName of ['files', 'crypto']) {
+  test(`a file is refused while the ${workerName} worker fails to load, and accepted afterwards`, async ({
+    page,
+  }) => {
+    const policy = { name: 'policy.pdf', bytes: await makePdf({ sizeBytes: 1_000_000 }) };
+    await page.route(`**/${workerName}-*.js`, (route) => route.abort());
+    await passFirstLaunch(page);
+    await button(page, 'Add document').click();
+
+    await pickFiles(page, 'PDF', policy);
+    await expect(page.getByText('Something went wrong')).toBeVisible();
+
+    await page.unrouteAll();
+    await pickFiles(page, 'PDF', policy);
+    await expect(page.getByText('Page 1 of 1')).toBeVisible();
+  });
+}
+
 test('where the browser may clear the vault, Home leads to a backup', async ({ page }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => false));
   await passFirstLaunch(page);

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect, useEffectEvent } from 'react';
 import { Text } from 'react-native';
 
 import { memoWithStableHandlers } from '@/ui/memoWithStableHandlers';
@@ -33,4 +34,18 @@ test('a removed handler reaches the component as undefined', () => {
   screen.rerender(<Label label="Save" onPress={undefined} />);
 
   expect(renderLabel).toHaveBeenLastCalledWith({ label: 'Save', onPress: undefined });
+});
+
+test('an effect event in the component reads the latest props', () => {
+  const reportLabel = jest.fn();
+  const Reporter = memoWithStableHandlers(function Reporter({ label }) {
+    const report = useEffectEvent(() => reportLabel(label));
+    useEffect(() => report(), [label]);
+    return null;
+  });
+  render(<Reporter label="first" />);
+
+  screen.rerender(<Reporter label="second" />);
+
+  expect(reportLabel).toHaveBeenLastCalledWith('second');
 });

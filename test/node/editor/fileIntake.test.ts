@@ -7,6 +7,7 @@ import { MAX_FILE_BYTES } from '@/model/page';
 import { checksum, pageFacts, readIncoming } from '@/model/pageFacts';
 import { titleFromFileName } from '@/model/titleFromFileName';
 import { drawPaper, makePdf, makePhoto } from '../../support/files';
+import { simulateSlowDevice } from '../../support/slowClock';
 
 const joined = (...parts) =>
   new Uint8Array(Buffer.concat(parts.map((part) => Buffer.from(part, 'latin1'))));

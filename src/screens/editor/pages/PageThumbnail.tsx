@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasCode } from '@/model/errors';
 import type { Page } from '@/model/page';
-import { Icon, makeStyles, radius } from '@/ui';
+import { Icon, makeStyles, memoWithStableHandlers, radius } from '@/ui';
 import { useDrawing } from './useDrawing';
 
 const UPRIGHT_PAPER = 0.72;
@@ -18,7 +18,7 @@ interface PageThumbnailProps {
   width?: number;
 }
 
-export const PageThumbnail = memo(function PageThumbnail({
+export const PageThumbnail = memoWithStableHandlers(function PageThumbnail({
   page,
   height,
   width,
