@@ -34,30 +34,26 @@ export function buildWebWithAdStandIn() {
   return buildWeb({ output: '.cache/web-ad-stand-in', ads: 'stand-in' });
 }
 
-/** What a release build embeds in each phone app, as Hermes bytecode. Comes after the engine. */
-export async function buildPhoneBundles() {
+/** What a release build embeds in the phone app, as Hermes bytecode. Comes after the engine. */
+export function buildPhoneBundle(platform) {
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
   if (!hasCompiler) console.error('Hermes has no compiler for this machine: no bytecode is made.');
 
-  for (const platform of ['ios', 'android']) {
-    const output = `.cache/phone/${platform}`;
-    const bundle = join(root, output, 'main.jsbundle');
-    await whenChanged({ output, sources: SOURCES }, async () => {
-      rmSync(join(root, output), { recursive: true, force: true });
-      const args = ['--platform', platform, '--dev', 'false', '--bytecode', String(hasCompiler)];
-      await runTool(
-        'expo',
-        ['export:embed', ...args, '--bundle-output', bundle, '--assets-dest', output],
-        {
-          env: { VAULT_ADS: 'yandex' },
-          quiet: true,
-        },
-      );
-      if (hasCompiler && readFileSync(bundle).readBigUInt64LE() !== HERMES_MAGIC) {
-        throw new Error(`${bundle} is not Hermes bytecode.`);
-      }
-    });
-  }
+  const output = `.cache/phone/${platform}`;
+  const bundle = join(root, output, 'main.jsbundle');
+  return whenChanged({ output, sources: SOURCES }, async () => {
+    rmSync(join(root, output), { recursive: true, force: true });
+    const args = [
+      ...['--platform', platform, '--dev', 'false', '--bytecode', String(hasCompiler)],
+      // React Native's build scripts also skip minification for Hermes.
+      ...['--minify', 'false'],
+      ...['--bundle-output', bundle, '--assets-dest', output],
+    ];
+    await runTool('expo', ['export:embed', ...args], { env: { VAULT_ADS: 'yandex' }, quiet: true });
+    if (hasCompiler && readFileSync(bundle).readBigUInt64LE() !== HERMES_MAGIC) {
+      throw new Error(`${bundle} is not Hermes bytecode.`);
+    }
+  });
 }
 
 export async function buildAll() {

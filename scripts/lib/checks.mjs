@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 
-import { buildAll, buildPhoneBundles, buildWebWithAdStandIn } from './builds.mjs';
+import { buildAll, buildPhoneBundle, buildWebWithAdStandIn } from './builds.mjs';
 import { installChromiumIfMissing } from './installChromium.mjs';
 import { runTool } from './run.mjs';
 
@@ -30,8 +30,14 @@ export const ALL_STAGES = [
     builds: () => buildAll().then(buildWebWithAdStandIn),
     Chromium: installChromiumIfMissing,
     types,
+    lint,
+    format,
   },
-  { 'phone bundles': buildPhoneBundles, lint, format, 'unused code': tool('knip', []) },
+  {
+    'iOS bundle': () => buildPhoneBundle('ios'),
+    'Android bundle': () => buildPhoneBundle('android'),
+    'unused code': tool('knip', []),
+  },
   { 'Node tests': tool('vitest', ['run', workers]) },
   { 'phone tests': tool('jest', [workers]) },
   { 'browser tests': tool('playwright', ['test'], '@playwright/test') },
