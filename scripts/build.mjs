@@ -8,8 +8,8 @@ main(async () => {
     options: { 'ad-stand-in': { type: 'boolean' }, phone: { type: 'boolean' } },
   });
   await installWhatIsMissing();
-  const { buildAll, buildPhoneBundles, buildWebWithAdStandIn } = await import('./lib/builds.mjs');
+  const { buildAll, buildPhoneBundle, buildWebWithAdStandIn } = await import('./lib/builds.mjs');
   await buildAll();
   if (values['ad-stand-in']) await buildWebWithAdStandIn();
-  if (values.phone) await buildPhoneBundles();
+  if (values.phone) await Promise.all(['ios', 'android'].map(buildPhoneBundle));
 });
