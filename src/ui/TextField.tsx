@@ -46,7 +46,8 @@ export const TextField = memoWithStableHandlers(function TextField({
     'aria-invalid': !!error,
     'aria-describedby': error || hint ? noteId : undefined,
   };
-  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current, []);
+  // No dependency list: in a browser, a change of `multiline` replaces the input element.
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current);
 
   return (
     <View style={[styles.card, focused && styles.focused, !!error && styles.invalid, style]}>

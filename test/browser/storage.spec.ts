@@ -2,6 +2,7 @@ import { makePdf, makePhoto } from '../support/files';
 import { addDocument, button, field, fillForm, pickFiles, saveForm } from './support/editor';
 import { passFirstLaunch } from './support/firstLaunch';
 import { expect, test } from './support/fixtures';
+import { BACKUP_PASSWORD, createBackupBytes } from './support/stock';
 
 test('everything is still there after the browser restarts', async ({ profile }) => {
   const before = await profile.launch();
@@ -71,13 +72,27 @@ for (const workerName of ['files', 'crypto']) {
     await button(page, 'Add document').click();
 
     await pickFiles(page, 'PDF', policy);
-    await expect(page.getByText('Something went wrong')).toBeVisible();
+    await expect(page.getByText('Part of the app did not load')).toBeVisible();
 
     await page.unrouteAll();
     await pickFiles(page, 'PDF', policy);
     await expect(page.getByText('Page 1 of 1')).toBeVisible();
   });
 }
+
+test('a valid backup is not called damaged when the crypto worker fails to load', async ({
+  app,
+}) => {
+  const pdf = await makePdf({ sizeBytes: 1_000_000 });
+  const bytes = await createBackupBytes([{ title: 'Policy', pages: [pdf] }]);
+  await app.route('**/crypto-*.js', (route) => route.abort());
+
+  await pickFiles(app, 'Restore a backup', { name: 'policy.vaultbackup', bytes });
+  await field(app, 'Password').fill(BACKUP_PASSWORD);
+  await button(app, 'Continue').click();
+
+  await expect(app.getByText('Part of the app did not load')).toBeVisible();
+});
 
 test('where the browser may clear the vault, Home leads to a backup', async ({ page }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => false));

@@ -12,15 +12,12 @@ export interface BrowserFiles extends Files {
   removeDirectory(): Promise<void>;
 }
 
-/** A folder in the origin's private file system. */
-export function browserFiles(folderName: string): BrowserFiles {
-  let cachedDirectory: FileSystemDirectoryHandle | undefined;
-
+/** A directory in the origin's private file system. */
+export function browserFiles(directoryName: string): BrowserFiles {
+  // The handle is not cached, because clearing site data removes the directory of an open tab.
   async function openDirectory(): Promise<FileSystemDirectoryHandle> {
-    if (cachedDirectory) return cachedDirectory;
     const root = await navigator.storage.getDirectory();
-    cachedDirectory = await root.getDirectoryHandle(folderName, { create: true });
-    return cachedDirectory;
+    return root.getDirectoryHandle(directoryName, { create: true });
   }
 
   return {
@@ -49,8 +46,7 @@ export function browserFiles(folderName: string): BrowserFiles {
     },
     async removeDirectory() {
       const root = await navigator.storage.getDirectory();
-      await root.removeEntry(folderName, { recursive: true }).catch(unlessMissing);
-      cachedDirectory = undefined;
+      await root.removeEntry(directoryName, { recursive: true }).catch(unlessMissing);
     },
   };
 }

@@ -1,7 +1,8 @@
 import { wrap, type Remote } from 'comlink';
+import { VaultError } from '@/model/errors';
 
 interface WorkerClient<Api> {
-  /** Starts the worker if it is not running. Rejects if the worker fails. */
+  /** Starts the worker if it is not running. Rejects with `worker-failed` if the worker fails. */
   call<Result>(request: (api: Remote<Api>) => Promise<Result>): Promise<Result>;
   /** Calls that are still pending never settle. */
   terminate(): void;
@@ -29,8 +30,8 @@ export function createWorkerClient<Api>(startWorker: () => Worker): WorkerClient
         connection ??= connect();
         const { worker, api } = connection;
         // comlink does not listen for this event, so its promise would stay pending.
-        const handleError = ({ message = 'its script did not load' }: ErrorEvent): void =>
-          reject(new Error(`The worker failed: ${message}`));
+        const handleError = ({ message }: ErrorEvent): void =>
+          reject(new VaultError('worker-failed', {}, message));
         worker.addEventListener('error', handleError);
         void request(api)
           .then(resolve, reject)

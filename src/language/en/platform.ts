@@ -46,4 +46,5 @@ export const platform = {
 export const storageErrors: Record<StorageErrorCode, string> = {
   'disk-full': 'This device is out of space. Free some, then try again.',
   'open-in-another-tab': 'The vault is open in another tab.',
+  'worker-failed': 'Part of the app did not load. Check your connection, then try again.',
 };

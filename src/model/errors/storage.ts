@@ -1,1 +1,1 @@
-export type StorageErrorCode = 'disk-full' | 'open-in-another-tab';
+export type StorageErrorCode = 'disk-full' | 'open-in-another-tab' | 'worker-failed';

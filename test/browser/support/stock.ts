@@ -11,11 +11,11 @@ import { DEFAULT_CATEGORIES } from '../../../src/model/category';
 import { pageFacts } from '../../../src/model/pageFacts';
 import { openFileChooser } from './editor';
 
-const PASSWORD = 'tulip-42x';
+export const BACKUP_PASSWORD = 'tulip-42x';
 const MADE = '2020-01-01T00:00:00.000Z';
 const tools = { crypto: nodeCrypto, encoding: nodeEncoding, clock: { now: () => new Date() } };
 
-async function backupOf(entries) {
+export async function createBackupBytes(entries) {
   const files = new Map();
   const pagesOf = (pages = []) =>
     Promise.all(
@@ -59,7 +59,7 @@ async function backupOf(entries) {
       readPage: async ({ id }) => files.get(id).bytes,
       readDerived: async ({ id }) => files.get(id).derived,
     },
-    PASSWORD,
+    BACKUP_PASSWORD,
     { write: async (bytes) => void chunks.push(Buffer.from(bytes)) },
   );
   return Buffer.concat(chunks);
@@ -71,10 +71,10 @@ async function backupOf(entries) {
  */
 export async function stockVault(page: Page, ...entries) {
   const path = join(tmpdir(), `${randomUUID()}.vaultbackup`);
-  await writeFile(path, await backupOf(entries));
+  await writeFile(path, await createBackupBytes(entries));
   const chooser = await openFileChooser(page, 'Restore a backup');
   await chooser.setFiles(path);
-  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await page.getByRole('textbox', { name: 'Password' }).fill(BACKUP_PASSWORD);
   for (const name of ['Continue', 'Merge', 'Done']) {
     await page.getByRole('button', { name, exact: true }).click();
   }
