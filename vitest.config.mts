@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['test/node/**/*.test.ts'],
     globalSetup: ['scripts/build-engine.mjs', 'scripts/build-cli.mjs'],
+    isolate: false,
+    setupFiles: ['test/support/resetBetweenFiles.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs, stripVTControlCharacters } from 'node:util';
 
 import { installWhatIsMissing } from './lib/install.mjs';
@@ -23,12 +24,15 @@ main(async () => {
   const { values } = parseArgs({ options: { quick: { type: 'boolean' } } });
   await installWhatIsMissing();
   const { ALL_STAGES, QUICK_STAGES } = await import('./lib/checks.mjs');
+  const { default: pLimit } = await import('p-limit');
+  // Each step can take a gigabyte of memory.
+  const limit = pLimit(availableParallelism() + 1);
 
   const failed = [];
   for (const stage of values.quick ? QUICK_STAGES : ALL_STAGES) {
     const names = Object.keys(stage);
     console.log(`running ${names.join(', ')}`);
-    const results = await Promise.all(Object.entries(stage).map(passes));
+    const results = await limit.map(Object.entries(stage), passes);
     failed.push(...names.filter((_, index) => !results[index]));
   }
   if (failed.length > 0) throw new Error(`\nFailed: ${failed.join(', ')}.`);

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 
+import buildEngine from '../build-engine.mjs';
 import { buildAll, buildPhoneBundle, buildWebWithAdStandIn } from './builds.mjs';
 import { installChromiumIfMissing } from './installChromium.mjs';
 import { runTool } from './run.mjs';
@@ -26,16 +27,15 @@ export const QUICK_STAGES = [
 ];
 
 export const ALL_STAGES = [
-  {
-    builds: () => buildAll().then(buildWebWithAdStandIn),
-    Chromium: installChromiumIfMissing,
-    types,
-    lint,
-    format,
-  },
+  { 'page engine': buildEngine, Chromium: installChromiumIfMissing },
+  // Longest first, so that the short steps keep every core busy until the end.
   {
     'iOS bundle': () => buildPhoneBundle('ios'),
     'Android bundle': () => buildPhoneBundle('android'),
+    builds: () => buildAll().then(buildWebWithAdStandIn),
+    lint,
+    types,
+    format,
     'unused code': tool('knip', []),
   },
   { 'Node tests': tool('vitest', ['run', workers]) },

@@ -27,11 +27,14 @@ export async function run(command, args, { env, quiet, shell } = {}) {
   return output;
 }
 
+// Compilers allocate many short-lived objects, and spend less time collecting them in a larger heap.
+const LARGER_YOUNG_HEAP = '--max-semi-space-size=64';
+
 /** Runs a package's command through Node itself, which spares Windows a shell and its quoting. */
 export function runTool(name, args, { from = name, ...options } = {}) {
   const { bin } = readJson('node_modules', from, 'package.json');
   const script = join(root, 'node_modules', from, typeof bin === 'string' ? bin : bin[name]);
-  return run(process.execPath, [script, ...args], options);
+  return run(process.execPath, [LARGER_YOUNG_HEAP, script, ...args], options);
 }
 
 /** Ends a script that fails with its message alone: the tool that failed has shown the cause. */

@@ -38,6 +38,8 @@ const TOOLBAR_PAGES = [
   'WebUIOmniboxPopup',
   'WebUIReloadButton',
 ];
+// An idle process that Chromium starts for each new context.
+const SPARE_RENDERER = 'SpareRendererForSitePerProcess';
 
 /** For `chromium.launch`. The camera is Chromium's fake one. */
 export const launchOptions = {
@@ -45,6 +47,6 @@ export const launchOptions = {
   args: [
     '--use-fake-device-for-media-stream',
     '--disable-gpu',
-    `--disable-features=${[...OFF_FOR_PLAYWRIGHT, ...TOOLBAR_PAGES]}`,
+    `--disable-features=${[...OFF_FOR_PLAYWRIGHT, ...TOOLBAR_PAGES, SPARE_RENDERER]}`,
   ],
 } satisfies LaunchOptions;
