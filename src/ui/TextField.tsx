@@ -3,11 +3,12 @@ import {
   Pressable,
   TextInput,
   View,
+  type FocusEvent,
   type StyleProp,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { useAnnouncement } from './focus';
+import { getSelectOnFocusProps, useAnnouncement } from './focus';
 import { memoWithStableHandlers } from './memoWithStableHandlers';
 import { Text, textStyles } from './Text';
 import { makeStyles, radius, space, useColors } from './theme';
@@ -33,6 +34,7 @@ export const TextField = memoWithStableHandlers(function TextField({
   children,
   style,
   ref,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...field
@@ -48,6 +50,11 @@ export const TextField = memoWithStableHandlers(function TextField({
   };
   // No dependency list: in a browser, a change of `multiline` replaces the input element.
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current);
+
+  function handleFocus(event: FocusEvent): void {
+    setFocused(true);
+    onFocus?.(event);
+  }
 
   return (
     <View style={[styles.card, focused && styles.focused, !!error && styles.invalid, style]}>
@@ -71,10 +78,8 @@ export const TextField = memoWithStableHandlers(function TextField({
             {...described}
             {...field}
             ref={input}
-            onFocus={(event) => {
-              setFocused(true);
-              onFocus?.(event);
-            }}
+            onFocus={handleFocus}
+            {...(selectTextOnFocus && getSelectOnFocusProps(handleFocus))}
             onBlur={(event) => {
               setFocused(false);
               onBlur?.(event);

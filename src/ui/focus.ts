@@ -1,5 +1,12 @@
 import { useEffect, type RefObject } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, type View, type ViewProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  type TextInputProps,
+  type View,
+  type ViewProps,
+} from 'react-native';
 
 /** Props that put a view out of reach of touch, keyboard and screen reader. */
 export function outOfReach(covered: boolean): ViewProps {
@@ -9,6 +16,11 @@ export function outOfReach(covered: boolean): ViewProps {
 /** Props that give a control the keys that its role promises. A phone does that by itself. */
 export function roleKeys(_role: ViewProps['role']): ViewProps {
   return {};
+}
+
+/** Props that select an input's text when it gains focus. Takes the input's own focus handler. */
+export function getSelectOnFocusProps(onFocus: TextInputProps['onFocus']): TextInputProps {
+  return { selectTextOnFocus: true, onFocus };
 }
 
 /** Moves focus into a view that has just opened. */

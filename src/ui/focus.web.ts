@@ -2,6 +2,7 @@ import './focus.css';
 import {
   useEffect,
   useState,
+  type FocusEventHandler,
   type HTMLAttributes,
   type KeyboardEvent as ReactKeyboardEvent,
   type RefObject,
@@ -38,6 +39,27 @@ function answerChoiceKey(event: ReactKeyboardEvent<HTMLElement>): void {
     next?.focus();
     next?.click();
   }
+}
+
+/**
+ * react-native-web's `selectTextOnFocus` selects in a timer. On a busy page the timer can fire after
+ * the first keystroke, and the second keystroke then replaces the first.
+ */
+export function getSelectOnFocusProps(
+  onFocus: FocusEventHandler<HTMLInputElement>,
+): HTMLAttributes<HTMLInputElement> {
+  return {
+    onFocus(event) {
+      onFocus(event);
+      const input = event.currentTarget;
+      const valueAtFocus = input.value;
+      input.select();
+      // Safari drops a selection that is made during the focus event.
+      setTimeout(() => {
+        if (document.activeElement === input && input.value === valueAtFocus) input.select();
+      });
+    },
+  };
 }
 
 export function useFocusWithin(view: RefObject<HTMLElement | null>): void {

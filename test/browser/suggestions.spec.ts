@@ -57,6 +57,20 @@ test('reading never replaces an entry, and offers a choice where it is unsure', 
   await expect(expiry(app)).toHaveValue('3 Apr 2031');
 });
 
+test('typing replaces a suggested title, also when timers run late', async ({ app }) => {
+  await button(app, 'Add document').click();
+  await fillForm(app, { files: [await pdf('policy.pdf')] });
+  await expect(expiry(app)).toHaveValue('14 Mar 2031');
+  await app.clock.pauseAt(Date.now() + 60_000);
+
+  await field(app, 'Title').focus();
+  await app.keyboard.type('M');
+  await app.clock.runFor(1);
+  await app.keyboard.type('ine');
+
+  await expect(field(app, 'Title')).toHaveValue('Mine');
+});
+
 test('a date that arrives out of sight is shown beside Save', async ({ app }) => {
   await button(app, 'Add document').click();
   await app.setViewportSize({ width: 390, height: 400 });
