@@ -2,12 +2,21 @@ import { createStore } from 'zustand/vanilla';
 import { fold } from '@/model/fold';
 import type { Page } from '@/model/page';
 import { perVault } from '../perVault';
+import { createTrigramFilter, type TrigramFilter } from '../search/trigramFilter';
 import type { OpenVault } from '../types';
 import { readDerived, type Derived } from './rows';
 
+interface PageText {
+  text: string;
+  folded: string;
+  /** Of `folded`. */
+  trigrams: TrigramFilter;
+  finished: boolean;
+}
+
 /** The text in memory, by `filePath`. `revision` changes as more arrives. */
 export const pageTextsOf = perVault(() => ({
-  texts: new Map<string, { text: string; folded: string; finished: boolean }>(),
+  texts: new Map<string, PageText>(),
   revision: createStore(() => 0),
 }));
 
@@ -18,7 +27,8 @@ export function publishText(
 ): void {
   const { texts, revision } = pageTextsOf(vault);
   const text = sheets.join('\n');
-  texts.set(filePath, { text, folded: fold(text), finished });
+  const folded = fold(text);
+  texts.set(filePath, { text, folded, trigrams: createTrigramFilter(folded), finished });
   revision.setState((count) => count + 1);
 }
 

@@ -5,6 +5,7 @@ import { pageTextsOf } from '../derived/pageText';
 import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
 import { everyEntry, narrows, type Entry } from './fields';
+import { hashTrigrams, mayContainTrigrams } from './trigramFilter';
 
 export interface PageMatch {
   document: Document;
@@ -47,16 +48,18 @@ export async function searchPages(
   const isNarrower =
     last?.entries === entries && last.textRevision === textRevision && narrows(words, last.words);
 
+  const terms = words.map((word) => ({ word, hashes: hashTrigrams(word) }));
   const found: Entry[] = [];
   const matches: PageMatch[] = [];
   function look(entry: Entry): void {
     const { document, text: fields } = entry;
     let line: PageMatch['line'] | undefined;
-    for (const word of words) {
+    for (const { word, hashes } of terms) {
       if (fields.includes(word)) continue;
-      const page = document.pages.find(({ filePath }) =>
-        texts.get(filePath)?.folded.includes(word),
-      );
+      const page = document.pages.find(({ filePath }) => {
+        const text = texts.get(filePath);
+        return text && mayContainTrigrams(text.trigrams, hashes) && text.folded.includes(word);
+      });
       if (!page) return;
       line ??= () =>
         bestLine(
