@@ -1,5 +1,6 @@
 import { proxy, transfer, wrap, type Remote } from 'comlink';
 import type { Bytes } from '@/model/bytes';
+import { transferBytes } from '../../workers/transferBytes';
 import type { JobRunner, Outcome, ReadPiece } from '../jobs';
 import { inLanes } from '../lanes';
 import { pageBlobReading } from './blobReading';
@@ -16,10 +17,7 @@ function startWorker(loadAsset: LoadAsset): JobRunner {
       const read = await current!.readPiece(key, offset);
       return transfer(read, [read.piece.buffer]);
     },
-    async loadAsset(name) {
-      const bytes = await loadAsset(name);
-      return transfer(bytes, [bytes.buffer]);
-    },
+    loadAsset: (name) => loadAsset(name).then(transferBytes),
   };
 
   async function start(): Promise<{ worker: Worker; url: string; engine: Remote<EngineWorker> }> {
