@@ -32,7 +32,7 @@ const HomeList = memo(function HomeList({
   openId,
   isSearchFocused,
 }: HomeListProps): ReactNode {
-  const { sections, subject, narrowed, nothingFound, reasonAt, excerptOf } = homeSections;
+  const { sections, subject, narrowed, nothingFound, reasonAt, getExcerpt } = homeSections;
   return (
     <CardList
       sections={sections}
@@ -42,7 +42,7 @@ const HomeList = memo(function HomeList({
         <HomeRow
           document={document}
           reason={reasonAt(sectionKey, index)}
-          excerpt={excerptOf(document.id)}
+          excerpt={getExcerpt(document)}
           open={document.id === openId}
           replace={openId !== undefined}
         />

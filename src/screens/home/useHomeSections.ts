@@ -18,7 +18,7 @@ export interface HomeSections {
   subject: string;
   nothingFound: boolean;
   reasonAt(sectionKey: string, index: number): string | undefined;
-  excerptOf(documentId: string): string | undefined;
+  getExcerpt(document: Document): string | undefined;
 }
 
 export function useHomeSections(): HomeSections {
@@ -66,7 +66,7 @@ export function useHomeSections(): HomeSections {
         const attention = sectionKey === 'soon' ? soon[index] : undefined;
         return attention && reasonText(attention, today);
       },
-      excerptOf: found.lineOf,
+      getExcerpt: found.getExcerpt,
     };
   }, [overview, found, categories, category, belongsTo, subset, today]);
 }

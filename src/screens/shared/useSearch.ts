@@ -2,8 +2,9 @@ import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Document } from '@/model/document';
 import { pageTextsOf } from '@/vault/derived/pageText';
+import { findExcerpt } from '@/vault/search/excerpt';
 import { prepareSearch, searchFields } from '@/vault/search/fields';
-import { searchPages, type PageMatch } from '@/vault/search/pages';
+import { searchPages } from '@/vault/search/pages';
 import { useSnapshot, useVault } from './vaultContext';
 
 export interface SearchResult {
@@ -12,7 +13,7 @@ export interface SearchResult {
   /** Matches in fields, then matches inside pages. An empty query gives every document. */
   documents: readonly Document[];
   /** The matching line, for a document that was found by its pages. */
-  lineOf(documentId: string): string | undefined;
+  getExcerpt(document: Document): string | undefined;
   /** The pages are still being searched, so it is too early to say that nothing was found. */
   searching: boolean;
 }
@@ -20,7 +21,7 @@ export interface SearchResult {
 interface Found {
   query: string;
   inFields: readonly Document[];
-  inPages?: PageMatch[];
+  inPages?: Document[];
   isPartial?: boolean;
 }
 
@@ -42,7 +43,7 @@ export function useSearch(query: string): SearchResult {
       await prepareSearch(vault);
       const inFields = searchFields(vault, query);
       // If the pages take longer than one slice, the matches so far are drawn first.
-      let matchesSoFar: readonly PageMatch[] = [];
+      let matchesSoFar: readonly Document[] = [];
       const partialResultTimer = setTimeout(() => {
         const partial = { query, inFields, inPages: [...matchesSoFar], isPartial: true };
         show((last) => (last?.query === query ? last : partial));
@@ -61,11 +62,10 @@ export function useSearch(query: string): SearchResult {
 
   return useMemo(() => {
     const { query = '', inFields = all, inPages, isPartial = false } = found ?? {};
-    const byId = new Map(inPages?.map((match) => [match.document.id, match]));
     return {
       query,
-      documents: inPages?.length ? inFields.concat(inPages.map((each) => each.document)) : inFields,
-      lineOf: (documentId) => byId.get(documentId)?.line(),
+      documents: inPages?.length ? inFields.concat(inPages) : inFields,
+      getExcerpt: (document) => findExcerpt(vault, document, query),
       searching: isPartial,
     };
   }, [all, found]);

@@ -2,21 +2,20 @@ import { createStore } from 'zustand/vanilla';
 import { fold } from '@/model/fold';
 import type { Page } from '@/model/page';
 import { perVault } from '../perVault';
-import { createTrigramFilter, type TrigramFilter } from '../search/trigramFilter';
+import { createSubstringIndex } from '../search/substringIndex';
 import type { OpenVault } from '../types';
 import { readDerived, type Derived } from './rows';
 
-interface PageText {
+export interface PageText {
   text: string;
   folded: string;
-  /** Of `folded`. */
-  trigrams: TrigramFilter;
   finished: boolean;
 }
 
 /** The text in memory, by `filePath`. `revision` changes as more arrives. */
 export const pageTextsOf = perVault(() => ({
   texts: new Map<string, PageText>(),
+  foldedTexts: createSubstringIndex(),
   revision: createStore(() => 0),
 }));
 
@@ -25,10 +24,11 @@ export function publishText(
   { filePath }: Page,
   { sheets, finished }: Derived['text'],
 ): void {
-  const { texts, revision } = pageTextsOf(vault);
+  const { texts, foldedTexts, revision } = pageTextsOf(vault);
   const text = sheets.join('\n');
   const folded = fold(text);
-  texts.set(filePath, { text, folded, trigrams: createTrigramFilter(folded), finished });
+  texts.set(filePath, { text, folded, finished });
+  foldedTexts.setText(foldedTexts.getSlot(filePath), folded);
   revision.setState((count) => count + 1);
 }
 

@@ -3,14 +3,17 @@ import { categoryWithId, type Category } from '@/model/category';
 import type { Document, EarlierVersion } from '@/model/document';
 import { currentTerm } from '@/model/expiry';
 import { fold, searchWords } from '@/model/fold';
-import { perVault } from '../perVault';
 import { mapInSlices } from '@/model/slices';
+import { pageTextsOf } from '../derived/pageText';
+import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
 
 /** A document beside the folded text of all its fields. */
 export interface Entry {
   document: Document;
   text: string;
+  /** The slots of its pages in the index of page text. */
+  pageSlots: number[];
 }
 
 interface Index {
@@ -57,14 +60,14 @@ export function narrows(words: string[], lastWords: string[]): boolean {
 export async function prepareSearch(vault: OpenVault): Promise<void> {
   const { documents } = vault.snapshot.getState();
   if (currentIndex(vault).documents === documents) return;
-  await mapInSlices(documents, (document) => entryFor(vault, currentIndex(vault), document));
+  await mapInSlices(documents, (document) => getEntry(vault, document));
 }
 
 export function everyEntry(vault: OpenVault): Entry[] {
   const index = currentIndex(vault);
   const { documents } = vault.snapshot.getState();
   if (index.documents !== documents) {
-    index.entries = documents.map((document) => entryFor(vault, index, document));
+    index.entries = documents.map((document) => getEntry(vault, document, index));
     index.documents = documents;
     index.last = undefined;
   }
@@ -88,10 +91,15 @@ function currentIndex(vault: OpenVault): Index {
   return index;
 }
 
-function entryFor(vault: OpenVault, index: Index, document: Document): Entry {
+export function getEntry(vault: OpenVault, document: Document, index = currentIndex(vault)): Entry {
   let entry = index.known.get(document);
   if (!entry) {
-    entry = { document, text: fold(fieldsOf(vault, index, document).filter(Boolean).join('\n')) };
+    const { foldedTexts } = pageTextsOf(vault);
+    entry = {
+      document,
+      text: fold(fieldsOf(vault, index, document).filter(Boolean).join('\n')),
+      pageSlots: document.pages.map(({ filePath }) => foldedTexts.getSlot(filePath)),
+    };
     index.known.set(document, entry);
   }
   return entry;

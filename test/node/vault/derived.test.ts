@@ -2,6 +2,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { nodeEngine } from '@/device/engine/node';
 import { thumbnailOf } from '@/vault/derived/thumbnails';
 import { eraseDocuments } from '@/vault/documents';
+import { findExcerpt } from '@/vault/search/excerpt';
 import { searchPages } from '@/vault/search/pages';
 import { startUpkeep } from '@/vault/upkeep';
 import { backupBytes, importBytes } from '../../support/backups';
@@ -19,7 +20,9 @@ const engine = nodeEngine();
 afterAll(() => engine.forget());
 
 const found = async (vault, query) =>
-  (await searchPages(vault, query)).map(({ document, line }) => `${document.title}: ${line()}`);
+  (await searchPages(vault, query)).map(
+    (document) => `${document.title}: ${findExcerpt(vault, document, query)}`,
+  );
 
 test('pages saved while the engine was dead are read later, once, and can be searched', async () => {
   const device = testDevice();
