@@ -6,22 +6,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  SectionList,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/language';
 import { SectionHeading, space } from '@/ui';
 import { CardCell, type RowRenderer } from './CardCell';
 import { FastScrollContext, useFastScroll } from './fastScroll';
+import { VirtualList, type VirtualListHandle } from './VirtualList';
 
 /** The height of a row without extra lines, with its divider. */
-const MIN_CELL_HEIGHT = 76;
-const ROW_COUNT_BEFORE_LAYOUT = 12;
+const TYPICAL_CELL_HEIGHT = 76;
 
 export interface CardSection<Item> {
   key: string;
@@ -43,7 +36,7 @@ interface CardListProps<Item> {
 
 /**
  * A virtual list whose sections look like cards. It does not recycle rows as FlashList does,
- * because in a browser that would shuffle the order in which keys and screen readers meet them.
+ * because that would shuffle the order in which keys and screen readers meet them.
  */
 export function CardList<Item extends { id: string }>({
   sections,
@@ -53,64 +46,75 @@ export function CardList<Item extends { id: string }>({
   header,
   footer,
 }: CardListProps<Item>): ReactNode {
-  const list = useRef<SectionList<Item, CardSection<Item>>>(null);
+  const list = useRef<VirtualListHandle>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const [viewportRowCount, setViewportRowCount] = useState(ROW_COUNT_BEFORE_LAYOUT);
   const { isFastScrolling, trackScroll } = useFastScroll();
+  const listedSections = sections.filter(({ data }) => data.length > 0);
 
   const scrollToTop = useEffectEvent(() => {
-    // In a browser, scrollTo forces a layout in the task that rendered the rows.
-    if (isScrolled) list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    // In a browser, scrolling forces a layout in the task that rendered the rows.
+    if (isScrolled) list.current?.scrollToTop();
   });
   useEffect(() => scrollToTop(), [subject]);
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // In a browser, the height is 0 while another screen covers the list.
-    if (layout.height > 0) setViewportRowCount(Math.ceil(layout.height / MIN_CELL_HEIGHT));
+  function handleScroll(offset: number, timestampMs: number): void {
+    setIsScrolled(offset > 0);
+    trackScroll(offset, timestampMs);
   }
 
-  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const offset = event.nativeEvent.contentOffset.y;
-    setIsScrolled(offset > 0);
-    trackScroll(offset, event.timeStamp);
+  function getKey(listIndex: number): string {
+    const { section, rowIndex, item } = locateCell(listedSections, listIndex);
+    // A keystroke can replace every row of a filtered list. Index keys update them in place.
+    return `${section.key}:${item && !subject ? item.id : rowIndex}`;
+  }
+
+  function renderCell(listIndex: number): ReactElement {
+    const { section, rowIndex, item } = locateCell(listedSections, listIndex);
+    const { key, title, data } = section;
+    return item ? (
+      <CardCell
+        item={item}
+        sectionKey={key}
+        index={rowIndex}
+        isLast={rowIndex === data.length - 1}
+        renderRow={renderRow}
+      />
+    ) : (
+      <View style={styles.heading}>
+        {!!title && <SectionHeading title={title} note={formatNumber(data.length)} />}
+      </View>
+    );
   }
 
   return (
     <FastScrollContext value={isFastScrolling}>
-      <SectionList<Item, CardSection<Item>>
+      <VirtualList
         ref={list}
-        sections={sections.filter(({ data }) => data.length > 0)}
-        // A keystroke can replace every row of a filtered list. Index keys update them in place.
-        keyExtractor={(item, index) => (subject ? String(index) : item.id)}
-        renderSectionHeader={({ section: { title, data } }) => (
-          <View style={styles.heading}>
-            {!!title && <SectionHeading title={title} note={formatNumber(data.length)} />}
-          </View>
-        )}
-        renderItem={({ item, index, section }) => (
-          <CardCell
-            item={item}
-            sectionKey={section.key}
-            index={index}
-            isLast={index === section.data.length - 1}
-            renderRow={renderRow}
-          />
-        )}
-        onLayout={handleLayout}
+        count={listedSections.reduce((count, { data }) => count + 1 + data.length, 0)}
+        getKey={getKey}
+        renderItem={renderCell}
+        typicalItemHeight={TYPICAL_CELL_HEIGHT}
+        skipOverscan={skipOverscan && !isScrolled}
+        header={header}
+        footer={footer}
         onScroll={handleScroll}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        // These rows stay mounted, so a keystroke renders them even if the keyboard covers them.
-        initialNumToRender={viewportRowCount}
-        maxToRenderPerBatch={6}
-        updateCellsBatchingPeriod={16}
-        windowSize={skipOverscan && !isScrolled ? 1 : 5}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentStyle={styles.content}
       />
     </FastScrollContext>
   );
+}
+
+/** Each section is a heading followed by its rows. The heading has `rowIndex` -1 and no `item`. */
+function locateCell<Item>(
+  sections: CardSection<Item>[],
+  listIndex: number,
+): { section: CardSection<Item>; rowIndex: number; item?: Item } {
+  let rowIndex = listIndex - 1;
+  for (const section of sections) {
+    if (rowIndex < section.data.length) return { section, rowIndex, item: section.data[rowIndex] };
+    rowIndex -= 1 + section.data.length;
+  }
+  throw new RangeError(`listIndex ${listIndex} is past the last section`);
 }
 
 const styles = StyleSheet.create({

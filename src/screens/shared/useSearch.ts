@@ -68,5 +68,5 @@ export function useSearch(query: string): SearchResult {
       getExcerpt: (document) => findExcerpt(vault, document, query),
       searching: isPartial,
     };
-  }, [all, found]);
+  }, [vault, all, found]);
 }

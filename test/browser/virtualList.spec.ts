@@ -1,0 +1,48 @@
+import { button, field } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { row } from './support/home';
+import { openRow, stockVault } from './support/stock';
+
+const RECEIPTS = Array.from({ length: 200 }, (_, index) => ({
+  title: `Receipt ${index}.`,
+  createdAt: new Date(Date.UTC(2019, 0, -index)).toISOString(),
+  expiryDate: new Date(Date.UTC(2027, 4, index)).toISOString().slice(0, 10),
+}));
+
+async function scrollByWheel(page, deltaY) {
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, deltaY);
+}
+
+test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-07T10:24Z'));
+test.beforeEach(({ app }) => stockVault(app, ...RECEIPTS));
+
+test('one long scroll reaches the last rows', async ({ app }) => {
+  await expect(row(app, 'Receipt 0.')).toBeVisible();
+
+  await scrollByWheel(app, 100_000);
+
+  await expect(row(app, 'Receipt 197.')).toBeInViewport();
+});
+
+test('the Tab key visits the rows in order beyond the first screen', async ({ app }) => {
+  await field(app, 'Search').focus();
+  await row(app, 'Receipt 0.').focus();
+
+  for (let index = 1; index <= 25; index += 1) {
+    await app.keyboard.press('Tab');
+    await expect(row(app, `Receipt ${index}.`)).toBeFocused();
+  }
+});
+
+test('a list below a tall header keeps its position and focus after Back', async ({ app }) => {
+  await button(app, 'Year ahead').click();
+  await expect(field(app, 'Search')).toBeHidden();
+  await scrollByWheel(app, 100_000);
+  await openRow(app, 'Receipt 195.');
+
+  await app.goBack();
+
+  await expect(row(app, 'Receipt 195.')).toBeInViewport();
+  await expect(row(app, 'Receipt 195.')).toBeFocused();
+});
