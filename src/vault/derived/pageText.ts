@@ -4,7 +4,7 @@ import type { Page } from '@/model/page';
 import { perVault } from '../perVault';
 import { createSubstringIndex } from '../search/substringIndex';
 import type { OpenVault } from '../types';
-import { readDerived, type Derived } from './rows';
+import { forEachDerived, type Derived } from './rows';
 
 export interface PageText {
   text: string;
@@ -19,21 +19,31 @@ export const pageTextsOf = perVault(() => ({
   revision: createStore(() => 0),
 }));
 
-export function publishText(
+function indexText(
   vault: OpenVault,
   { filePath }: Page,
   { sheets, finished }: Derived['text'],
 ): void {
-  const { texts, foldedTexts, revision } = pageTextsOf(vault);
+  const { texts, foldedTexts } = pageTextsOf(vault);
   const text = sheets.join('\n');
   const folded = fold(text);
   texts.set(filePath, { text, folded, finished });
   foldedTexts.setText(foldedTexts.getSlot(filePath), folded);
-  revision.setState((count) => count + 1);
 }
 
-export async function loadPageText(vault: OpenVault, page: Page): Promise<void> {
-  if (pageTextsOf(vault).texts.has(page.filePath)) return;
-  const stored = await readDerived(vault, 'text', page.filePath);
-  if (stored) publishText(vault, page, stored);
+export function publishText(vault: OpenVault, page: Page, text: Derived['text']): void {
+  indexText(vault, page, text);
+  pageTextsOf(vault).revision.setState((count) => count + 1);
+}
+
+/** Changes `revision` only once, because each change restarts the search on screen. */
+export async function loadPageTexts(vault: OpenVault, pages: readonly Page[]): Promise<void> {
+  const { texts, revision } = pageTextsOf(vault);
+  const isMissing = ({ filePath }: Page): boolean => !texts.has(filePath);
+  const countBefore = texts.size;
+  await forEachDerived(vault, 'text', pages.filter(isMissing), (page, text) => {
+    // The page can be read further during a pause.
+    if (isMissing(page)) indexText(vault, page, text);
+  });
+  revision.setState((count) => count + texts.size - countBefore);
 }

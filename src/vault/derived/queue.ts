@@ -2,7 +2,7 @@ import type { Document } from '@/model/document';
 import { pause, slicesOf } from '@/model/slices';
 import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
-import { loadPageText, pageTextsOf } from './pageText';
+import { loadPageTexts, pageTextsOf } from './pageText';
 import { readPageText } from './readPageText';
 import { filesLacking } from './rows';
 import { makeThumbnail } from './thumbnails';
@@ -70,7 +70,7 @@ async function loadAndListMissing(
     const theirPages = slice.flatMap((document) => document.pages);
     const undrawn = await filesLacking(vault, 'thumbnail', theirPages);
     const unread = await filesLacking(vault, 'text', theirPages);
-    await Promise.all(theirPages.map((page) => loadPageText(vault, page)));
+    await loadPageTexts(vault, theirPages);
     for (const { id: documentId, pages } of slice) {
       if (pages[0] && undrawn.has(pages[0].filePath))
         toDraw.push({ make: 'thumbnail', documentId });

@@ -2,6 +2,7 @@ import { everyPage } from '@/model/document';
 import { hasCode } from '@/model/errors';
 import { appearanceOf, type Page } from '@/model/page';
 import type { Database } from '@/model/ports/storage';
+import { pauseIfDue } from '@/model/slices';
 import { perVault } from '../perVault';
 import { forRows, sharingTurns, transact, type Statement } from '../storage/store';
 import type { OpenVault } from '../types';
@@ -85,15 +86,47 @@ const lookUpOf = perVault(({ store }) =>
   }),
 );
 
+async function readSealed(
+  vault: OpenVault,
+  kind: Kind,
+  filePath: string,
+): Promise<string | undefined> {
+  return (await lookUpOf(vault)([kind, filePath])).get(labelOf(kind, filePath));
+}
+
+async function openDerived<K extends Kind>(
+  vault: OpenVault,
+  kind: K,
+  filePath: string,
+  sealed: string | undefined,
+): Promise<Derived[K] | undefined> {
+  return sealed ? vault.sealer.openValue(labelOf(kind, filePath), sealed) : undefined;
+}
+
 /** Nothing where it is missing or damaged. */
 export async function readDerived<K extends Kind>(
   vault: OpenVault,
   kind: K,
   filePath: string,
 ): Promise<Derived[K] | undefined> {
-  const label = labelOf(kind, filePath);
-  const sealed = (await lookUpOf(vault)([kind, filePath])).get(label);
-  return sealed ? vault.sealer.openValue(label, sealed) : undefined;
+  return openDerived(vault, kind, filePath, await readSealed(vault, kind, filePath));
+}
+
+/** Like `readDerived` for each page, with one query. It pauses while it decrypts. */
+export async function forEachDerived<K extends Kind>(
+  vault: OpenVault,
+  kind: K,
+  pages: readonly Page[],
+  visit: (page: Page, value: Derived[K]) => void,
+): Promise<void> {
+  const rows = await Promise.all(
+    pages.map(async (page) => ({ page, sealed: await readSealed(vault, kind, page.filePath) })),
+  );
+  for (const { page, sealed } of rows) {
+    await pauseIfDue();
+    const value = await openDerived(vault, kind, page.filePath, sealed);
+    if (value) visit(page, value);
+  }
 }
 
 /** Stores nothing, and returns false, if the page changed or the vault locked in the meantime. */
