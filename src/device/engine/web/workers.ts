@@ -21,7 +21,9 @@ function startWorker(loadAsset: LoadAsset): JobRunner {
   };
 
   async function start(): Promise<{ worker: Worker; url: string; engine: Remote<EngineWorker> }> {
-    const scripts = await Promise.all(['libheif.js', 'worker.js'].map(loadAsset));
+    // A Blob for each script spreads the copying over two tasks.
+    const loadScript = async (name: string): Promise<Blob> => new Blob([await loadAsset(name)]);
+    const scripts = await Promise.all(['libheif.js', 'worker.js'].map(loadScript));
     // A worker made from a blob starts under file://, and keeps the page's security policy.
     const url = URL.createObjectURL(new Blob(scripts, { type: 'text/javascript' }));
     const worker = new Worker(url);
