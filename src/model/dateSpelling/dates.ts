@@ -185,7 +185,7 @@ const PADDING = new RegExp(
  */
 export function readDateValue(value: string, today: CalendarDate): DateReading[] {
   const trimmed = value.trim();
-  if (trimmed.length > LONGEST_VALUE) return [];
+  if (trimmed === '' || trimmed.length > LONGEST_VALUE) return [];
   const text = plainText(trimmed).replace(TIME_OF_DAY, '');
   const [date] = findDates(text, today);
   if (!date) return [];

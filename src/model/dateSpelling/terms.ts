@@ -73,5 +73,6 @@ export function findUnitLabels(text: string): (Span & Pick<Period, 'unit'>)[] {
 /** The length of time that one whole value gives, such as "24 months" or "zwei Jahre". */
 export function readTermValue(value: string): Period | undefined {
   const text = plainText(value).trim().replace(/\.$/, '');
+  if (text === '') return undefined;
   return findTerms(text).find(({ start, end }) => start === 0 && end === text.length)?.term;
 }

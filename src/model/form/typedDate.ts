@@ -10,7 +10,6 @@ export const NO_DATE: TypedDate = { text: '' };
 export function meaningsOf(typed: TypedDate, today: CalendarDate): CalendarDate[] {
   if ('date' in typed) return [typed.date];
   const text = typed.text.trim();
-  if (text === '') return [];
   // Reading doubts a year that is far off. Written in full like this, it is meant.
   return isCalendarDate(text) ? [text] : readDateValue(text, today).map(({ date }) => date);
 }

@@ -40,7 +40,7 @@ export const DateField = memoWithStableHandlers(function DateField({
   const picker = useRef<DatePickerHandle>(null);
   const date = dateOf(value, today);
   const typed = 'text' in value;
-  const choices = typed && value.text !== '' && !date ? choicesFor(value.text, today) : [];
+  const choices = typed && !date ? choicesFor(value.text, today) : [];
   const spelledOut = typed && date && joinFacts(formatDate(date, 'long'), hint);
 
   return (
