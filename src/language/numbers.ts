@@ -17,7 +17,11 @@ export function formatNumber(value: number, maximumFractionDigits = 0): string {
 
 /** Takes a share from 0 to 1. */
 export function formatPercent(share: number): string {
-  return share.toLocaleString(currentLocale(), { style: 'percent' });
+  const formatter = getCachedFormatter(
+    'percent',
+    () => new Intl.NumberFormat(currentLocale(), { style: 'percent' }),
+  );
+  return formatter.format(share);
 }
 
 export function formatFileSize(bytes: number): string {
