@@ -4,7 +4,7 @@ import { VaultError } from './errors';
 import { fileTypeOf } from './fileType';
 import { MAX_FILE_BYTES, type IncomingFile, type Page } from './page';
 import type { StoragePorts } from './ports/storage';
-import { pauseIfDue } from './slices';
+import { forEachByteSlice } from './slices';
 
 /** What a page's own bytes say about it. */
 export type PageFacts = Pick<Page, 'kind' | 'mime' | 'sizeBytes' | 'crc32' | 'sha256'>;
@@ -15,7 +15,7 @@ type Tools = Pick<StoragePorts, 'crypto'>;
 export async function pageFacts(tools: Tools, name: string, bytes: Bytes): Promise<PageFacts> {
   checkSize(name, bytes.length);
   const type = fileTypeOf(name, bytes);
-  const [sha256, crc] = await Promise.all([tools.crypto.sha256(bytes), checksum(bytes)]);
+  const [sha256, crc] = await Promise.all([tools.crypto.sha256(bytes), computeCrc32(bytes)]);
   return { ...type, sizeBytes: bytes.length, crc32: crc, sha256 };
 }
 
@@ -40,11 +40,8 @@ function checkSize(name: string, size: number): void {
 const SLICE_BYTES = 64 * 1024;
 
 /** A phone needs about 100 ms a megabyte for this, so it runs in slices. */
-export async function checksum(bytes: Bytes): Promise<number> {
+export async function computeCrc32(bytes: Bytes): Promise<number> {
   let crc = 0;
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    if (start > 0) await pauseIfDue();
-    crc = crc32(bytes.subarray(start, start + SLICE_BYTES), crc);
-  }
+  await forEachByteSlice(bytes, SLICE_BYTES, (slice) => (crc = crc32(slice, crc)));
   return crc >>> 0;
 }

@@ -1,4 +1,5 @@
 import { unstable_LowPriority, unstable_now, unstable_scheduleCallback } from 'scheduler';
+import type { Bytes } from './bytes';
 
 const SLICE_MILLISECONDS = 8;
 const ITEMS_AT_ONCE = 25;
@@ -55,6 +56,17 @@ export async function forEachInSlices<Item>(
   for (const [index, slice] of slicesOf(items, ITEMS_AT_ONCE).entries()) {
     if (index > 0) await pauseIfDue();
     slice.forEach(visit);
+  }
+}
+
+export async function forEachByteSlice(
+  bytes: Bytes,
+  sliceLength: number,
+  visit: (slice: Bytes, offset: number) => unknown,
+): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += sliceLength) {
+    if (offset > 0) await pauseIfDue();
+    visit(bytes.subarray(offset, offset + sliceLength), offset);
   }
 }
 

@@ -12,7 +12,7 @@ import {
 
 import { MEGABYTE, type Bytes } from '@/model/bytes';
 import type { Cipher, Crypto } from '@/model/ports/storage';
-import { pauseIfDue } from '@/model/slices';
+import { forEachByteSlice } from '@/model/slices';
 
 const ALGORITHM = 'aes-256-gcm';
 const TAG_BYTES = 16;
@@ -22,15 +22,10 @@ function asBuffer(bytes: Bytes): Buffer {
 }
 
 // The library ciphers on the JavaScript thread, so a large page pauses to let the screen answer.
-async function feed(
-  native: NativeCipher | NativeDecipher,
-  input: Bytes,
-  output: Bytes,
-): Promise<void> {
-  for (let offset = 0; offset < input.length; offset += MEGABYTE) {
-    if (offset > 0) await pauseIfDue();
-    output.set(native.update(asBuffer(input.subarray(offset, offset + MEGABYTE))), offset);
-  }
+function feed(native: NativeCipher | NativeDecipher, input: Bytes, output: Bytes): Promise<void> {
+  return forEachByteSlice(input, MEGABYTE, (slice, offset) =>
+    output.set(native.update(asBuffer(slice)), offset),
+  );
 }
 
 async function cipher(rawKey: Bytes): Promise<Cipher> {
@@ -73,10 +68,7 @@ export const deviceCrypto: Crypto = {
     }),
   async sha256(bytes) {
     const hash = createHash('sha256');
-    for (let offset = 0; offset < bytes.length; offset += MEGABYTE) {
-      if (offset > 0) await pauseIfDue();
-      hash.update(asBuffer(bytes.subarray(offset, offset + MEGABYTE)));
-    }
+    await forEachByteSlice(bytes, MEGABYTE, (slice) => hash.update(asBuffer(slice)));
     return hash.digest('hex');
   },
 };

@@ -5,7 +5,6 @@ import { concatBytesInSlices } from '@/model/concatBytesInSlices';
 import type { Cipher } from '@/model/ports/storage';
 import type { ByteSink, ByteSource } from '@/model/ports/transfer';
 import { pauseIfDue } from '@/model/slices';
-import { joinBytes } from '../joinBytes';
 import { damaged } from './damage';
 import type { Header } from './header';
 
@@ -87,6 +86,11 @@ const MOST_CHUNKS_TO_A_BLOCK = 256;
 const MAX_CACHED_BYTES = 10 * MEGABYTE;
 const MAX_CONCURRENT_BLOCK_READS = 4;
 
+/** Returns a single piece without copying it. */
+async function joinPieces(pieces: Bytes[]): Promise<Bytes> {
+  return pieces.length === 1 ? pieces[0]! : concatBytesInSlices(pieces);
+}
+
 /**
  * The plain bytes of a backup's body, at any offset. It works in *blocks* of about a megabyte, so
  * that small chunks don't each cost a read.
@@ -124,7 +128,7 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
       ),
     );
     checked[block] = 1;
-    return joinBytes(chunks);
+    return joinPieces(chunks);
   }
 
   function getBlock(blockIndex: number): Promise<Bytes> {
@@ -147,8 +151,7 @@ export function openChunks(header: Header, cipher: Cipher, file: ByteSource): Op
       const from = Math.max(0, offset - start);
       slices.push(getBlock(start / blockSize).then((block) => block.subarray(from, end - start)));
     }
-    const pieces = await Promise.all(slices);
-    return pieces.length === 1 ? (pieces[0] as Bytes) : concatBytesInSlices(pieces);
+    return joinPieces(await Promise.all(slices));
   }
 
   let nextToCheck = 0;

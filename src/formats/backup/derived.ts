@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import type { Collection, DerivedFromPage } from '@/model/collection';
-import { checksum } from '@/model/pageFacts';
+import { computeCrc32 } from '@/model/pageFacts';
 import { forEachInSlices } from '@/model/slices';
 import type { ZipEntry } from '../zip/readZip';
 import type { ZipWriter } from '../zip/writeZip';
@@ -22,11 +22,11 @@ export async function addDerived(
   derived: DerivedFromPage,
 ): Promise<void> {
   const bytes = encoding.encodeUtf8(JSON.stringify(derived));
-  await zip.add(pathBeside(filePath), bytes, await checksum(bytes));
+  await zip.add(pathBeside(filePath), bytes, await computeCrc32(bytes));
 }
 
 /** An entry that is too large or malformed counts as absent, since a vault can make it again. */
-export async function derivedIn(
+export async function createDerivedReader(
   { encoding }: BackupTools,
   entries: ReadonlyMap<string, ZipEntry>,
   files: readonly FileRecord[],

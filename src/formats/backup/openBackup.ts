@@ -5,13 +5,13 @@ import type { Document } from '@/model/document';
 import { hasCode } from '@/model/errors';
 import { matchCategories } from '@/model/matchCategories';
 import { checkPages, type Page } from '@/model/page';
-import { checksum } from '@/model/pageFacts';
+import { computeCrc32 } from '@/model/pageFacts';
 import type { ByteSource } from '@/model/ports/transfer';
 import { forEachInSlices, mapInSlices } from '@/model/slices';
 import { readZip, type ZipEntry } from '../zip/readZip';
 import { openChunks } from './chunks';
 import { damaged } from './damage';
-import { derivedIn } from './derived';
+import { createDerivedReader } from './derived';
 import { cipherFor, readHeader, type BackupTools } from './header';
 import { checkLimit, checkPageLimits } from './limits';
 import { validateRecords, type FileRecord, type PageRecord, type Records } from './records';
@@ -96,7 +96,7 @@ export async function openBackup(
     partial: records.partial,
     readPage: (page) => read(page.filePath),
     authenticate: checksLater ? authenticate : undefined,
-    ...(await derivedIn(tools, entries, files)),
+    ...(await createDerivedReader(tools, entries, files)),
   };
 }
 
@@ -121,7 +121,7 @@ async function completeChecksums(
 ): Promise<boolean> {
   if (hasChecksums({ record, entry })) return false;
   const bytes = await entry.read().catch(asDamage);
-  [record.sha256, record.crc32] = await Promise.all([crypto.sha256(bytes), checksum(bytes)]);
+  [record.sha256, record.crc32] = await Promise.all([crypto.sha256(bytes), computeCrc32(bytes)]);
   if (record.crc32 !== entry.crc32) throw damaged(`${record.filePath} fails its CRC-32`);
   return true;
 }

@@ -5,7 +5,7 @@ import { everyPage, type Document } from '@/model/document';
 import { hasCode, VaultError } from '@/model/errors';
 import { extensionOf } from '@/model/fileName';
 import type { Page } from '@/model/page';
-import { checksum } from '@/model/pageFacts';
+import { computeCrc32 } from '@/model/pageFacts';
 import type { ByteSink } from '@/model/ports/transfer';
 import { mapInSlices } from '@/model/slices';
 import { createZipWriter } from '../zip/writeZip';
@@ -70,7 +70,7 @@ export async function writeBackup(
   // The records come last, when it is known which pages went in.
   const records = await encodeRecords(tools.encoding, await recordsOf(collection, paths));
   checkLimit('recordsBytes', records.length);
-  await zip.add(RECORDS_PATH, records, await checksum(records));
+  await zip.add(RECORDS_PATH, records, await computeCrc32(records));
   await zip.finish();
   await body.finish();
 

@@ -1,6 +1,6 @@
 import { forEachPage, type Collection, type Watch } from '@/model/collection';
 import { hasCode } from '@/model/errors';
-import { checksum } from '@/model/pageFacts';
+import { computeCrc32 } from '@/model/pageFacts';
 import type { ByteSink } from '@/model/ports/transfer';
 import type { BackupTools } from '../backup/header';
 import { createZipWriter } from '../zip/writeZip';
@@ -27,7 +27,7 @@ export async function writeExport(
       bytes ? zip.add(path, bytes, crc32) : void damaged.push(path),
   );
   const indexBytes = encoding.encodeUtf8(index);
-  await zip.add(INDEX_NAME, indexBytes, await checksum(indexBytes));
+  await zip.add(INDEX_NAME, indexBytes, await computeCrc32(indexBytes));
   await zip.finish();
   return damaged;
 }

@@ -2,7 +2,6 @@ import type { Bytes } from '@/model/bytes';
 import { concatBytesInSlices } from '@/model/concatBytesInSlices';
 import type { Encoding } from '@/model/ports/storage';
 import type { ByteSink } from '@/model/ports/transfer';
-import { joinBytes } from '../joinBytes';
 
 // Stored entries only, after PKWARE's APPNOTE, section 4.3. zip.js's writer keeps about 10 KB for
 // each entry and builds its directory in one long task, which is too much at 10,000 documents.
@@ -52,23 +51,24 @@ export function createZipWriter(encoding: Encoding, sink: ByteSink, modified: Da
       const name = encoding.encodeUtf8(path);
       const size = u32(bytes.length);
       const facts = [UTF8_NAME, STORED, ...time, u32(crc32), size, size, u16(name.length)];
-      directory.push(directoryEntry(facts, name, offset));
-      await write(joinBytes([pack(SIGNATURE.entry, NEEDS_PLAIN, ...facts, u16(0)), name]));
+      directory.push(await encodeDirectoryEntry(facts, name, offset));
+      const header = pack(SIGNATURE.entry, NEEDS_PLAIN, ...facts, u16(0));
+      await write(await concatBytesInSlices([header, name]));
       await write(bytes);
     },
     async finish() {
       const start = offset;
       await write(await concatBytesInSlices(directory));
-      await write(ending(directory.length, start, offset - start));
+      await write(await encodeEndRecords(directory.length, start, offset - start));
     },
   };
 }
 
-function directoryEntry(facts: Field[], name: Bytes, offset: number): Bytes {
+function encodeDirectoryEntry(facts: Field[], name: Bytes, offset: number): Promise<Bytes> {
   const far = offset >= MAX_32;
   const extra = far ? pack(ZIP64_EXTRA, u16(8), u64(offset)) : pack();
   const noCommentDiskOrHints = [u16(0), u16(0), u16(0)];
-  return joinBytes([
+  return concatBytesInSlices([
     pack(SIGNATURE.directoryEntry, MADE_ON_UNIX, far ? NEEDS_ZIP64 : NEEDS_PLAIN, ...facts),
     pack(u16(extra.length), ...noCommentDiskOrHints, OWNER_ONLY_FILE, u32(far ? MAX_32 : offset)),
     name,
@@ -76,7 +76,7 @@ function directoryEntry(facts: Field[], name: Bytes, offset: number): Bytes {
   ]);
 }
 
-function ending(entries: number, start: number, size: number): Bytes {
+async function encodeEndRecords(entries: number, start: number, size: number): Promise<Bytes> {
   const count = u16(Math.min(entries, MAX_16));
   const place = [u32(size), u32(Math.min(start, MAX_32))];
   const end = pack(SIGNATURE.end, u16(0), u16(0), count, count, ...place, u16(0));
@@ -85,7 +85,7 @@ function ending(entries: number, start: number, size: number): Bytes {
   const totals = [u64(entries), u64(entries), u64(size), u64(start)];
   const end64 = pack(MADE_ON_UNIX, NEEDS_ZIP64, u32(0), u32(0), ...totals);
   const locator = pack(SIGNATURE.end64Locator, u32(0), u64(start + size), u32(1));
-  return joinBytes([pack(SIGNATURE.end64, u64(end64.length)), end64, locator, end]);
+  return concatBytesInSlices([pack(SIGNATURE.end64, u64(end64.length)), end64, locator, end]);
 }
 
 /** Little-endian. */

@@ -4,7 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { nodeCrypto } from '@/device/storage/crypto.node';
 import { fileTypeOf } from '@/model/fileType';
 import { MAX_FILE_BYTES } from '@/model/page';
-import { checksum, pageFacts, readIncoming } from '@/model/pageFacts';
+import { computeCrc32, pageFacts, readIncoming } from '@/model/pageFacts';
 import { titleFromFileName } from '@/model/titleFromFileName';
 import { drawPaper, makePdf, makePhoto } from '../../support/files';
 import { simulateSlowDevice } from '../../support/slowClock';
@@ -113,7 +113,7 @@ test('on a slow device the checksum lets other work run', async () => {
   const otherTask = vi.fn();
   setImmediate(otherTask);
 
-  expect(await checksum(bytes)).toBe(crc32(bytes));
+  expect(await computeCrc32(bytes)).toBe(crc32(bytes));
   expect(otherTask).toHaveBeenCalled();
 });
 

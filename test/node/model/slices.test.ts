@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { concatBytesInSlices } from '@/model/concatBytesInSlices';
-import { forEachInSlices, runInSlices } from '@/model/slices';
+import { forEachByteSlice, forEachInSlices, runInSlices } from '@/model/slices';
 import { simulateSlowDevice } from '../../support/slowClock';
 
 function* countToThree() {
@@ -13,6 +13,7 @@ function* countToThree() {
 test.each([
   ['runInSlices', () => runInSlices(countToThree())],
   ['forEachInSlices', () => forEachInSlices(Array(100).fill(0), () => undefined)],
+  ['forEachByteSlice', () => forEachByteSlice(new Uint8Array(100), 10, () => undefined)],
   ['concatBytesInSlices', () => concatBytesInSlices([new Uint8Array(1_000_000)])],
 ])('%s lets another task run on a slow device', async (_name, run) => {
   simulateSlowDevice();
