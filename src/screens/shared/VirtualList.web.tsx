@@ -1,5 +1,5 @@
-import { useVirtualizer } from '@tanstack/react-virtual';
 import {
+  Fragment,
   memo,
   useImperativeHandle,
   useRef,
@@ -8,11 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
+import { isCovered, useListVirtualizer } from './useListVirtualizer';
 import type { VirtualListProps } from './VirtualList';
-import { visibleOnlyObservers } from './visibleOnlyObservers';
 
 const OVERSCAN_ITEM_COUNT = 6;
-/** The Tab key needs the next item to be mounted. */
+/** Fills the viewport if some items are shorter than estimated. */
 const MIN_OVERSCAN_ITEM_COUNT = 1;
 
 const SCROLLER_STYLE: CSSProperties = {
@@ -40,30 +40,30 @@ export function VirtualList({
   ref,
 }: VirtualListProps): ReactNode {
   const scroller = useRef<HTMLDivElement>(null);
+  const isScrollToTopPending = useRef(false);
   const [headerHeight, setHeaderHeight] = useState(0);
-  // eslint-disable-next-line react-hooks/incompatible-library -- The app has no React Compiler.
-  const virtualizer = useVirtualizer({
-    ...visibleOnlyObservers,
+  const virtualizer = useListVirtualizer(scroller, {
     count,
-    getScrollElement: (): Element | null => scroller.current,
     estimateSize: () => typicalItemHeight,
-    initialRect: { width: window.innerWidth, height: window.innerHeight },
     scrollMargin: headerHeight,
     overscan: skipOverscan ? MIN_OVERSCAN_ITEM_COUNT : OVERSCAN_ITEM_COUNT,
-    // Renders new items in a task of their own, not in the one that paints the frame.
-    useFlushSync: false,
   });
-  useImperativeHandle(ref, () => ({ scrollToTop: () => virtualizer.scrollToOffset(0) }));
+
+  function scrollToTop(): void {
+    // A covered element ignores scrolling, so that waits for its next layout.
+    isScrollToTopPending.current = isCovered(scroller.current);
+    if (!isScrollToTopPending.current) virtualizer.scrollToOffset(0);
+  }
+  useImperativeHandle(ref, () => ({ scrollToTop }));
 
   function handleHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0) setHeaderHeight(layout.height);
+    if (layout.width === 0) return;
+    setHeaderHeight(layout.height);
+    if (isScrollToTopPending.current) scrollToTop();
   }
 
   const items = virtualizer.getVirtualItems();
-  const firstItem = items[0];
-  const lastItem = items.at(-1);
-  const paddingTop = firstItem && firstItem.start - headerHeight;
-  const paddingBottom = lastItem && headerHeight + virtualizer.getTotalSize() - lastItem.end;
+  const listEnd = headerHeight + virtualizer.getTotalSize();
 
   return (
     // Not ScrollView: it replaces the element's `scrollTo`, which the virtualizer calls.
@@ -74,36 +74,41 @@ export function VirtualList({
     >
       <View style={contentStyle}>
         <View onLayout={handleHeaderLayout}>{header}</View>
-        {/* The virtualizer anchors the scroll position, so the browser must not do so too. */}
-        <div style={{ paddingTop, paddingBottom, overflowAnchor: 'none' }}>
-          {items.map(({ index }) => (
+        {items.map(({ index, start }, position) => (
+          <Fragment key={getKey(index)}>
+            <Spacer height={start - (items[position - 1]?.end ?? headerHeight)} />
             <MeasuredItem
-              key={getKey(index)}
               index={index}
               renderItem={renderItem}
-              measure={virtualizer.measureElement}
+              measureElement={virtualizer.measureElement}
             />
-          ))}
-        </div>
+          </Fragment>
+        ))}
+        <Spacer height={listEnd - (items.at(-1)?.end ?? headerHeight)} />
         {footer}
       </View>
     </div>
   );
 }
 
+/** Stands in for unmounted items. It changes as they mount, so it must not be the scroll anchor. */
+function Spacer({ height }: { height: number }): ReactNode {
+  return height >= 1 && <div style={{ height, overflowAnchor: 'none' }} />;
+}
+
 interface MeasuredItemProps extends Pick<VirtualListProps, 'renderItem'> {
   index: number;
-  measure(element: Element | null): void;
+  measureElement(element: Element | null): void;
 }
 
 const MeasuredItem = memo(function MeasuredItem({
   index,
   renderItem,
-  measure,
+  measureElement,
 }: MeasuredItemProps): ReactNode {
   return (
     // A new ref function measures the element again when it moves to another index.
-    <div ref={(element) => measure(element)} data-index={index} style={ITEM_STYLE}>
+    <div ref={(element) => measureElement(element)} data-index={index} style={ITEM_STYLE}>
       {renderItem(index)}
     </div>
   );
