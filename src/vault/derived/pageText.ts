@@ -15,7 +15,7 @@ export interface PageText {
 /** The text in memory, by `filePath`. `revision` changes as more arrives. */
 export const pageTextsOf = perVault(() => ({
   texts: new Map<string, PageText>(),
-  foldedTexts: createSubstringIndex(),
+  textIndex: createSubstringIndex(),
   revision: createStore(() => 0),
 }));
 
@@ -24,11 +24,11 @@ function indexText(
   { filePath }: Page,
   { sheets, finished }: Derived['text'],
 ): void {
-  const { texts, foldedTexts } = pageTextsOf(vault);
+  const { texts, textIndex } = pageTextsOf(vault);
   const text = sheets.join('\n');
   const folded = fold(text);
   texts.set(filePath, { text, folded, finished });
-  foldedTexts.setText(foldedTexts.getSlot(filePath), folded);
+  textIndex.setText(textIndex.getSlot(filePath), folded);
 }
 
 export function publishText(vault: OpenVault, page: Page, text: Derived['text']): void {
@@ -42,8 +42,8 @@ export async function loadPageTexts(vault: OpenVault, pages: readonly Page[]): P
   const isMissing = ({ filePath }: Page): boolean => !texts.has(filePath);
   const countBefore = texts.size;
   await forEachDerived(vault, 'text', pages.filter(isMissing), (page, text) => {
-    // The page can be read further during a pause.
+    // `publishText` can store newer text for `page` during a pause.
     if (isMissing(page)) indexText(vault, page, text);
   });
-  revision.setState((count) => count + texts.size - countBefore);
+  if (texts.size > countBefore) revision.setState((count) => count + 1);
 }

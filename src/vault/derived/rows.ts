@@ -112,7 +112,7 @@ export async function readDerived<K extends Kind>(
   return openDerived(vault, kind, filePath, await readSealed(vault, kind, filePath));
 }
 
-/** Like `readDerived` for each page, with one query. It pauses while it decrypts. */
+/** Like `readDerived` for each page, with one query. It pauses, and stops if the vault locks. */
 export async function forEachDerived<K extends Kind>(
   vault: OpenVault,
   kind: K,
@@ -124,6 +124,7 @@ export async function forEachDerived<K extends Kind>(
   );
   for (const { page, sealed } of rows) {
     await pauseIfDue();
+    if (vault.closed.aborted) return;
     const value = await openDerived(vault, kind, page.filePath, sealed);
     if (value) visit(page, value);
   }

@@ -1,5 +1,5 @@
 import type { Document } from '@/model/document';
-import { searchWords } from '@/model/fold';
+import { fold, searchWords } from '@/model/fold';
 import { pageTextsOf, type PageText } from '../derived/pageText';
 import type { OpenVault } from '../types';
 import { getEntry } from './fields';
@@ -19,19 +19,27 @@ export function findExcerpt(
   const pageText = document.pages
     .map(({ filePath }) => pageTextsOf(vault).texts.get(filePath))
     .find((text) => text?.folded.includes(firstWord));
-  return pageText && findBestLine(pageText, words);
+  return pageText && trimBeforeMatch(findBestLine(pageText, words), words);
 }
 
-/** The line with most of the words, starting near the first so that a narrow row shows it. */
+/** Returns the first line that has the most of `words`. */
 function findBestLine({ text, folded }: PageText, words: string[]): string {
-  let best = { lineIndex: 0, offsets: [] as number[] };
+  let best = { lineIndex: 0, wordCount: 0 };
   for (const [lineIndex, foldedLine] of folded.split('\n').entries()) {
-    const offsets = words.map((word) => foldedLine.indexOf(word)).filter((offset) => offset >= 0);
-    if (offsets.length > best.offsets.length) best = { lineIndex, offsets };
-    if (offsets.length === words.length) break;
+    const wordCount = words.filter((word) => foldedLine.includes(word)).length;
+    if (wordCount > best.wordCount) best = { lineIndex, wordCount };
+    if (wordCount === words.length) break;
   }
   // Folding keeps line breaks, so both texts have the same lines.
-  const line = text.split('\n', best.lineIndex + 1)[best.lineIndex]!;
-  const start = line.lastIndexOf(' ', Math.min(...best.offsets) - CHARACTERS_BEFORE_MATCH);
+  return text.split('\n', best.lineIndex + 1)[best.lineIndex]!;
+}
+
+/** Starts `line` near its first match, so that a narrow row shows the match. */
+function trimBeforeMatch(line: string, words: string[]): string {
+  // Folding changes lengths, so an offset in the folded line does not apply to `line`.
+  const match = [...line.matchAll(/[^ ]+/g)].find(([token]) =>
+    words.some((word) => fold(token).includes(word)),
+  );
+  const start = line.lastIndexOf(' ', (match?.index ?? 0) - CHARACTERS_BEFORE_MATCH);
   return start > 0 ? `…${line.slice(start + 1)}` : line;
 }

@@ -94,11 +94,11 @@ function currentIndex(vault: OpenVault): Index {
 export function getEntry(vault: OpenVault, document: Document, index = currentIndex(vault)): Entry {
   let entry = index.known.get(document);
   if (!entry) {
-    const { foldedTexts } = pageTextsOf(vault);
+    const { textIndex } = pageTextsOf(vault);
     entry = {
       document,
       text: fold(fieldsOf(vault, index, document).filter(Boolean).join('\n')),
-      pageSlots: document.pages.map(({ filePath }) => foldedTexts.getSlot(filePath)),
+      pageSlots: document.pages.map(({ filePath }) => textIndex.getSlot(filePath)),
     };
     index.known.set(document, entry);
   }

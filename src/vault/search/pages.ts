@@ -30,7 +30,7 @@ export async function searchPages(
   { signal, onProgress }: SearchOptions = {},
 ): Promise<Document[]> {
   const words = searchWords(query);
-  const { texts, foldedTexts, revision } = pageTextsOf(vault);
+  const { texts, textIndex, revision } = pageTextsOf(vault);
   if (words.join('').length < SHORTEST_QUERY || texts.size === 0) return [];
 
   const entries = everyEntry(vault);
@@ -42,7 +42,7 @@ export async function searchPages(
 
   // The longest word is the most likely to rule a document out.
   const terms = words
-    .map((word) => ({ word, isOnPage: foldedTexts.createMatcher(word) }))
+    .map((word) => ({ word, isOnPage: textIndex.createMatcher(word) }))
     .sort((a, b) => b.word.length - a.word.length);
   const found: Entry[] = [];
   const matches: Document[] = [];

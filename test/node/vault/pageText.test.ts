@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { loadPageTexts, pageTextsOf } from '@/vault/derived/pageText';
+import { loadPageTexts, pageTextsOf, publishText } from '@/vault/derived/pageText';
 import { writeDerived } from '@/vault/derived/rows';
 import { findExcerpt } from '@/vault/search/excerpt';
 import { searchPages } from '@/vault/search/pages';
@@ -44,6 +44,28 @@ test('loadPageTexts notifies subscribers once for all its pages', async () => {
   expect(listener).toHaveBeenCalledOnce();
 });
 
+test('loadPageTexts keeps text that was published after it started', async () => {
+  const { vault, document } = await storeDocument(['first sheet']);
+
+  const loading = loadPageTexts(vault, document.pages);
+  publishText(vault, document.pages[0], { sheets: ['first sheet', 'appendix'], finished: true });
+  await loading;
+
+  expect(await searchPages(vault, 'appendix')).toEqual([document]);
+});
+
+test('loadPageTexts decrypts nothing after the vault has locked', async () => {
+  const { vault, document } = await storeDocument(['first']);
+  const lock = new AbortController();
+  const lockingVault = { ...vault, closed: lock.signal };
+
+  const loading = loadPageTexts(lockingVault, document.pages);
+  lock.abort();
+  await loading;
+
+  expect(pageTextsOf(lockingVault).texts.size).toBe(0);
+});
+
 test('searchPages finds words that are spread over the fields and two pages', async () => {
   const { vault, document } = await storeDocument(['Windscreen cover', 'Excess 50']);
   await loadPageTexts(vault, document.pages);
@@ -61,4 +83,12 @@ test.each([
   await loadPageTexts(vault, document.pages);
 
   expect(findExcerpt(vault, document, query)).toBe(expected);
+});
+
+test('findExcerpt keeps the match in a line that folding makes longer', async () => {
+  const line = '임대차 계약 기간은 이년으로 하며 보증금 오천만원은 계약 종료일에 전액 반환한다';
+  const { vault, document } = await storeDocument([line]);
+  await loadPageTexts(vault, document.pages);
+
+  expect(findExcerpt(vault, document, '종료일')).toMatch(/^….+ 종료일에 /);
 });

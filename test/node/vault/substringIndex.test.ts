@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createSubstringIndex } from '@/vault/search/substringIndex';
 
 test('a matcher agrees with String.includes for every text, in any script', () => {
@@ -19,6 +19,23 @@ test('a matcher agrees with String.includes for every text, in any script', () =
   });
 
   fc.assert(property, { seed: 1, numRuns: 200 });
+});
+
+test.each([
+  ['windscreen cover included', 'boiler'],
+  ['договор аренды квартиры', 'паспорт'],
+])('"%s" is ruled out for "%s" without a scan', (text, substring) => {
+  const index = createSubstringIndex();
+  const slot = index.getSlot('page');
+  index.setText(slot, text);
+  const matches = index.createMatcher(substring);
+  const includes = vi.spyOn(String.prototype, 'includes');
+
+  matches(slot);
+  const scanCount = includes.mock.calls.length;
+  includes.mockRestore();
+
+  expect(scanCount).toBe(0);
 });
 
 test('a new text replaces the earlier text of its slot', () => {
