@@ -59,6 +59,7 @@ export async function forEachInSlices<Item>(
   }
 }
 
+/** Visits `bytes` in order, and can pause between two slices. */
 export async function forEachByteSlice(
   bytes: Bytes,
   sliceLength: number,

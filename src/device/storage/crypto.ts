@@ -22,7 +22,11 @@ function asBuffer(bytes: Bytes): Buffer {
 }
 
 // The library ciphers on the JavaScript thread, so a large page pauses to let the screen answer.
-function feed(native: NativeCipher | NativeDecipher, input: Bytes, output: Bytes): Promise<void> {
+function updateCipher(
+  native: NativeCipher | NativeDecipher,
+  input: Bytes,
+  output: Bytes,
+): Promise<void> {
   return forEachByteSlice(input, MEGABYTE, (slice, offset) =>
     output.set(native.update(asBuffer(slice)), offset),
   );
@@ -35,7 +39,7 @@ async function cipher(rawKey: Bytes): Promise<Cipher> {
     async encrypt(nonce, plain, additionalData) {
       const native = createCipheriv(ALGORITHM, key, nonce).setAAD(asBuffer(additionalData));
       const sealed = new Uint8Array(plain.length + TAG_BYTES);
-      await feed(native, plain, sealed);
+      await updateCipher(native, plain, sealed);
       native.final();
       sealed.set(native.getAuthTag(), plain.length);
       return sealed;
@@ -45,7 +49,7 @@ async function cipher(rawKey: Bytes): Promise<Cipher> {
       const native = createDecipheriv(ALGORITHM, key, nonce).setAAD(asBuffer(additionalData));
       native.setAuthTag(asBuffer(sealed.subarray(-TAG_BYTES)));
       const plain = new Uint8Array(sealed.length - TAG_BYTES);
-      await feed(native, sealed.subarray(0, plain.length), plain);
+      await updateCipher(native, sealed.subarray(0, plain.length), plain);
       try {
         native.final();
         return plain;
