@@ -21,6 +21,8 @@ export interface Period {
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 export function isCalendarDate(text: string): boolean {
+  // Parsing is slow, and a form checks its empty date fields at each keystroke.
+  if (text.length !== DATE_FORMAT.length) return false;
   // Without strict parsing, 30 February would become 2 March.
   return dayjs.utc(text, DATE_FORMAT, true).isValid();
 }

@@ -3,6 +3,7 @@ export { Button, IconButton } from './Button';
 export { Card, Divider, SectionHeading } from './Card';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { declareLanguage, outOfReach, useAnnouncement, useDismissKey } from './focus';
 export { goBack } from './goBack';

@@ -6,7 +6,7 @@ import { standingReading } from '@/model/draft';
 import { hasChanges, type FormStart } from '@/model/form/start';
 import { endOfTerm } from '@/model/form/values';
 import type { IncomingFile } from '@/model/page';
-import { Button, Notice, Screen, space, TextField, useLayout } from '@/ui';
+import { Button, Deferred, Notice, Screen, space, TextField, useLayout } from '@/ui';
 import { discardDrafts, splitDraft } from '@/vault/drafts';
 import { dropArrivals, settleArrivals } from '@/vault/inbox';
 import { useToday, useVault } from '../shared/vaultContext';
@@ -68,6 +68,7 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
   const suggestedDate = ownDate ? undefined : form.fields.expiryDate;
   const { fieldRef, footerRef, hidden, justCame } = useDateInSight(suggestedDate);
 
+  const isTypingText = form.focusedTextField !== undefined;
   const changed = hasChanges(start, draft) || intake.waiting > 0;
   const [resumed] = useState(() => !listed && hasChanges(start, draft));
   const [unfolded, setUnfolded] = useState({ details: false, term: false });
@@ -150,39 +151,46 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
             }}
           />
         )}
-        <Pages
-          {...{ selected, intake, take, changePages }}
-          pages={draft.pages}
-          fileNames={draft.fileNames}
-          onSelect={setSelectedId}
-        />
-        {onSplit && draft.pages[1]?.kind === 'pdf' && (
-          <Button kind="text" label={t('editor.many.split')} onPress={() => split(onSplit)} />
-        )}
-        <TwinNotices draft={draft} />
+        <Deferred when={isTypingText}>
+          <Pages
+            {...{ selected, intake, take, changePages }}
+            pages={draft.pages}
+            fileNames={draft.fileNames}
+            onSelect={setSelectedId}
+          />
+          {onSplit && draft.pages[1]?.kind === 'pdf' && (
+            <Button kind="text" label={t('editor.many.split')} onPress={() => split(onSplit)} />
+          )}
+          <TwinNotices draft={draft} />
+        </Deferred>
         <TextField {...form.text('title')} />
-        <View ref={categoryRef} collapsable={false}>
-          <CategoryField
+        <Deferred when={isTypingText}>
+          {' '}
+          <View ref={categoryRef} collapsable={false}>
+            <CategoryField
+              form={form}
+              scrolls={layout === 'tabs' && draft.pages.length + intake.waiting > 0}
+            />
+          </View>
+          <View ref={fieldRef} collapsable={false}>
+            <ExpiryField
+              {...{ form, reading, stillReading }}
+              origin={suggestedDate && !reading?.suggestions.expiry ? guessNote : undefined}
+              onUseTerm={unfolded.term ? undefined : unfoldTerm}
+            />
+          </View>
+          {unfolded.term && <TermFields form={form} setsExpiry />}
+          {form.term && <RemindersField form={form} />}
+        </Deferred>
+        <Deferred when={form.focusedTextField === 'title'}>
+          {purpose === 'renew' && <NumberField form={form} />}
+          <MoreDetails
             form={form}
-            scrolls={layout === 'tabs' && draft.pages.length + intake.waiting > 0}
+            open={unfolded.details}
+            elsewhere={{ number: purpose === 'renew', term: unfolded.term }}
+            onToggle={() => setUnfolded({ ...unfolded, details: !unfolded.details })}
           />
-        </View>
-        <View ref={fieldRef} collapsable={false}>
-          <ExpiryField
-            {...{ form, reading, stillReading }}
-            origin={suggestedDate && !reading?.suggestions.expiry ? guessNote : undefined}
-            onUseTerm={unfolded.term ? undefined : unfoldTerm}
-          />
-        </View>
-        {unfolded.term && <TermFields form={form} setsExpiry />}
-        {form.term && <RemindersField form={form} />}
-        {purpose === 'renew' && <NumberField form={form} />}
-        <MoreDetails
-          form={form}
-          open={unfolded.details}
-          elsewhere={{ number: purpose === 'renew', term: unfolded.term }}
-          onToggle={() => setUnfolded({ ...unfolded, details: !unfolded.details })}
-        />
+        </Deferred>
         {!changed && aside}
       </Screen>
       {layout === 'panes' && selected && (

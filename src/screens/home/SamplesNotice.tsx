@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { t } from '@/language';
 import { Notice } from '@/ui';
 import { removeSamples } from '@/vault/samples/samples';
@@ -6,8 +6,10 @@ import { useSnapshot, useVault } from '../shared/vaultContext';
 
 export function SamplesNotice(): ReactNode {
   const vault = useVault();
-  const any = useSnapshot(({ documents }) => documents.some((document) => document.sample));
-  if (!any) return null;
+  const documents = useSnapshot((snapshot) => snapshot.documents);
+  // Not in the selector, which runs at each keystroke in a form.
+  const hasSamples = useMemo(() => documents.some((document) => document.sample), [documents]);
+  if (!hasSamples) return null;
   return (
     <Notice
       tone="accent"

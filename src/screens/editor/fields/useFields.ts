@@ -27,6 +27,7 @@ export interface Fields extends CheckedForm, Pick<OpenDraft, 'change'> {
   /** Wires an input to its error, which shows once the owner has left it or has tried to save. */
   input(path: string): Pick<TextFieldProps, 'ref' | 'error' | 'onBlur'>;
   text(name: TextName): TextFieldProps;
+  focusedTextField: TextName | undefined;
   focus(path: string): void;
   /** Shows every error, and moves to the first input that has one. */
   pointOutProblems(): void;
@@ -44,7 +45,8 @@ export function useFields(start: FormStart, { draft, change }: OpenDraft): Field
   const [getInputRef] = useState(createInputRefCache);
   const [judged, setJudged] = useState<string[]>([]);
   // The field under the cursor holds still, or a suggestion could land in front of the first letter.
-  const [held, setHeld] = useState<Partial<FormValues>>();
+  const [focused, setFocused] = useState<{ name: TextName; value: string }>();
+  const held = focused && { [focused.name]: focused.value };
 
   const values = shownValues(start, { ...draft, values: { ...held, ...draft.values } }, categories);
   const usualLeadTimes = useSnapshot((snapshot) => leadTimesFor(snapshot, values.categoryId));
@@ -66,6 +68,7 @@ export function useFields(start: FormStart, { draft, change }: OpenDraft): Field
   return {
     term: currentTerm(Object.fromEntries(sound), today),
     focus,
+    focusedTextField: focused?.name,
     values,
     fields,
     problems,
@@ -79,9 +82,9 @@ export function useFields(start: FormStart, { draft, change }: OpenDraft): Field
       // Typing then replaces a suggestion whole.
       selectTextOnFocus: values[name] !== '' && !(name in draft.values || name in start.known),
       onChangeText: (text) => change({ [name]: text }),
-      onFocus: () => setHeld({ [name]: values[name] }),
+      onFocus: () => setFocused({ name, value: values[name] }),
       onBlur(event) {
-        setHeld(undefined);
+        setFocused(undefined);
         input(name).onBlur?.(event);
       },
     }),
