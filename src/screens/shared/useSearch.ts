@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Document } from '@/model/document';
+import { pauseIfDue } from '@/model/slices';
 import { pageTextsOf } from '@/vault/derived/pageText';
 import { findExcerpt } from '@/vault/search/excerpt';
 import { prepareSearch, searchFields } from '@/vault/search/fields';
@@ -41,6 +42,9 @@ export function useSearch(query: string): SearchResult {
     };
     async function search(): Promise<void> {
       await prepareSearch(vault);
+      // Keeps the scan out of the keystroke's task.
+      await pauseIfDue();
+      if (stale.signal.aborted) return;
       const inFields = searchFields(vault, query);
       // If the pages take longer than one slice, the matches so far are drawn first.
       let matchesSoFar: readonly Document[] = [];
