@@ -48,7 +48,10 @@ test('the visible rows stay in place when a section appears above them', async (
   await app.getByRole('heading', { name: 'Choose a document' }).waitFor();
   await openRow(app, 'Receipt 0.');
   await scrollByWheel(app, 3000);
-  const visibleRow = row(app, 'Receipt 40.');
+  await expect(row(app, 'Receipt 40.')).toBeInViewport();
+  // Chromium selects its scroll anchor while it scrolls, and no row is mounted during a long jump.
+  await scrollByWheel(app, 300);
+  const visibleRow = row(app, 'Receipt 44.');
   await expect(visibleRow).toBeInViewport();
   const boxBefore = await visibleRow.boundingBox();
 
