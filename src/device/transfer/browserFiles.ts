@@ -1,12 +1,18 @@
 import type { LargeFile, NewFile } from '@/model/ports/transfer';
 import { reportingDiskFull } from '../storage/diskFull';
+import { createWorkerClient } from '../workers/workerClient';
+import type { ReadBlob } from './readBlob.worker';
+
+/** In Chromium, `Blob.slice` blocks until the browser process answers, which can take 300 ms. */
+const worker = createWorkerClient<ReadBlob>(
+  () => new Worker(new URL('./readBlob.worker', window.location.href)),
+);
 
 export function asLargeFile(file: File): LargeFile {
   return {
     name: file.name,
     size: file.size,
-    readAt: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    readAt: (offset, length) => worker.call((readBlob) => readBlob(file, offset, length)),
     close: async () => undefined,
   };
 }
