@@ -1,4 +1,4 @@
-import { makePdf } from '../support/files';
+import { makePdf, makePhoto } from '../support/files';
 import { button, field } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { expectListed, row, tab } from './support/home';
@@ -163,4 +163,16 @@ test('a long list draws few rows, and keeps its search and place while a documen
   await expect(field(app, 'Search')).toBeHidden();
   await tab(app, 'Home').click();
   await expect(row(app, 'Receipt 10.')).toBeInViewport();
+});
+
+test("a reused result row drops the previous document's thumbnail", async ({ app }) => {
+  await stockVault(app, { title: 'Passport', pages: [await makePhoto()] }, { title: 'Lease' });
+  await field(app, 'Search').fill('passport');
+  await expectListed(app, 'Results', 'Passport');
+  await row(app, 'Passport').locator('img').waitFor();
+
+  await field(app, 'Search').fill('lease');
+
+  await expectListed(app, 'Results', 'Lease');
+  await expect(row(app, 'Lease').locator('img')).toHaveCount(0);
 });
