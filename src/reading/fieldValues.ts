@@ -16,6 +16,8 @@ import { languageFinder, type PhraseFinder } from './phrases';
 export interface Guess {
   text: string;
   weight: number;
+  /** OCR's confidence in its least certain word, from 0 to 1. */
+  confidence?: number;
   /** It is labelled as a passport's or an ID card's, which other documents only cite. */
   isOfIdentity?: boolean;
   /** The kinds of document that its label speaks of. */

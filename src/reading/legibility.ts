@@ -41,15 +41,23 @@ const spellingOf = ({ passage, start, end }: PrintedDate): string =>
   passage.plain.slice(start, end);
 const hasFullYear = (date: PrintedDate): boolean => /\d{4}/.test(spellingOf(date));
 
-function votesOf(date: PrintedDate, passes: SheetFacts[]): number {
-  // Nobody pads one part and not the other, or shortens one year alone, so digits were lost.
+function hasOnlyShortYear(date: PrintedDate, passes: SheetFacts[]): boolean {
   const own = readsOf(date, passes);
   const others = passes
     .flatMap(({ dates }) => dates)
     .filter((other) => !own.includes(other) && !other.needsLabel);
-  const isCutShort =
-    !date.monthOnly && !hasFullYear(date) && others.length > 0 && others.every(hasFullYear);
-  if (isCutShort || /^(?:0\d\W+\d|\d\W+0\d)\W/.test(spellingOf(date))) return 0.2;
+  return !date.monthOnly && !hasFullYear(date) && others.length > 0 && others.every(hasFullYear);
+}
+
+/** Whether OCR kept only the century of the year, as in "29 NOV 20" beside "30 NOV 2009". */
+export function hasTruncatedYear(date: PrintedDate, passes: SheetFacts[]): boolean {
+  return !!passes[0]?.isOcr && /\D20$/.test(spellingOf(date)) && hasOnlyShortYear(date, passes);
+}
+
+function votesOf(date: PrintedDate, passes: SheetFacts[]): number {
+  // Nobody pads one part and not the other, or shortens one year alone, so digits were lost.
+  if (hasOnlyShortYear(date, passes) || /^(?:0\d\W+\d|\d\W+0\d)\W/.test(spellingOf(date)))
+    return 0.2;
   const confidence = leastConfidence(date.tokens.filter(({ plain }) => /\d/.test(plain)));
   return confidence >= 0.93 ? 2 : confidence >= 0.85 ? 1.2 : confidence >= 0.6 ? 0.9 : 0.6;
 }

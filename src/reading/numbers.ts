@@ -64,8 +64,9 @@ function identifierIn(tokens: Token[], { dates }: Surroundings): Guess | undefin
     .replaceAll(' - ', '-')
     .replace(/^\(|[,;.)/-]+$/g, '');
   const isAmount = /^\d{1,6}[.,]\d\d$/.test(text);
+  const confidence = leastConfidence(groups);
   return /\d.*\d/.test(text) && text.length >= 3 && text.length <= 34 && !isAmount
-    ? { text, weight: (0.6 + 0.4 * leastConfidence(groups)) * (text.length < 5 ? 0.7 : 1) }
+    ? { text, confidence, weight: (0.6 + 0.4 * confidence) * (text.length < 5 ? 0.7 : 1) }
     : undefined;
 }
 

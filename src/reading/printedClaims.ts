@@ -5,7 +5,7 @@ import { closesUsualTerm, isLatest, unlabelledStrength, usuallyExpires } from '.
 import { exactMonths, readingIn } from './dayOrder';
 import { KINDS } from './kinds';
 import { labelAround } from './labelsByPlace';
-import { isLegible, readsOf } from './legibility';
+import { hasTruncatedYear, isLegible, readsOf } from './legibility';
 import { languageFinder } from './phrases';
 import type { PrintedDate } from './printedDates';
 import {
@@ -216,7 +216,7 @@ export function printedClaims(source: SheetFacts, context: Context): Claim[] {
   return source.dates.flatMap((printed) => {
     const label = labelOf(printed, passes);
     const strength = strengthOf(printed, label, passes, context);
-    if (strength < STRENGTH.possible) return [];
+    if (strength < STRENGTH.possible || hasTruncatedYear(printed, passes)) return [];
     const readings = readingIn(printed, context.order);
     const named = label && !label.isDistant ? label.tokens : [];
     const place = placeOn(source, [

@@ -11,6 +11,7 @@ import type { SheetFacts } from './sheetFacts';
 const ZONE_WEIGHT = { checked: 10, repaired: 5, name: 3.9, unchecked: 2.4 };
 const OWN_KIND_BONUS = 1.3;
 const LONGEST_NAME = 60;
+const MIN_NUMBER_CONFIDENCE = 0.5;
 
 function kindOf(sheets: SheetFacts[]): DocumentKind | undefined {
   const zone = sheets.flatMap(({ zones }) => zones)[0];
@@ -32,9 +33,18 @@ function guessesOf(
   );
 }
 
+/** Sums the confidence of each pass that read `number`. */
+function sumConfidence(sheets: SheetFacts[], number: string): number {
+  return sheets.reduce((sum, { numbers, zones }) => {
+    if (zones.some((zone) => zone.number?.text === number)) return sum + 1;
+    const guess = numbers.find(({ text }) => text === number);
+    return guess ? sum + (guess.confidence ?? 1) : sum;
+  }, 0);
+}
+
 function numberOf(sheets: SheetFacts[], kind: DocumentKind | undefined): string | undefined {
   const mayBeIdentity = !kind || (KINDS[kind].category === 'Identity' && kind !== 'visa');
-  return bestGuess([
+  const best = bestGuess([
     ...sheets
       .flatMap(({ zones }) => zones)
       .flatMap(({ number }) =>
@@ -47,6 +57,8 @@ function numberOf(sheets: SheetFacts[], kind: DocumentKind | undefined): string 
         weight: kind && kinds?.includes(kind) ? weight * OWN_KIND_BONUS : weight,
       })),
   ]);
+  // No fallback to the next guess, which is usually another number on the page.
+  return best && sumConfidence(sheets, best) >= MIN_NUMBER_CONFIDENCE ? best : undefined;
 }
 
 /** Weighs all that has been read so far. `language` is the title's, as a tag such as "de-AT". */

@@ -42,7 +42,16 @@ describe('doubtful OCR', () => {
 
   test('never makes a year of its first two digits', () => {
     const cutShort = typedSheet('Issued 30 NOV 2019||Expires 29 NOV 20', 0.96);
-    expect(suggestFrom(cutShort, cutShort).expiry).toBeUndefined();
+    expect(answer(cutShort, cutShort)).toEqual([]);
+  });
+
+  test.each([
+    { confidences: [0.35], expected: undefined },
+    { confidences: [0.35, 0.35], expected: 'C03005988' },
+    { confidences: [0.8], expected: 'C03005988' },
+  ])('suggests the number $expected at confidences $confidences', ({ confidences, expected }) => {
+    const passes = confidences.map((confidence) => typedSheet('Card no. C03005988', confidence));
+    expect(suggestFrom(...passes).number).toBe(expected);
   });
 
   test('takes the label from one pass and the date from another', () => {
