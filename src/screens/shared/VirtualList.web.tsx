@@ -12,8 +12,6 @@ import { isCovered, useListVirtualizer } from './useListVirtualizer';
 import type { VirtualListProps } from './VirtualList';
 
 const OVERSCAN_ITEM_COUNT = 6;
-/** Fills the viewport if some items are shorter than estimated. */
-const MIN_OVERSCAN_ITEM_COUNT = 1;
 
 const SCROLLER_STYLE: CSSProperties = {
   flex: 1,
@@ -46,7 +44,7 @@ export function VirtualList({
     count,
     estimateSize: () => typicalItemHeight,
     scrollMargin: headerHeight,
-    overscan: skipOverscan ? MIN_OVERSCAN_ITEM_COUNT : OVERSCAN_ITEM_COUNT,
+    overscan: skipOverscan ? 0 : OVERSCAN_ITEM_COUNT,
   });
 
   function scrollToTop(): void {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { fold } from '@/model/fold';
 import type { Page } from '@/model/page';
 import { perVault } from '../perVault';
-import { createSubstringIndex } from '../search/substringIndex';
+import { getTrigramIndex } from '../search/trigramIndex';
 import type { OpenVault } from '../types';
 import { forEachDerived, type Derived } from './rows';
 
@@ -15,7 +15,8 @@ export interface PageText {
 /** The text in memory, by `filePath`. `revision` changes as more arrives. */
 export const pageTextsOf = perVault(() => ({
   texts: new Map<string, PageText>(),
-  textIndex: createSubstringIndex(),
+  /** By slot of the trigram index, which saves a search one map lookup for each page. */
+  foldedBySlot: [] as string[],
   revision: createStore(() => 0),
 }));
 
@@ -24,11 +25,15 @@ function indexText(
   { filePath }: Page,
   { sheets, finished }: Derived['text'],
 ): void {
-  const { texts, textIndex } = pageTextsOf(vault);
+  const { texts, foldedBySlot } = pageTextsOf(vault);
   const text = sheets.join('\n');
   const folded = fold(text);
   texts.set(filePath, { text, folded, finished });
-  textIndex.setText(textIndex.getSlot(filePath), folded);
+
+  const trigrams = getTrigramIndex(vault);
+  const slot = trigrams.getSlot(filePath);
+  trigrams.addText(slot, folded);
+  foldedBySlot[slot] = folded;
 }
 
 export function publishText(vault: OpenVault, page: Page, text: Derived['text']): void {

@@ -4,15 +4,16 @@ import type { Document, EarlierVersion } from '@/model/document';
 import { currentTerm } from '@/model/expiry';
 import { fold, searchWords } from '@/model/fold';
 import { mapInSlices } from '@/model/slices';
-import { pageTextsOf } from '../derived/pageText';
 import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
+import { getTrigramIndex } from './trigramIndex';
 
 /** A document beside the folded text of all its fields. */
 export interface Entry {
   document: Document;
   text: string;
-  /** The slots of its pages in the index of page text. */
+  /** The slot of the trigram index that holds `text`. */
+  fieldSlot: number;
   pageSlots: number[];
 }
 
@@ -46,7 +47,10 @@ export function searchFields(vault: OpenVault, query: string): readonly Document
     found = last.found;
     unchecked = words.filter((word) => !last.words.includes(word));
   }
-  for (const word of unchecked) found = found.filter((entry) => entry.text.includes(word));
+  for (const word of unchecked) {
+    const mayContain = getTrigramIndex(vault).createFilter(word);
+    found = found.filter((entry) => mayContain(entry.fieldSlot) && entry.text.includes(word));
+  }
   index.last = { words, found };
   return found.map((entry) => entry.document);
 }
@@ -94,15 +98,20 @@ function currentIndex(vault: OpenVault): Index {
 export function getEntry(vault: OpenVault, document: Document, index = currentIndex(vault)): Entry {
   let entry = index.known.get(document);
   if (!entry) {
-    const { textIndex } = pageTextsOf(vault);
-    entry = {
-      document,
-      text: fold(fieldsOf(vault, index, document).filter(Boolean).join('\n')),
-      pageSlots: document.pages.map(({ filePath }) => textIndex.getSlot(filePath)),
-    };
+    entry = createEntry(vault, index, document);
     index.known.set(document, entry);
   }
   return entry;
+}
+
+function createEntry(vault: OpenVault, index: Index, document: Document): Entry {
+  const text = fold(fieldsOf(vault, index, document).filter(Boolean).join('\n'));
+  const trigrams = getTrigramIndex(vault);
+  const pageSlots = document.pages.map(({ filePath }) => trigrams.getSlot(filePath));
+  // Sharing the first page's slot halves the size of the index.
+  const fieldSlot = pageSlots[0] ?? trigrams.getSlot(document.id);
+  trigrams.addText(fieldSlot, text);
+  return { document, text, fieldSlot, pageSlots };
 }
 
 type Field = string | undefined;

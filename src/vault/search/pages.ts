@@ -5,6 +5,7 @@ import { pageTextsOf } from '../derived/pageText';
 import { perVault } from '../perVault';
 import type { OpenVault } from '../types';
 import { everyEntry, narrows, type Entry } from './fields';
+import { getTrigramIndex } from './trigramIndex';
 
 interface SearchOptions {
   signal?: AbortSignal;
@@ -30,7 +31,7 @@ export async function searchPages(
   { signal, onProgress }: SearchOptions = {},
 ): Promise<Document[]> {
   const words = searchWords(query);
-  const { texts, textIndex, revision } = pageTextsOf(vault);
+  const { texts, foldedBySlot, revision } = pageTextsOf(vault);
   if (words.join('').length < SHORTEST_QUERY || texts.size === 0) return [];
 
   const entries = everyEntry(vault);
@@ -42,14 +43,19 @@ export async function searchPages(
 
   // The longest word is the most likely to rule a document out.
   const terms = words
-    .map((word) => ({ word, isOnPage: textIndex.createMatcher(word) }))
+    .map((word) => {
+      const mayContain = getTrigramIndex(vault).createFilter(word);
+      const isOnPage = (slot: number): boolean =>
+        mayContain(slot) && !!foldedBySlot[slot]?.includes(word);
+      return { word, mayContain, isOnPage };
+    })
     .sort((a, b) => b.word.length - a.word.length);
   const found: Entry[] = [];
   const matches: Document[] = [];
   function checkEntry(entry: Entry): void {
     let needsPages = false;
-    for (const { word, isOnPage } of terms) {
-      if (entry.text.includes(word)) continue;
+    for (const { word, mayContain, isOnPage } of terms) {
+      if (mayContain(entry.fieldSlot) && entry.text.includes(word)) continue;
       if (!entry.pageSlots.some(isOnPage)) return;
       needsPages = true;
     }
