@@ -8,6 +8,9 @@ import { prepareSearch, searchFields } from '@/vault/search/fields';
 import { searchPages } from '@/vault/search/pages';
 import { useSnapshot, useVault } from './vaultContext';
 
+/** A longer search shows its matches so far. Rendering them sooner would only delay the rest. */
+const PARTIAL_RESULT_DELAY_MS = 50;
+
 export interface SearchResult {
   /** What these are the results of. It follows what is typed, which never waits for them. */
   query: string;
@@ -46,12 +49,11 @@ export function useSearch(query: string): SearchResult {
       await pauseIfDue();
       if (stale.signal.aborted) return;
       const inFields = searchFields(vault, query);
-      // If the pages take longer than one slice, the matches so far are drawn first.
       let matchesSoFar: readonly Document[] = [];
       const partialResultTimer = setTimeout(() => {
         const partial = { query, inFields, inPages: [...matchesSoFar], isPartial: true };
         show((last) => (last?.query === query ? last : partial));
-      });
+      }, PARTIAL_RESULT_DELAY_MS);
       const inPages = await searchPages(vault, query, {
         signal: stale.signal,
         onProgress: (matches) => (matchesSoFar = matches),
