@@ -165,7 +165,6 @@ function Form(props: EditorProps & { onStartOver(): void }): ReactNode {
         </Deferred>
         <TextField {...form.text('title')} />
         <Deferred when={isTypingText}>
-          {' '}
           <View ref={categoryRef} collapsable={false}>
             <CategoryField
               form={form}
